@@ -1,0 +1,3 @@
+import type { AppStartListening } from '@/store/types';
+
+export function startPersistenceListeners(_startListening: AppStartListening): void {}

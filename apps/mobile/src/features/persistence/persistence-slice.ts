@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const persistenceSlice = createSlice({
+  name: 'persistence',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,77 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { projectClosed } from '@/features/project/project-slice';
+import type { Cue, SongLoopMode } from '@polyrow/contracts';
+
+export type PlayMode = 'pattern' | 'song';
+
+/** The part of the engine's status that changes rarely enough for React. */
+export interface TransportSummary {
+  isPlaying: boolean;
+  playingSectionId: string | null;
+  playingPatternId: string | null;
+  pendingCue: Cue | null;
+}
+
+interface PlaybackState extends TransportSummary {
+  playMode: PlayMode;
+  songLoopMode: SongLoopMode;
+  isRecordArmed: boolean;
+  isMetronomeEnabled: boolean;
+  isCountInEnabled: boolean;
+  missingSampleIds: string[];
+}
+
+const initialState: PlaybackState = {
+  isPlaying: false,
+  playingSectionId: null,
+  playingPatternId: null,
+  pendingCue: null,
+  playMode: 'pattern',
+  songLoopMode: 'off',
+  isRecordArmed: true,
+  isMetronomeEnabled: false,
+  isCountInEnabled: false,
+  missingSampleIds: [],
+};
+
+export const playbackSlice = createSlice({
+  name: 'playback',
+  initialState,
+  reducers: {
+    transportChanged(state, action: PayloadAction<TransportSummary>) {
+      Object.assign(state, action.payload);
+    },
+    playModeChanged(state, action: PayloadAction<PlayMode>) {
+      state.playMode = action.payload;
+    },
+    songLoopModeChanged(state, action: PayloadAction<SongLoopMode>) {
+      state.songLoopMode = action.payload;
+    },
+    recordToggled(state) {
+      state.isRecordArmed = !state.isRecordArmed;
+    },
+    metronomeToggled(state) {
+      state.isMetronomeEnabled = !state.isMetronomeEnabled;
+    },
+    countInToggled(state) {
+      state.isCountInEnabled = !state.isCountInEnabled;
+    },
+    missingSamplesChanged(state, action: PayloadAction<string[]>) {
+      state.missingSampleIds = action.payload;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(projectClosed, () => initialState);
+  },
+});
+
+export const {
+  transportChanged,
+  playModeChanged,
+  songLoopModeChanged,
+  recordToggled,
+  metronomeToggled,
+  countInToggled,
+  missingSamplesChanged,
+} = playbackSlice.actions;

@@ -1,0 +1,86 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { freeze, type Patch } from 'immer';
+
+import type { Project } from '@polyrow/project';
+
+export const UNDO_STEP_LIMIT = 500;
+
+/** Where an edit was made; undo and redo return there. */
+export interface EditLocation {
+  trackId: string;
+  patternId: string;
+  row: number | null;
+}
+
+export interface HistoryEntry {
+  label: string;
+  gestureId: string | null;
+  location: EditLocation;
+  patches: Patch[];
+  inversePatches: Patch[];
+}
+
+export interface ProjectState {
+  current: Project | null;
+  undoStack: HistoryEntry[];
+  redoStack: HistoryEntry[];
+}
+
+/** project is the result of applying patches to the previous project. */
+export interface ProjectChange {
+  project: Project;
+  patches: Patch[];
+}
+
+type HistoryChange = ProjectChange & { entry: HistoryEntry };
+
+export const projectOpened = createAction<Project>('project/opened');
+export const projectClosed = createAction('project/closed');
+export const projectEdited = createAction<HistoryChange>('project/edited');
+export const editUndone = createAction<HistoryChange>('project/editUndone');
+export const editRedone = createAction<HistoryChange>('project/editRedone');
+
+const initialState: ProjectState = { current: null, undoStack: [], redoStack: [] };
+
+function appendEntry(undoStack: HistoryEntry[], entry: HistoryEntry): HistoryEntry[] {
+  const previous = undoStack[undoStack.length - 1];
+  if (entry.gestureId === null || previous?.gestureId !== entry.gestureId) {
+    return [...undoStack.slice(1 - UNDO_STEP_LIMIT), entry];
+  }
+  const merged = {
+    ...previous,
+    patches: [...previous.patches, ...entry.patches],
+    inversePatches: [...entry.inversePatches, ...previous.inversePatches],
+  };
+  return [...undoStack.slice(0, -1), merged];
+}
+
+// A plain reducer: createSlice would draft the history and walk every entry on each edit.
+function reduceProjectState(state = initialState, action: UnknownAction): ProjectState {
+  if (projectOpened.match(action))
+    return { ...initialState, current: freeze(action.payload, true) };
+  if (projectClosed.match(action)) return initialState;
+  if (projectEdited.match(action)) {
+    const { project, entry } = action.payload;
+    return { current: project, undoStack: appendEntry(state.undoStack, entry), redoStack: [] };
+  }
+  if (editUndone.match(action)) {
+    const { project, entry } = action.payload;
+    return {
+      current: project,
+      undoStack: state.undoStack.slice(0, -1),
+      redoStack: [...state.redoStack, entry],
+    };
+  }
+  if (editRedone.match(action)) {
+    const { project, entry } = action.payload;
+    return {
+      current: project,
+      undoStack: [...state.undoStack, entry],
+      redoStack: state.redoStack.slice(0, -1),
+    };
+  }
+  return state;
+}
+
+export const projectSlice = { reducerPath: 'project' as const, reducer: reduceProjectState };

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const trackerSlice = createSlice({ name: 'tracker', initialState: {}, reducers: {} });

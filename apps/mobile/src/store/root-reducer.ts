@@ -1,0 +1,19 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { librarySlice } from '@/features/library/library-slice';
+import { persistenceSlice } from '@/features/persistence/persistence-slice';
+import { playbackSlice } from '@/features/playback/playback-slice';
+import { projectSlice } from '@/features/project/project-slice';
+import { selectionSlice } from '@/features/selection/selection-slice';
+import { settingsSlice } from '@/features/settings/settings-slice';
+import { trackerSlice } from '@/features/tracker/tracker-slice';
+
+export const rootReducer = combineSlices(
+  librarySlice,
+  persistenceSlice,
+  playbackSlice,
+  projectSlice,
+  selectionSlice,
+  settingsSlice,
+  trackerSlice,
+);

@@ -1,0 +1,31 @@
+const expoPreset = require('jest-expo/ios/jest-preset');
+
+const [transformAllowList, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' };
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    // *.test.ts: plain Node, without React Native.
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      moduleNameMapper,
+    },
+    // *.test.tsx: the React Native test environment.
+    {
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      moduleNameMapper,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup-app-tests.ts'],
+      transformIgnorePatterns: [
+        transformAllowList.replace('(?!(', '(?!(react-redux|@reduxjs|immer|'),
+        ...otherIgnorePatterns,
+      ],
+    },
+  ],
+};

@@ -1,0 +1,11 @@
+// An edit mutates the project that it receives; the store passes an Immer draft.
+export * from './arrangement';
+export * from './automation';
+export * from './edit-refused-error';
+export * from './hidden-rows';
+export * from './mixer';
+export * from './samples';
+export * from './steps';
+export * from './structure';
+export * from './tempo';
+export * from './tracks';

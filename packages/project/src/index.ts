@@ -1,0 +1,3 @@
+export * from './edits';
+export * from './model';
+export * from './parameters';

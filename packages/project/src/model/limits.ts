@@ -1,0 +1,28 @@
+export const SCHEMA_VERSION = 1;
+
+export const LIMITS = {
+  nameLength: 60,
+  minBpm: 20,
+  maxBpm: 300,
+  maxSwingPct: 75,
+  trackCount: 16,
+  patternCount: 256,
+  rowCount: 128,
+  rowsPerBeat: 16,
+  repeatCount: 64,
+  chordNoteCount: 6,
+  commandCount: 8,
+  macroCount: 8,
+  automationLaneCount: 12,
+  ccLaneCount: 16,
+  effectCount: 8,
+  sliceCount: 48,
+  tableEntryCount: 16,
+  instrumentCount: 256,
+  sampleCount: 1024,
+  decodedAudioBytes: 2 ** 30,
+  importSeconds: 600,
+  maxNote: 127,
+  maxVelocity: 127,
+  maxCommandValue: 255,
+} as const;

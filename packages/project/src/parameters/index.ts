@@ -1,0 +1,7 @@
+export * from './definition';
+export * from './effects';
+export * from './format';
+export * from './mixer';
+export * from './paths';
+export * from './sampler';
+export * from './synths';

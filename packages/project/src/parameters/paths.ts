@@ -1,0 +1,177 @@
+import {
+  findInstrument,
+  getChannel,
+  type ChannelRef,
+  type FxSlot,
+  type Instrument,
+  type Project,
+  type Track,
+} from '../model';
+import { constrainParameterValue, getParameterValue, type ParameterDefinition } from './definition';
+import { EFFECT_CATALOG } from './effects';
+import { MACRO_PARAMETER, MIXER_PARAMETERS, type MixerParameterId } from './mixer';
+import { SAMPLER_PARAMETERS } from './sampler';
+import { SYNTH_PARAMETERS } from './synths';
+
+export type ParameterOwner =
+  | { kind: 'instrument'; instrument: Instrument }
+  | { kind: 'effect'; slot: FxSlot; channel: ChannelRef }
+  | { kind: 'mixer'; track: Track; field: MixerParameterId }
+  | { kind: 'macro'; track: Track; macroIndex: number };
+
+/** A parameter that a track's macros and automation lanes can address. */
+export interface ParameterTarget {
+  path: string;
+  owner: ParameterOwner;
+  definition: ParameterDefinition;
+}
+
+export function getInstrumentParameterPath(parameterId: string): string {
+  return `instrument.${parameterId}`;
+}
+
+export function getEffectParameterPath(slotId: string, parameterId: string): string {
+  return `fx.${slotId}.${parameterId}`;
+}
+
+export function getMixerParameterPath(parameterId: MixerParameterId): string {
+  return `mixer.${parameterId}`;
+}
+
+export function getMacroParameterPath(macroIndex: number): string {
+  return `macro.${macroIndex}`;
+}
+
+export function listInstrumentParameters(instrument: Instrument): readonly ParameterDefinition[] {
+  if (instrument.type === 'sampler') return SAMPLER_PARAMETERS;
+  if (instrument.type === 'synth') return SYNTH_PARAMETERS[instrument.state.engine] ?? [];
+  return [];
+}
+
+export function listEffectParameters(slot: FxSlot): readonly ParameterDefinition[] {
+  return slot.type === 'plugin' ? [] : (EFFECT_CATALOG[slot.type]?.parameters ?? []);
+}
+
+function listInstrumentTargets(project: Project, track: Track): ParameterTarget[] {
+  const instrument = findInstrument(project, track.instrumentId);
+  if (instrument === null) return [];
+  return listInstrumentParameters(instrument).map((definition) => ({
+    path: getInstrumentParameterPath(definition.id),
+    owner: { kind: 'instrument', instrument },
+    definition,
+  }));
+}
+
+function listEffectTargets(project: Project, track: Track): ParameterTarget[] {
+  const channels: ChannelRef[] = [
+    { kind: 'track', trackId: track.id },
+    { kind: 'return', returnIndex: 0 },
+    { kind: 'return', returnIndex: 1 },
+    { kind: 'master' },
+  ];
+  return channels.flatMap((channel) =>
+    getChannel(project, channel).fx.flatMap((slot) =>
+      listEffectParameters(slot).map((definition): ParameterTarget => ({
+        path: getEffectParameterPath(slot.id, definition.id),
+        owner: { kind: 'effect', slot, channel },
+        definition,
+      })),
+    ),
+  );
+}
+
+function listMixerTargets(_project: Project, track: Track): ParameterTarget[] {
+  return (Object.keys(MIXER_PARAMETERS) as MixerParameterId[]).map((field) => ({
+    path: getMixerParameterPath(field),
+    owner: { kind: 'mixer', track, field },
+    definition: MIXER_PARAMETERS[field],
+  }));
+}
+
+function listMacroTargets(_project: Project, track: Track): ParameterTarget[] {
+  return track.macros.map((macro, macroIndex) => ({
+    path: getMacroParameterPath(macroIndex),
+    owner: { kind: 'macro', track, macroIndex },
+    definition: { ...MACRO_PARAMETER, label: macro.name },
+  }));
+}
+
+const TARGET_LISTERS_BY_PREFIX = new Map([
+  ['instrument', listInstrumentTargets],
+  ['fx', listEffectTargets],
+  ['mixer', listMixerTargets],
+  ['macro', listMacroTargets],
+]);
+
+export function listParameterTargets(project: Project, track: Track): ParameterTarget[] {
+  return [...TARGET_LISTERS_BY_PREFIX.values()].flatMap((listTargets) =>
+    listTargets(project, track),
+  );
+}
+
+export function findParameterTarget(
+  project: Project,
+  track: Track,
+  path: string,
+): ParameterTarget | null {
+  const [prefix = ''] = path.split('.', 1);
+  const targets = TARGET_LISTERS_BY_PREFIX.get(prefix)?.(project, track) ?? [];
+  return targets.find((target) => target.path === path) ?? null;
+}
+
+function findSamplerParameter(parameterId: string) {
+  return SAMPLER_PARAMETERS.find((parameter) => parameter.id === parameterId);
+}
+
+export function getInstrumentParameterValue(
+  instrument: Instrument,
+  definition: ParameterDefinition,
+): number {
+  if (instrument.type === 'synth') return getParameterValue(definition, instrument.state.params);
+  const value =
+    instrument.type === 'sampler'
+      ? findSamplerParameter(definition.id)?.getValue(instrument.state)
+      : undefined;
+  return constrainParameterValue(definition, value ?? definition.defaultValue);
+}
+
+/** Returns the stored value, before macros and automation. */
+export function getTargetValue({ owner, definition }: ParameterTarget): number {
+  switch (owner.kind) {
+    case 'instrument':
+      return getInstrumentParameterValue(owner.instrument, definition);
+    case 'effect':
+      return getParameterValue(definition, owner.slot.params);
+    case 'mixer':
+      return constrainParameterValue(definition, owner.track[owner.field]);
+    case 'macro':
+      return owner.track.macros[owner.macroIndex]?.value ?? definition.defaultValue;
+  }
+}
+
+/** Mutates the target's owner, so the target must come from a project draft. */
+export function setTargetValue(
+  { owner, definition }: ParameterTarget,
+  requestedValue: number,
+): void {
+  const value = constrainParameterValue(definition, requestedValue);
+  switch (owner.kind) {
+    case 'instrument': {
+      const { instrument } = owner;
+      if (instrument.type === 'synth') instrument.state.params[definition.id] = value;
+      if (instrument.type === 'sampler')
+        findSamplerParameter(definition.id)?.setValue(instrument.state, value);
+      return;
+    }
+    case 'effect':
+      owner.slot.params[definition.id] = value;
+      return;
+    case 'mixer':
+      owner.track[owner.field] = value;
+      return;
+    case 'macro': {
+      const macro = owner.track.macros[owner.macroIndex];
+      if (macro) macro.value = value;
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import type { SynthEngine } from '../../model';
+import type { ParameterDefinition } from '../definition';
+
+/** Each list is in the order of the native processor's parameters. */
+export const SYNTH_PARAMETERS: Partial<Record<SynthEngine, readonly ParameterDefinition[]>> = {};
