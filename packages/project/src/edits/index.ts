@@ -3,6 +3,7 @@ export * from './arrangement';
 export * from './automation';
 export * from './edit-refused-error';
 export * from './hidden-rows';
+export * from './list-edits';
 export * from './mixer';
 export * from './samples';
 export * from './steps';

@@ -4,6 +4,7 @@ export * from './instrument-schema';
 export * from './limits';
 export * from './lookups';
 export * from './mixer-schema';
+export * from './names';
 export * from './notes';
 export * from './parse-project';
 export * from './pattern-schema';

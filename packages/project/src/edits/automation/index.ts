@@ -1,1 +1,3 @@
-export {};
+export * from './lanes';
+export * from './macros';
+export * from './targets';

@@ -1,0 +1,14 @@
+export function moveListItem<Item>(items: Item[], fromIndex: number, toIndex: number): void {
+  items.splice(toIndex, 0, ...items.splice(fromIndex, 1));
+}
+
+export function getIndexById(items: readonly { id: string }[], id: string): number {
+  const index = items.findIndex((item) => item.id === id);
+  if (index < 0) throw new Error(`No item has id="${id}"`);
+  return index;
+}
+
+/** A deep copy of project data, also of a draft. */
+export function cloneData<Data>(data: Data): Data {
+  return JSON.parse(JSON.stringify(data));
+}
