@@ -1,1 +1,3 @@
-export {};
+export * from './colors';
+export * from './metrics';
+export * from './typography';
