@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { librarySlice } from '@/features/library/library-slice';
 import { persistenceSlice } from '@/features/persistence/persistence-slice';
 import { playbackSlice } from '@/features/playback/playback-slice';
+import { presetsSlice } from '@/features/presets/presets-slice';
 import { projectSlice } from '@/features/project/project-slice';
 import { selectionSlice } from '@/features/selection/selection-slice';
 import { settingsSlice } from '@/features/settings/settings-slice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   librarySlice,
   persistenceSlice,
   playbackSlice,
+  presetsSlice,
   projectSlice,
   selectionSlice,
   settingsSlice,

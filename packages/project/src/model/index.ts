@@ -8,5 +8,6 @@ export * from './names';
 export * from './notes';
 export * from './parse-project';
 export * from './pattern-schema';
+export * from './preset-schema';
 export * from './project-schema';
 export * from './timing';

@@ -16,7 +16,10 @@ export interface TransportSummary {
 interface PlaybackState extends TransportSummary {
   playMode: PlayMode;
   songLoopMode: SongLoopMode;
+  /** Keys write notes into the pattern. */
   isRecordArmed: boolean;
+  /** Knob moves write automation. Separate, because notes are armed by default. */
+  isAutomationArmed: boolean;
   isMetronomeEnabled: boolean;
   isCountInEnabled: boolean;
   missingSampleIds: string[];
@@ -30,6 +33,7 @@ const initialState: PlaybackState = {
   playMode: 'pattern',
   songLoopMode: 'off',
   isRecordArmed: true,
+  isAutomationArmed: false,
   isMetronomeEnabled: false,
   isCountInEnabled: false,
   missingSampleIds: [],
@@ -40,6 +44,7 @@ export const playbackSlice = createSlice({
   initialState,
   reducers: {
     transportChanged(state, action: PayloadAction<TransportSummary>) {
+      if (state.isPlaying && !action.payload.isPlaying) state.isAutomationArmed = false;
       Object.assign(state, action.payload);
     },
     playModeChanged(state, action: PayloadAction<PlayMode>) {
@@ -50,6 +55,9 @@ export const playbackSlice = createSlice({
     },
     recordToggled(state) {
       state.isRecordArmed = !state.isRecordArmed;
+    },
+    automationRecordToggled(state) {
+      state.isAutomationArmed = !state.isAutomationArmed;
     },
     metronomeToggled(state) {
       state.isMetronomeEnabled = !state.isMetronomeEnabled;
@@ -71,6 +79,7 @@ export const {
   playModeChanged,
   songLoopModeChanged,
   recordToggled,
+  automationRecordToggled,
   metronomeToggled,
   countInToggled,
   missingSamplesChanged,

@@ -10,3 +10,4 @@ export const selectIsRecordArmed = (state: RootState) => state.playback.isRecord
 export const selectIsMetronomeEnabled = (state: RootState) => state.playback.isMetronomeEnabled;
 export const selectIsCountInEnabled = (state: RootState) => state.playback.isCountInEnabled;
 export const selectMissingSampleIds = (state: RootState) => state.playback.missingSampleIds;
+export const selectIsAutomationArmed = (state: RootState) => state.playback.isAutomationArmed;
