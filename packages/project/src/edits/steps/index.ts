@@ -1,1 +1,9 @@
-export {};
+export * from './blocks';
+export * from './command-catalog';
+export * from './fill';
+export * from './note-edits';
+export * from './note-spans';
+export * from './scales';
+export * from './step-access';
+export * from './step-commands';
+export * from './transforms';
