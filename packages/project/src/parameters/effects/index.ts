@@ -1,10 +1,9 @@
-import type { BuiltInEffectType } from '../../model';
-import type { ParameterDefinition } from '../definition';
-
-export interface EffectDescription {
-  name: string;
-  /** In the order of the native processor's parameters. */
-  parameters: readonly ParameterDefinition[];
-}
-
-export const EFFECT_CATALOG: Partial<Record<BuiltInEffectType, EffectDescription>> = {};
+export * from './catalog';
+export {
+  EFFECT_CATEGORIES,
+  getSyncIndex,
+  SYNC_DIVISIONS,
+  type EffectCategory,
+  type EffectDescription,
+} from './description';
+export { EQ_BANDS } from './tone-effects';
