@@ -1,0 +1,155 @@
+import { dequal } from 'dequal/lite';
+
+import { editProject } from '@/features/project/edit-project';
+import { selectProject } from '@/features/project/selectors';
+import {
+  selectCurrentInstrument,
+  selectCurrentTab,
+  selectCurrentTrack,
+} from '@/features/selection/selectors';
+import type { AppThunk, RootState } from '@/store/types';
+import type { PlaybackStatus } from '@polyrow/contracts';
+import {
+  addStepNote,
+  findInstrument,
+  removeStepNote,
+  setStepNotes,
+  snapNoteToKey,
+  type StepAddress,
+} from '@polyrow/project';
+
+import { findLivePosition } from '../live-position';
+import { isKit, isPlayedFromPads } from '../pads';
+import { selectCursorAddress, selectCursorStep, selectGestureId } from '../selectors';
+import { notePressed, noteReleased, type HeldNote } from '../tracker-slice';
+import { advanceCursor } from './cursor-commands';
+import { recordNoteEnd, recordNoteStart } from './live-recording';
+
+export interface NotePress {
+  note: number;
+  /** From a device that measures it. Otherwise the last volume entered is used. */
+  velocity?: number;
+  /** The playback status at the moment of the press. With null the note only sounds. */
+  status: PlaybackStatus | null;
+}
+
+type PressedNote = Pick<HeldNote, 'inputNote' | 'note' | 'trackId'>;
+
+function isStepHeld(state: RootState, address: StepAddress): boolean {
+  return state.tracker.heldNotes.some((held) => dequal(held.address, address));
+}
+
+function enterStepNote(pressed: PressedNote, measuredVelocity: number | undefined): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { note } = pressed;
+    const address = selectCursorAddress(state);
+    const step = selectCursorStep(state);
+    const isInChord = isStepHeld(state, address);
+    const isToggling = state.tracker.entry.isChordEntry || isKit(selectCurrentInstrument(state));
+    const attributes = step?.notes.length
+      ? { velocity: measuredVelocity ?? step.velocity }
+      : { velocity: measuredVelocity ?? state.tracker.lastVelocity, durationRows: null };
+
+    dispatch(notePressed({ ...pressed, address, liveTiming: null }));
+    const options = { gestureId: selectGestureId(getState()), location: address };
+    if (isToggling && step?.notes.includes(note)) {
+      dispatch(
+        editProject('Remove note', (project) => removeStepNote(project, address, note), options),
+      );
+      return;
+    }
+    dispatch(
+      editProject(
+        'Enter note',
+        (project) =>
+          isToggling || isInChord
+            ? addStepNote(project, address, note, attributes)
+            : setStepNotes(project, address, [note], attributes),
+        options,
+      ),
+    );
+  };
+}
+
+function enterLiveNote(pressed: PressedNote, velocity: number, status: PlaybackStatus): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { isRecordingQuantized } = state.settings;
+    const track = selectCurrentTrack(state);
+    const position = findLivePosition(selectProject(state), track, status, isRecordingQuantized);
+    if (position === null) {
+      dispatch(notePressed({ ...pressed, address: null, liveTiming: null }));
+      return;
+    }
+    const { address, delayValue, rowsUntilStart } = position;
+    const { rowsPerSecond } = status;
+    const startMs = performance.now() + (rowsUntilStart / rowsPerSecond) * 1000;
+    const timing = { startMs, rowsPerSecond };
+    const isLayered = isKit(selectCurrentInstrument(state)) || isStepHeld(state, address);
+
+    dispatch(notePressed({ ...pressed, address, liveTiming: timing }));
+    dispatch(
+      recordNoteStart(
+        { address, timing, gestureId: selectGestureId(getState()) },
+        { note: pressed.note, velocity, delayValue, isLayered },
+      ),
+    );
+  };
+}
+
+/**
+ * Sounds a note on the selected track, from any input device. While recording is armed, the note
+ * is also written: at the playhead while playing, and at the cursor while the grid shows.
+ */
+export function pressNote({ note: inputNote, velocity, status }: NotePress): AppThunk {
+  return (dispatch, getState, { audioEngine }) => {
+    dispatch(releaseNote(inputNote));
+    const state = getState();
+    const { lockedKey } = state.tracker.entry;
+    const isPitched = !isPlayedFromPads(selectCurrentInstrument(state));
+    const note = lockedKey && isPitched ? snapNoteToKey(inputNote, lockedKey) : inputNote;
+    const pressed = { inputNote, note, trackId: selectCurrentTrack(state).id };
+    const playedVelocity = velocity ?? state.tracker.lastVelocity;
+    audioEngine.startNote({ trackId: pressed.trackId, note, velocity: playedVelocity });
+
+    const isWriting = status !== null && state.playback.isRecordArmed;
+    if (isWriting && status.isPlaying) dispatch(enterLiveNote(pressed, playedVelocity, status));
+    else if (isWriting && selectCurrentTab(state) === 'pattern')
+      dispatch(enterStepNote(pressed, velocity));
+    else dispatch(notePressed({ ...pressed, address: null, liveTiming: null }));
+  };
+}
+
+function finishEntry({ address, liveTiming, trackId }: HeldNote): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { current: project } = state.project;
+    if (project === null || address === null || isStepHeld(state, address)) return;
+    if (liveTiming === null) {
+      const isAtCursor = dequal(address, selectCursorAddress(state));
+      if (isAtCursor && !state.tracker.entry.isChordEntry) dispatch(advanceCursor());
+      return;
+    }
+    const track = project.tracks.find(({ id }) => id === trackId);
+    if (!track || isPlayedFromPads(findInstrument(project, track.instrumentId))) return;
+    const step = { address, timing: liveTiming, gestureId: selectGestureId(state) };
+    dispatch(recordNoteEnd(step, state.settings.isRecordingQuantized));
+  };
+}
+
+/** Ends the note on the track where it started. The last note of a chord completes its step. */
+export function releaseNote(inputNote: number): AppThunk {
+  return (dispatch, getState, { audioEngine }) => {
+    const released = getState().tracker.heldNotes.find((held) => held.inputNote === inputNote);
+    if (released === undefined) return;
+    dispatch(noteReleased(inputNote));
+    const { note, trackId } = released;
+    // Under scale lock, two keys can hold one note.
+    const isStillHeld = getState().tracker.heldNotes.some(
+      (held) => held.note === note && held.trackId === trackId,
+    );
+    if (!isStillHeld) audioEngine.stopNote(trackId, note);
+    dispatch(finishEntry(released));
+  };
+}
