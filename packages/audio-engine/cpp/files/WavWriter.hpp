@@ -15,7 +15,7 @@ class WavWriter {
   WavWriter(const std::string& path, int sampleRate, int channelCount, WavEncoding encoding);
   ~WavWriter();
 
-  // right is ignored for mono. Returns false when the disk is full.
+  // right is ignored for mono. Returns false when the disk is full or the file would pass 4 GB.
   bool writeFrames(const float* left, const float* right, int frameCount);
   // Flushes and completes the header, also after a failed write. Returns the frames in the file.
   int64_t finishFile();
