@@ -24,7 +24,9 @@ int getBytesPerSample(WavEncoding encoding) {
 
 // The sizes are "unknown" until the file is finished, so that an interrupted file is readable.
 std::vector<uint8_t> createHeader(int sampleRate, int channelCount, WavEncoding encoding) {
+  constexpr size_t kMaxHeaderBytes = 46;
   std::vector<uint8_t> header;
+  header.reserve(kMaxHeaderBytes);
   const auto appendId = [&](std::string_view id) {
     for (const char character : id) header.push_back(character);
   };

@@ -1,5 +1,43 @@
 import type { HybridObject } from 'react-native-nitro-modules';
 
+export interface NativeAudioFileInfo {
+  frameCount: number;
+  sampleRate: number;
+  channelCount: number;
+}
+
+export interface NativeSampleLoop {
+  startFrame: number;
+  endFrame: number;
+  isPingPong: boolean;
+}
+
+export interface NativeConvertedAudio {
+  info: NativeAudioFileInfo;
+  isTruncated: boolean;
+  rootNote?: number;
+  loop?: NativeSampleLoop;
+  cueFrames: number[];
+}
+
+/** Paths are absolute. The work runs on Nitro's thread pool. */
 export interface SampleTools extends HybridObject<{ ios: 'c++'; android: 'c++' }> {
-  readonly blockFrameCount: number;
+  convertAudio(
+    conversionId: number,
+    sourcePath: string,
+    destinationPath: string,
+    maxSeconds: number,
+    onProgress: (fraction: number) => void,
+  ): Promise<NativeConvertedAudio>;
+  /** Does nothing when the conversion has ended. */
+  cancelConversion(conversionId: number): void;
+  /** Resolves to 32-bit floats: a minimum and a maximum for each bucket. */
+  readPeaks(
+    path: string,
+    startFrame: number,
+    endFrame: number,
+    bucketCount: number,
+  ): Promise<ArrayBuffer>;
+  detectTransients(path: string, sensitivity: number, maxCount: number): Promise<number[]>;
+  repairWav(path: string): Promise<NativeAudioFileInfo>;
 }

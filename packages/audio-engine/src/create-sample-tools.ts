@@ -1,0 +1,68 @@
+import { type AudioFileInfo, type SampleTools, ServiceError } from '@polyrow/contracts';
+import { LIMITS } from '@polyrow/project';
+
+import { convertNativeError } from './convert-native-error';
+import type {
+  NativeAudioFileInfo,
+  SampleTools as NativeSampleTools,
+} from './specs/SampleTools.nitro';
+
+function convertInfo({ frameCount, sampleRate, channelCount }: NativeAudioFileInfo): AudioFileInfo {
+  return { frameCount, sampleRate, channelCount: channelCount === 1 ? 1 : 2 };
+}
+
+function throwServiceError(error: unknown): never {
+  throw convertNativeError(error);
+}
+
+/** rootDirectory is the absolute file system path that storage paths are relative to. */
+export function createSampleTools(
+  hybridObject: NativeSampleTools,
+  rootDirectory: string,
+): SampleTools {
+  const resolvePath = (path: string) => `${rootDirectory}/${path}`;
+  let conversionCount = 0;
+
+  return {
+    async convertAudio(sourcePath, destinationPath, { onProgress, signal } = {}) {
+      if (signal?.aborted) throw new ServiceError('cancelled');
+      const conversionId = conversionCount++;
+      const cancelConversion = () => hybridObject.cancelConversion(conversionId);
+      signal?.addEventListener('abort', cancelConversion);
+      const { info, isTruncated, rootNote, loop, cueFrames } = await hybridObject
+        .convertAudio(
+          conversionId,
+          resolvePath(sourcePath),
+          resolvePath(destinationPath),
+          LIMITS.importSeconds,
+          (fraction) => onProgress?.(fraction),
+        )
+        .catch(throwServiceError)
+        .finally(() => signal?.removeEventListener('abort', cancelConversion));
+      return {
+        ...convertInfo(info),
+        isTruncated,
+        rootNote: rootNote ?? null,
+        loop: loop ? { ...loop } : null,
+        cueFrames: [...cueFrames],
+      };
+    },
+
+    async readPeaks(path, startFrame, endFrame, bucketCount) {
+      const buffer = await hybridObject
+        .readPeaks(resolvePath(path), startFrame, endFrame, bucketCount)
+        .catch(throwServiceError);
+      return new Float32Array(buffer);
+    },
+
+    detectTransients(path, sensitivity, maxCount) {
+      return hybridObject
+        .detectTransients(resolvePath(path), sensitivity, maxCount)
+        .catch(throwServiceError);
+    },
+
+    repairWav(path) {
+      return hybridObject.repairWav(resolvePath(path)).then(convertInfo, throwServiceError);
+    },
+  };
+}
