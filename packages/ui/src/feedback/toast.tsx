@@ -1,0 +1,114 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, motion, radii, sizes, spacing } from '@polyrow/theme';
+
+import { IconButton } from '../controls/icon-button';
+import { AppText } from '../foundation/app-text';
+import { triggerHaptic } from '../foundation/haptics';
+import { Icon } from '../foundation/icon';
+import { hasOpenSheet } from '../sheets/sheet-stack';
+import { NOTICE_TONES, type NoticeTone } from './notice-tones';
+
+export interface ToastContent {
+  tone: NoticeTone;
+  title: string;
+  detail?: string;
+}
+
+/** An info toast without `detail` is a small capsule that lets touches through. */
+export function presentToast({ tone, title, detail }: ToastContent): void {
+  const isBrief = tone === 'info' && !detail;
+  if (tone !== 'info') triggerHaptic(tone);
+  AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+  Toast.show({
+    type: isBrief ? 'brief' : 'full',
+    text1: title,
+    text2: detail,
+    props: { tone },
+    // A sheet's buttons are at the bottom of the screen.
+    position: isBrief || hasOpenSheet() ? 'top' : 'bottom',
+    visibilityTime: isBrief ? motion.briefToastMs : motion.toastMs,
+  });
+}
+
+type ToastProps = ToastConfigParams<{ tone?: NoticeTone }>;
+
+function BriefToast({ text1, isVisible }: ToastProps) {
+  return (
+    <View aria-hidden={!isVisible} style={[styles.capsule, styles.untouchable]}>
+      <AppText variant="label" isDense>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+function FullToast({ text1, text2, props, isVisible, hide }: ToastProps) {
+  const { color, icon } = NOTICE_TONES[props.tone ?? 'info'];
+  return (
+    <View aria-hidden={!isVisible} style={[styles.card, !isVisible && styles.untouchable]}>
+      <Icon name={icon} size={sizes.iconLarge} color={color} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{text1}</AppText>
+        {!!text2 && (
+          <AppText variant="caption" tone="muted">
+            {text2}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        iconSize={sizes.iconSmall}
+        label="Dismiss message"
+        color={colors.foregroundMuted}
+        onPress={hide}
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  brief: (props) => <BriefToast {...props} />,
+  full: (props) => <FullToast {...props} />,
+  // The library renders its default type before the first toast.
+  success: () => null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.header + sizes.transportBar + spacing.sm}
+      bottomOffset={insets.bottom + sizes.tabBar + spacing.md}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  capsule: {
+    maxWidth: '80%',
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    backgroundColor: colors.surfaceSelected,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outlineStrong,
+  },
+  card: {
+    width: '94%',
+    maxWidth: sizes.sheetMaxWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surfaceHigh,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outlineStrong,
+  },
+  texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+
+import { breakpoints } from '@polyrow/theme';
+
+/** `compact` is an upright phone, `short` a phone in landscape, `wide` a tablet or desktop. */
+export type LayoutClass = 'compact' | 'short' | 'wide';
+
+export function getLayoutClass(width: number, height: number): LayoutClass {
+  if (width > height && height < breakpoints.shortHeight) return 'short';
+  return width >= breakpoints.wideWidth ? 'wide' : 'compact';
+}
+
+export function useLayoutClass(): LayoutClass {
+  const { width, height } = useWindowDimensions();
+  return getLayoutClass(width, height);
+}

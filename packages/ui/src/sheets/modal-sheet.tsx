@@ -1,0 +1,156 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { use, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, motion, radii, sizes, spacing } from '@polyrow/theme';
+
+import { AppText } from '../foundation/app-text';
+import { timings } from '../foundation/timing';
+import { SheetContext } from './sheet-context';
+import { useSheetRegistration } from './sheet-stack';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Must set `isOpen` to false, unless the sheet is persistent. */
+  onClose: () => void;
+  title: string;
+  /** Right-aligned beside the title. */
+  detail?: string;
+}
+
+export interface ModalSheetProps extends SheetProps {
+  /**
+   * Mounted only while open, under `UiProvider`: contexts provided below that are not visible.
+   * Keep the state of a text field in a component inside the sheet, so that typing is synchronous.
+   */
+  children: ReactNode;
+  /** Ignores backdrop taps and drags. Back and Escape still call `onClose`. */
+  isPersistent?: boolean;
+}
+
+export function ModalSheet({ isOpen, ...sheetProps }: ModalSheetProps) {
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <OpenSheet {...sheetProps} />
+    </Portal>
+  );
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  detail,
+  children,
+  isPersistent = false,
+}: Omit<ModalSheetProps, 'isOpen'>) {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [hasOpened, setHasOpened] = useState(false);
+  const topInset = insets.top + spacing.md;
+  useSheetRegistration(onClose);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={() => onClose()}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View
+        entering={FadeIn.duration(motion.sheetMs)}
+        exiting={FadeOut.duration(motion.sheetMs)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          disabled={isPersistent}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <Animated.View exiting={SlideOutDown.duration(motion.sheetMs)} style={styles.layer}>
+        <SheetContext value={{ title, detail, hasOpened, onClose }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={timings.sheet}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            // Only the header drags the sheet, so that knobs and lists keep their own drags.
+            enableContentPanningGesture={false}
+            enablePanDownToClose={!isPersistent}
+            keyboardBlurBehavior="restore"
+            topInset={topInset}
+            maxDynamicContentSize={height - topInset}
+            onChange={() => setHasOpened(true)}
+            onClose={onClose}
+            style={{ marginHorizontal: Math.max(0, (width - sizes.sheetMaxWidth) / 2) }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetContext>
+      </Animated.View>
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHeader() {
+  const sheet = use(SheetContext);
+  return (
+    <View style={styles.header}>
+      <View style={styles.grabber} />
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+          {sheet?.title}
+        </AppText>
+        {!!sheet?.detail && (
+          <AppText variant="detail" tone="muted" numberOfLines={1} style={styles.detail}>
+            {sheet.detail}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    backgroundColor: colors.surfaceLow,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.outlineStrong,
+  },
+  header: { gap: 14, paddingTop: spacing.sm, paddingBottom: 14, paddingHorizontal: spacing.lg },
+  grabber: {
+    alignSelf: 'center',
+    width: 42,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.disabled,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { maxWidth: '55%' },
+  content: { gap: 10, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,12 @@
+import { createContext } from 'react';
+
+interface SheetContextValue {
+  title: string;
+  detail: string | undefined;
+  /** True once the entrance animation has ended. */
+  hasOpened: boolean;
+  onClose: () => void;
+}
+
+/** Null outside a sheet. */
+export const SheetContext = createContext<SheetContextValue | null>(null);
