@@ -9,16 +9,20 @@ export function getAdjustableProps(
   label: string,
   valueText: string,
   onAdjust: (direction: Direction) => void,
+  longPressAction?: { label: string; onPerform: () => void },
 ): ViewProps {
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: ADJUST_ACTIONS,
+    accessibilityActions: longPressAction
+      ? [...ADJUST_ACTIONS, { name: 'longpress', label: longPressAction.label }]
+      : ADJUST_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => {
       if (nativeEvent.actionName === 'increment') onAdjust(1);
       if (nativeEvent.actionName === 'decrement') onAdjust(-1);
+      if (nativeEvent.actionName === 'longpress') longPressAction?.onPerform();
     },
   };
 }

@@ -1,0 +1,45 @@
+import type { Point } from './point';
+
+// Each function takes and returns points in ascending x, with at most one point per x.
+
+/** Moves a point without letting it reach or pass a neighbour. */
+export function movePoint(
+  points: readonly Point[],
+  index: number,
+  target: Point,
+  xStep: number,
+): Point[] {
+  const minX = (points[index - 1]?.x ?? -Infinity) + xStep;
+  const maxX = (points[index + 1]?.x ?? Infinity) - xStep;
+  return points.map((point, pointIndex) => {
+    if (pointIndex !== index) return point;
+    return { x: minX > maxX ? point.x : Math.min(maxX, Math.max(minX, target.x)), y: target.y };
+  });
+}
+
+/** Continues a stroke from `start` to `end`, removing the points that it passes over. */
+export function drawSegment(points: readonly Point[], start: Point, end: Point): Point[] {
+  'worklet';
+  const minX = Math.min(start.x, end.x);
+  const maxX = Math.max(start.x, end.x);
+  const keptPoints = points.filter(({ x }) => x < minX || x > maxX);
+  const strokePoints = start.x === end.x ? [end] : [start, end];
+  return [...keptPoints, ...strokePoints].sort((first, second) => first.x - second.x);
+}
+
+/** Adds `point`, replacing one at the same x. */
+export function insertPoint(points: readonly Point[], point: Point): Point[] {
+  return drawSegment(points, point, point);
+}
+
+/** The drawn line: level before the first point and after the last, and stepped if requested. */
+export function tracePoints(points: readonly Point[], xMax: number, isStepped: boolean): Point[] {
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last) return [];
+  const corners = points.flatMap((point, index) => {
+    const previous = points[index - 1];
+    return isStepped && previous ? [{ x: point.x, y: previous.y }, point] : [point];
+  });
+  return [{ x: 0, y: first.y }, ...corners, { x: Math.max(xMax, last.x), y: last.y }];
+}
