@@ -1,5 +1,6 @@
 import type { SamplerState } from '../model';
 import { defineParameter, definePercent, type ParameterDefinition } from './definition';
+import { defineEnvelope, defineLfoRate } from './synths/common';
 
 export interface SamplerParameter extends ParameterDefinition {
   getValue(state: SamplerState): number;
@@ -21,6 +22,21 @@ function bindParameter<Key extends string>(
   };
 }
 
+function bindEnvelope(
+  field: 'ampEnvelope' | 'modEnvelope',
+  idPrefix: string,
+  labelPrefix: string,
+): SamplerParameter[] {
+  const [attack, decay, sustain, release] = defineEnvelope(idPrefix, labelPrefix, [0, 0, 1, 5]);
+  const getEnvelope = (state: SamplerState) => state[field];
+  return [
+    bindParameter(attack, getEnvelope, 'attackMs'),
+    bindParameter(decay, getEnvelope, 'decayMs'),
+    bindParameter(sustain, getEnvelope, 'sustainLevel'),
+    bindParameter(release, getEnvelope, 'releaseMs'),
+  ];
+}
+
 /** The sampler's automatable parameters, in the order of the native processor. */
 export const SAMPLER_PARAMETERS: readonly SamplerParameter[] = [
   bindParameter(
@@ -30,4 +46,20 @@ export const SAMPLER_PARAMETERS: readonly SamplerParameter[] = [
   ),
   bindParameter(definePercent('res', 'Resonance', 0), (state) => state.filter, 'res'),
   bindParameter(definePercent('morph', 'Morph', 0), (state) => state.filter, 'morph'),
+  ...bindEnvelope('ampEnvelope', 'amp', 'Amp'),
+  ...bindEnvelope('modEnvelope', 'mod', 'Mod'),
+  bindParameter(defineLfoRate('lfoRate', 'LFO rate', 2), (state) => state.lfo, 'rateHz'),
+  bindParameter(
+    defineParameter('bitDepth', 'Bit depth', [4, 24], 24, 'bits', 'stepped'),
+    (state) => state,
+    'bitDepth',
+  ),
+  {
+    ...defineParameter('rateHz', 'Sample rate', [4000, 48000], 48000, 'hz', 'exponential'),
+    getValue: (state) => state.rateHz,
+    // The schema stores whole hertz.
+    setValue: (state, value) => {
+      state.rateHz = Math.round(value);
+    },
+  },
 ];

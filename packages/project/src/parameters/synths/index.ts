@@ -1,5 +1,8 @@
 import type { SynthEngine } from '../../model';
 import type { ParameterDefinition } from '../definition';
+import { SUB_PARAMETERS } from './sub';
 
 /** Each list is in the order of the native processor's parameters. */
-export const SYNTH_PARAMETERS: Partial<Record<SynthEngine, readonly ParameterDefinition[]>> = {};
+export const SYNTH_PARAMETERS: Partial<Record<SynthEngine, readonly ParameterDefinition[]>> = {
+  sub: SUB_PARAMETERS,
+};

@@ -1,0 +1,47 @@
+import {
+  defineChoice,
+  defineParameter,
+  definePercent,
+  type ParameterDefinition,
+} from '../definition';
+import {
+  defineEnvelope,
+  defineLfoRate,
+  defineLfoShape,
+  defineLfoSync,
+  GLIDE_PARAMETER,
+  LEVEL_PARAMETER,
+  OSCILLATOR_WAVEFORMS,
+  VOICE_MODE_PARAMETER,
+} from './common';
+
+/** The defaults are the sound of a new project: a warm pluck that suits bass lines and chords. */
+export const SUB_PARAMETERS: readonly ParameterDefinition[] = [
+  defineChoice('osc1Wave', 'Osc 1 wave', OSCILLATOR_WAVEFORMS),
+  defineChoice('osc2Wave', 'Osc 2 wave', OSCILLATOR_WAVEFORMS),
+  defineParameter('osc2Pitch', 'Osc 2 pitch', [-24, 24], 0, 'semitones', 'stepped'),
+  defineParameter('detune', 'Detune', [0, 50], 7, 'cents'),
+  definePercent('oscMix', 'Osc mix', 0.35),
+  defineParameter('pulseWidth', 'Pulse width', [0.05, 0.95], 0.5, 'percent'),
+  defineChoice('subWave', 'Sub wave', ['Sine', 'Square']),
+  definePercent('subLevel', 'Sub level', 0),
+  definePercent('noiseLevel', 'Noise', 0),
+  defineChoice('filterType', 'Filter', ['Low-pass 12', 'Low-pass 24', 'Band-pass', 'High-pass']),
+  defineParameter('cutoff', 'Cutoff', [20, 20000], 1100, 'hz', 'exponential'),
+  definePercent('resonance', 'Resonance', 0.2),
+  definePercent('drive', 'Drive', 0),
+  defineParameter('filterEnvAmount', 'Filter env', [-96, 96], 32, 'semitones'),
+  definePercent('keyTracking', 'Key tracking', 0.5),
+  definePercent('velocityToCutoff', 'Velocity', 0.35),
+  ...defineEnvelope('filter', 'Filter', [0, 450, 0.15, 300]),
+  ...defineEnvelope('amp', 'Amp', [2, 700, 0.65, 140]),
+  defineLfoShape('lfoShape', 'LFO shape'),
+  defineLfoRate('lfoRate', 'LFO rate', 4),
+  defineLfoSync('lfoSync', 'LFO sync'),
+  defineChoice('lfoTarget', 'LFO target', ['Cutoff', 'Pitch', 'Pulse width', 'Volume', 'Pan']),
+  definePercent('lfoDepth', 'LFO depth', 0),
+  defineParameter('pitchEnvAmount', 'Pitch env', [-48, 48], 0, 'semitones'),
+  VOICE_MODE_PARAMETER,
+  GLIDE_PARAMETER,
+  LEVEL_PARAMETER,
+];
