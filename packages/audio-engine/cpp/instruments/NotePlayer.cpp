@@ -102,7 +102,8 @@ void NotePlayer::renderBlock(const BlockContext& transport, const VoiceSettings&
   channelGains_ = endGains;
   const auto [startLevel, endLevel] = renderAmplitude(settings.ampEnvelope, job);
   job.leftGain = RampSegment::createBetween(startGains.left * startLevel, endGains.left * endLevel);
-  job.rightGain = RampSegment::createBetween(startGains.right * startLevel, endGains.right * endLevel);
+  job.rightGain =
+      RampSegment::createBetween(startGains.right * startLevel, endGains.right * endLevel);
   job.filterState = &filterState_;
   job.destination = &destination;
   job.frameOffset = static_cast<int>(nextFrame_ - transport.frame);

@@ -8,7 +8,8 @@ namespace polyrow {
 namespace {
 
 void applyDrive(MixJob& job) {
-  const auto amount = RampSegment::createBetween(job.filterState->previousSettings.drive, job.output.filter.drive);
+  const auto amount =
+      RampSegment::createBetween(job.filterState->previousSettings.drive, job.output.filter.drive);
   if (amount.isConstantAt(0)) return;
   auto& [leftOverdrive, rightOverdrive] = job.filterState->overdrives;
   leftOverdrive.processBlock(job.output.signal.left.data(), amount);

@@ -2,8 +2,8 @@
 
 #include <array>
 
-#include "dsp/RampCursor.hpp"
 #include "dsp/Overdrive.hpp"
+#include "dsp/RampCursor.hpp"
 #include "instruments/Instrument.hpp"
 #include "instruments/Voice.hpp"
 

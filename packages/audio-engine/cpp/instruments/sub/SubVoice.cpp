@@ -70,9 +70,10 @@ SubVoice::Modulation SubVoice::applyLfo(const VoiceContext& context, VoiceOutput
 void SubVoice::renderSources(float cyclesPerFrame, float pulseWidth, float* output) {
   for (int index = 0; index < SubSettings::kOscillatorCount; ++index) {
     const auto& [waveform, frequencyRatio, level] = settings_.oscillators[index];
-    oscillators_[index].addBlock(
-        buffer_, waveform, convertToPhaseIncrement(cyclesPerFrame * frequencyRatio),
-        index == SubSettings::kSubOscillatorIndex ? 0.5f : pulseWidth, levels_[index].advanceTo(level));
+    oscillators_[index].addBlock(buffer_, waveform,
+                                 convertToPhaseIncrement(cyclesPerFrame * frequencyRatio),
+                                 index == SubSettings::kSubOscillatorIndex ? 0.5f : pulseWidth,
+                                 levels_[index].advanceTo(level));
   }
   const RampSegment noiseLevel = noiseLevel_.advanceTo(settings_.noiseLevel);
   if (!noiseLevel.isConstantAt(0)) noise_.addBlock(buffer_.getFrames(), noiseLevel);
