@@ -1,3 +1,11 @@
 import type { AppStartListening } from '@/store/types';
 
-export function startSettingsListeners(_startListening: AppStartListening): void {}
+import { settingsChanged } from './settings-slice';
+import { storeSettings } from './settings-storage';
+
+export function startSettingsListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: settingsChanged,
+    effect: (_action, { dispatch }) => dispatch(storeSettings()),
+  });
+}

@@ -1,3 +1,45 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { ErrorView, LoadingView, ScreenLayout, useLayoutClass } from '@polyrow/ui';
+
+import { BrowserHeader } from '../components/BrowserHeader';
+import { CreationButtons } from '../components/CreationButtons';
+import { ProjectGrid } from '../components/ProjectGrid';
+import { RecoverySheet } from '../components/RecoverySheet';
+import { loadLibrary } from '../index-commands';
+import { selectLibraryStatus } from '../selectors';
+
 export default function ProjectBrowserScreen() {
-  return null;
+  const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectLibraryStatus);
+  const isCompact = useLayoutClass() === 'compact';
+  const [query, setQuery] = useState<string | null>(null);
+
+  return (
+    <ScreenLayout
+      header={
+        <BrowserHeader
+          query={query}
+          onQueryChange={setQuery}
+          onOpenSettings={() => navigation.navigate('Settings')}
+          actions={!isCompact && <CreationButtons placement="header" />}
+        />
+      }
+      footer={isCompact && query === null && <CreationButtons placement="footer" />}
+    >
+      {status === 'loading' && <LoadingView label="Loading your projects" />}
+      {status === 'failed' && (
+        <ErrorView
+          title="Could not list your projects"
+          detail="Nothing was changed or removed."
+          onRetry={() => dispatch(loadLibrary())}
+        />
+      )}
+      {status === 'ready' && <ProjectGrid query={query} onSearch={() => setQuery('')} />}
+      <RecoverySheet />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,58 @@
+import { getProjectDirectory } from '@/features/project/project-paths';
+import type { ProjectChange } from '@/features/project/project-slice';
+import type { FileStorage } from '@polyrow/contracts';
+import type { Project } from '@polyrow/project';
+
+import { JournalWriter } from './journal-writer';
+import { replaceProjectFile } from './project-file';
+import { copyWithVersion, getVersionMs } from './project-version';
+import { serializeProject, validateChangedProject } from './serialize-project';
+import { createTaskQueue } from './task-queue';
+
+/** Journals and saves one open project. */
+export class ProjectWriter {
+  private readonly enqueueTask = createTaskQueue();
+  private readonly journal: JournalWriter;
+  private latestProject: Project;
+  private lastSavedProject: Project;
+
+  constructor(
+    private readonly fileStorage: FileStorage,
+    openedProject: Project,
+  ) {
+    this.journal = new JournalWriter(fileStorage, openedProject.id);
+    this.latestProject = openedProject;
+    this.lastSavedProject = openedProject;
+  }
+
+  get savedProject(): Project {
+    return this.lastSavedProject;
+  }
+
+  get hasUnsavedChanges(): boolean {
+    return this.latestProject !== this.lastSavedProject;
+  }
+
+  /** The change is part of the next save even when the journal write rejects. */
+  recordChange({ project, patches }: ProjectChange): Promise<void> {
+    const baseVersionMs = getVersionMs(this.latestProject);
+    // Versions must increase, also within one millisecond and when the clock is set back.
+    const versionMs = Math.max(Date.now(), baseVersionMs + 1);
+    this.latestProject = copyWithVersion(project, versionMs);
+    return this.journal.appendEntry({ baseVersionMs, versionMs, patches });
+  }
+
+  /** Saves every change recorded before the call. */
+  saveChanges(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (!this.hasUnsavedChanges) return;
+      const project = this.latestProject;
+      validateChangedProject(project, this.lastSavedProject);
+      await this.journal.recordSaveStart();
+      const directory = getProjectDirectory(project.id);
+      await replaceProjectFile(this.fileStorage, directory, serializeProject(project));
+      await this.journal.recordSaveEnd(getVersionMs(project));
+      this.lastSavedProject = project;
+    });
+  }
+}

@@ -1,0 +1,57 @@
+import { applyPatches, enablePatches } from 'immer';
+
+import { getProjectDirectory } from '@/features/project/project-paths';
+import type { FileStorage } from '@polyrow/contracts';
+import type { Project } from '@polyrow/project';
+
+import { replaceProjectFile } from './project-file';
+import { copyWithVersion, getVersionMs } from './project-version';
+import { clearJournal, readUnsavedEntries, type JournalEntry } from './recovery-files';
+import { serializeProject, validateChangedProject } from './serialize-project';
+
+enablePatches();
+
+export interface RecoveryResult {
+  project: Project;
+  /** Journal entries that could not be applied. */
+  lostEditCount: number;
+}
+
+/** The project after each entry, up to the first entry whose patches do not apply. */
+function replayEntries(savedProject: Project, entries: JournalEntry[]): Project[] {
+  const versions: Project[] = [];
+  let project = savedProject;
+  for (const { patches, versionMs } of entries) {
+    try {
+      project = copyWithVersion(applyPatches(project, patches), versionMs);
+    } catch {
+      break;
+    }
+    versions.push(project);
+  }
+  return versions;
+}
+
+function isValidVersion(version: Project, savedProject: Project): boolean {
+  try {
+    validateChangedProject(version, savedProject);
+    return version.id === savedProject.id;
+  } catch {
+    return false;
+  }
+}
+
+/** Saves the newest valid version that the journal leads to, then clears the journal. */
+export async function recoverProject(
+  fileStorage: FileStorage,
+  savedProject: Project,
+): Promise<RecoveryResult> {
+  const { id } = savedProject;
+  const entries = await readUnsavedEntries(fileStorage, id, getVersionMs(savedProject));
+  const versions = replayEntries(savedProject, entries);
+  const index = versions.findLastIndex((version) => isValidVersion(version, savedProject));
+  const project = versions[index] ?? savedProject;
+  await replaceProjectFile(fileStorage, getProjectDirectory(id), serializeProject(project));
+  await clearJournal(fileStorage, id);
+  return { project, lostEditCount: entries.length - (index + 1) };
+}
