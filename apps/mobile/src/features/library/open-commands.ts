@@ -3,7 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { getVersionMs } from '@/features/persistence/storage/project-version';
 import { recoverProject } from '@/features/persistence/storage/recover-project';
-import { clearJournal, readUnsavedEntries } from '@/features/persistence/storage/recovery-files';
+import {
+  deleteRecoveryFiles,
+  readUnsavedEntries,
+} from '@/features/persistence/storage/recovery-files';
 import { SAMPLES_DIRECTORY_NAME } from '@/features/project/project-paths';
 import { projectOpened } from '@/features/project/project-slice';
 import { selectIsProjectOpen } from '@/features/project/selectors';
@@ -116,7 +119,7 @@ export function openWithoutUnsavedEdits(projectId: string): OpenThunk {
     'Could not open the project',
     async (dispatch, _getState, { fileStorage }) => {
       const project = await dispatch(loadListedProject(projectId));
-      await clearJournal(fileStorage, projectId);
+      await deleteRecoveryFiles(fileStorage, projectId);
       await dispatch(indexSavedProject(project));
       return project;
     },

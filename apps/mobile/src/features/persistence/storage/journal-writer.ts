@@ -2,7 +2,7 @@ import type { FileStorage } from '@polyrow/contracts';
 
 import {
   appendJournalEntries,
-  clearJournal,
+  deleteRecoveryFiles,
   writeRecoveryRecord,
   type JournalEntry,
 } from './recovery-files';
@@ -20,15 +20,19 @@ export class JournalWriter {
     private readonly projectId: string,
   ) {}
 
-  /** After a rejection the entry stays in memory and is written with the next one. */
+  /** After a rejection the entry stays in memory and is written with the next one or before a save. */
   appendEntry(entry: JournalEntry): Promise<void> {
     this.unwrittenEntries.push(entry);
     this.latestVersionMs = entry.versionMs;
     return this.enqueueTask(() => this.writeEntries());
   }
 
+  /** Also retries unwritten entries, since the disk may have room for them but not for a save. */
   recordSaveStart(): Promise<void> {
-    return this.enqueueTask(() => this.writeDirtyRecord());
+    return this.enqueueTask(async () => {
+      await this.writeDirtyRecord();
+      await this.writeEntries();
+    });
   }
 
   /** Keeps the journal when an edit arrived during the save. */
@@ -37,7 +41,8 @@ export class JournalWriter {
       this.dropEntriesThrough(savedVersionMs);
       if (this.latestVersionMs > savedVersionMs) return;
       this.isRecordDirty = false;
-      await clearJournal(this.fileStorage, this.projectId);
+      await deleteRecoveryFiles(this.fileStorage, this.projectId);
+      await writeRecoveryRecord(this.fileStorage, this.projectId, { isDirty: false });
     });
   }
 

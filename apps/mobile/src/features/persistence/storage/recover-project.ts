@@ -6,7 +6,7 @@ import type { Project } from '@polyrow/project';
 
 import { replaceProjectFile } from './project-file';
 import { copyWithVersion, getVersionMs } from './project-version';
-import { clearJournal, readUnsavedEntries, type JournalEntry } from './recovery-files';
+import { deleteRecoveryFiles, readUnsavedEntries, type JournalEntry } from './recovery-files';
 import { serializeProject, validateChangedProject } from './serialize-project';
 
 enablePatches();
@@ -52,6 +52,6 @@ export async function recoverProject(
   const index = versions.findLastIndex((version) => isValidVersion(version, savedProject));
   const project = versions[index] ?? savedProject;
   await replaceProjectFile(fileStorage, getProjectDirectory(id), serializeProject(project));
-  await clearJournal(fileStorage, id);
+  await deleteRecoveryFiles(fileStorage, id);
   return { project, lostEditCount: entries.length - (index + 1) };
 }

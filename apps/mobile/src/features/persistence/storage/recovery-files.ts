@@ -68,9 +68,13 @@ export function appendJournalEntries(
   return fileStorage.appendText(getJournalPath(projectId), text);
 }
 
-export async function clearJournal(fileStorage: FileStorage, projectId: string): Promise<void> {
+/** Only deletes, so it also works on a full disk. */
+export async function deleteRecoveryFiles(
+  fileStorage: FileStorage,
+  projectId: string,
+): Promise<void> {
   await fileStorage.deleteEntry(getJournalPath(projectId));
-  await writeRecoveryRecord(fileStorage, projectId, { isDirty: false });
+  await fileStorage.deleteEntry(getRecordPath(projectId));
 }
 
 /**
