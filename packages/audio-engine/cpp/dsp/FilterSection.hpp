@@ -22,6 +22,19 @@ struct FilterSection {
   bool operator==(const FilterSection&) const = default;
   bool isIdentity() const { return inputGain == 1 && bandGain == 0 && lowGain == 0; }
 
+  FilterSection scaleGain(float gain) const {
+    return {warpedFrequency, damping, gain * inputGain, gain * bandGain, gain * lowGain};
+  }
+
+  FilterSection interpolateTo(const FilterSection& target, float fraction) const {
+    const auto interpolate = [&](float FilterSection::*field) {
+      return (1 - fraction) * this->*field + fraction * target.*field;
+    };
+    return {interpolate(&FilterSection::warpedFrequency), interpolate(&FilterSection::damping),
+            interpolate(&FilterSection::inputGain), interpolate(&FilterSection::bandGain),
+            interpolate(&FilterSection::lowGain)};
+  }
+
   // Keeps the poles, so that a cascade can fade the section in or out.
   FilterSection blendWithIdentity(float weight) const {
     return {warpedFrequency, damping, 1 + weight * (inputGain - 1), weight * bandGain,

@@ -41,19 +41,48 @@ inline float computeRetention(float timeConstantMs, float sampleRate,
   return computeExp(-1000 * stepFrames / (timeConstantMs * sampleRate));
 }
 
+inline float smoothToward(float value, float target, float retention) {
+  return value * retention + target * (1 - retention);
+}
+
 // Rises toward its input with the attack time, and falls with the release time. The release stage
 // comes first and bridges the gaps between peaks, so a steady tone settles at its peak level.
 class PeakFollower {
  public:
   float followInput(float input, float attackRetention, float releaseRetention) {
-    peak_ = std::max(input, peak_ * releaseRetention + input * (1 - releaseRetention));
-    value_ = value_ * attackRetention + peak_ * (1 - attackRetention);
+    peak_ = std::max(input, smoothToward(peak_, input, releaseRetention));
+    value_ = smoothToward(value_, peak_, attackRetention);
     return value_;
   }
 
  private:
   float peak_ = 0;
   float value_ = 0;
+};
+
+// Half a period of 40 Hz: holding a peak this long gives a level without ripple.
+constexpr float kPeakHoldMs = 12.5f;
+
+// Jumps to each peak of the group levels, holds it, and then falls quickly.
+class PeakHold {
+ public:
+  float followLevelDb(float levelDb, float groupsPerMs) {
+    constexpr float kRestartMarginDb = 0.5f;
+    constexpr float kFallDbPerMs = 1;
+    if (levelDb > heldDb_ - kRestartMarginDb) {
+      remainingGroups_ = kPeakHoldMs * groupsPerMs;
+    } else if (remainingGroups_ > 0) {
+      remainingGroups_ -= 1;
+    } else {
+      heldDb_ -= kFallDbPerMs / groupsPerMs;
+    }
+    heldDb_ = std::max(heldDb_, levelDb);
+    return heldDb_;
+  }
+
+ private:
+  float heldDb_ = kLevelFloorDb;
+  float remainingGroups_ = 0;
 };
 
 // Applies one gain per group, reaching each at the group's last frame.

@@ -8,7 +8,11 @@ namespace polyrow {
 namespace {
 
 EffectDescriptor findDescriptor(std::string_view type) {
-  const std::array descriptors = {describeCompressor(), describeDelay(), describeLimiter()};
+  const std::array descriptors = {
+      describeAmbientReverb(), describeChorus(), describeCompressor(),        describeDelay(),
+      describeFilterEffect(),  describeGate(),   describeGranular(),          describeLimiter(),
+      describeLoFi(),          describePhaser(), describeProgramEq(),         describeSaturation(),
+      describeSpace(),         describeTape(),   describeTransientDesigner(), describeVinyl()};
   for (const EffectDescriptor& descriptor : descriptors) {
     if (descriptor.type == type) return descriptor;
   }

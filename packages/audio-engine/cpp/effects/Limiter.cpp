@@ -10,8 +10,6 @@ enum Parameter { kInputGain, kCeiling, kRelease };
 constexpr std::string_view kParameterIds[] = {"gain", "ceiling", "release"};
 
 constexpr int kLookAheadFrames = 64;
-// Half a period of 40 Hz, so that the gain stays level between the peaks of a bass note.
-constexpr float kHoldMs = 12.5f;
 constexpr float kHoldRestartFraction = 0.95f;
 constexpr float kNegligibleReduction = 1e-5f;
 
@@ -49,7 +47,7 @@ class Limiter final : public SmoothedEffect {
 
   int getLatencyFrames() const override { return kLookAheadFrames - 1; }
   int getTailFrames() const override {
-    return isLimiting() ? convertMsToWholeFrames(kHoldMs + 12 * getTarget(kRelease))
+    return isLimiting() ? convertMsToWholeFrames(kPeakHoldMs + 12 * getTarget(kRelease))
                         : kLookAheadFrames;
   }
   float getGainReductionDb() const override {
@@ -82,7 +80,7 @@ class Limiter final : public SmoothedEffect {
   }
 
   void applyHoldAndRelease(MonoBlock& reductions) {
-    const int holdFrames = convertMsToWholeFrames(kHoldMs);
+    const int holdFrames = convertMsToWholeFrames(kPeakHoldMs);
     float reduction = state_.reduction;
     for (float& required : reductions) {
       if (required > kHoldRestartFraction * reduction) {
