@@ -1,3 +1,4 @@
+export * from '../../presets/effects';
 export * from './catalog';
 export {
   EFFECT_CATEGORIES,
@@ -6,4 +7,7 @@ export {
   type EffectCategory,
   type EffectDescription,
 } from './description';
-export { EQ_BANDS } from './tone-effects';
+export type { FrequencyResponse } from './filter-sections';
+export * from './frequency-responses';
+export { EQ_BANDS, EQ_HIGH_CUT, EQ_LOW_CUT } from './tone-effects';
+export * from './transfer-curves';

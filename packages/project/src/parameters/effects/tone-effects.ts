@@ -41,6 +41,11 @@ export const EQ_BANDS = [
   },
 ] as const;
 
+/** Off at its minimum. */
+export const EQ_LOW_CUT = defineFrequency('lowCut', 'Low cut', [10, 1000], 10);
+/** Off at its maximum. */
+export const EQ_HIGH_CUT = defineFrequency('highCut', 'High cut', [1000, 22000], 22000);
+
 export const PROGRAM_EQ: EffectDescription = {
   name: 'Program EQ',
   shortName: 'EQ',
@@ -49,8 +54,8 @@ export const PROGRAM_EQ: EffectDescription = {
   parameters: [
     ...EQ_BANDS.flatMap(({ frequency, gain, width }) => [frequency, gain, width]),
     ...EQ_BANDS.flatMap(({ shape }) => shape ?? []),
-    defineFrequency('lowCut', 'Low cut', [10, 1000], 10),
-    defineFrequency('highCut', 'High cut', [1000, 22000], 22000),
+    EQ_LOW_CUT,
+    EQ_HIGH_CUT,
     OUTPUT_PARAMETER,
   ],
 };
