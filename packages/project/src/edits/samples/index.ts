@@ -1,1 +1,6 @@
-export {};
+export * from './load-samples';
+export * from './project-samples';
+export * from './sampler-access';
+export * from './slices';
+export * from './slices-to-pattern';
+export * from './zones';
