@@ -1,10 +1,30 @@
-import { useState } from 'react';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { OperationSheet } from '@/features/library/components/OperationSheet';
+import { initializeLibrary } from '@/features/library/initialize-library';
+import { useNoticeToasts } from '@/features/notices/hooks/useNoticeToasts';
 import { PlaybackProvider } from '@/features/playback/provider';
+import { loadUserPresets } from '@/features/presets/preset-commands';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createAppStore } from '@/store/create-store';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Services } from '@polyrow/contracts';
+import { colors } from '@polyrow/theme';
+import { setHapticsEnabled, UiProvider, useAppFonts } from '@polyrow/ui';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.primary },
+};
+
+void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   services: Services;
@@ -12,11 +32,43 @@ interface AppProps {
 
 export function App({ services }: AppProps) {
   const [store] = useState(() => createAppStore(services));
+  const areFontsLoaded = useAppFonts();
+  if (!areFontsLoaded) return null;
+
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <PlaybackProvider />
+        <PlaybackProvider>
+          <SafeAreaProvider>
+            <StatusBar style="light" />
+            <AppEffects />
+            <ScreenErrorBoundary>
+              <NavigationContainer
+                theme={NAVIGATION_THEME}
+                documentTitle={{ enabled: false }}
+                onReady={SplashScreen.hide}
+              >
+                <UiProvider hardwareKeys={services.hardwareKeys}>
+                  <RootNavigator />
+                  <OperationSheet />
+                </UiProvider>
+              </NavigationContainer>
+            </ScreenErrorBoundary>
+          </SafeAreaProvider>
+        </PlaybackProvider>
       </Provider>
     </ServicesContext>
   );
+}
+
+function AppEffects() {
+  const dispatch = useAppDispatch();
+  const isHapticsEnabled = useAppSelector((state) => state.settings.isHapticsEnabled);
+  useNoticeToasts();
+  useEffect(() => setHapticsEnabled(isHapticsEnabled), [isHapticsEnabled]);
+  useEffect(() => {
+    void dispatch(initializeLibrary());
+    void dispatch(loadUserPresets());
+  }, [dispatch]);
+  return null;
 }

@@ -1,9 +1,11 @@
+import { selectPatterns, selectProject } from '@/features/project/selectors';
 import { patternSelected } from '@/features/selection/selection-slice';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
 import type { PlaybackSource } from '@polyrow/contracts';
+import { getPlayedSections } from '@polyrow/project';
 
-import { playModeChanged } from './playback-slice';
+import { playModeChanged, type PlayMode } from './playback-slice';
 
 const COUNT_IN_BEATS = 4;
 
@@ -49,6 +51,31 @@ export function openPattern(patternId: string): AppThunk {
     if (!isPlaying || playMode !== 'pattern') return;
     audioEngine.setCue(
       patternId === playingPatternId ? null : { kind: 'pattern', patternId, boundary: 'pattern' },
+    );
+  };
+}
+
+export function openAdjacentPattern(offset: 1 | -1): AppThunk {
+  return (dispatch, getState) => {
+    const patterns = selectPatterns(getState());
+    const pattern = patterns[patterns.indexOf(selectCurrentPattern(getState())) + offset];
+    if (pattern) dispatch(openPattern(pattern.id));
+  };
+}
+
+/** During playback, the other mode takes over when the playing pattern ends. */
+export function switchPlayMode(mode: PlayMode): AppThunk {
+  return (dispatch, getState, { audioEngine }) => {
+    const state = getState();
+    dispatch(playModeChanged(mode));
+    if (!state.playback.isPlaying || mode === state.playback.playMode) return;
+    const patternId = selectCurrentPattern(state).id;
+    const sections = getPlayedSections(selectProject(state));
+    const section = sections.find((candidate) => candidate.patternId === patternId) ?? sections[0];
+    audioEngine.setCue(
+      mode === 'song' && section
+        ? { kind: 'section', sectionId: section.id, boundary: 'pattern' }
+        : { kind: 'pattern', patternId, boundary: 'pattern' },
     );
   };
 }

@@ -22,6 +22,8 @@ export interface HistoryEntry {
 
 export interface ProjectState {
   current: Project | null;
+  /** What screens and sheets still read while they unmount after the project has closed. */
+  lastClosed: Project | null;
   undoStack: HistoryEntry[];
   redoStack: HistoryEntry[];
 }
@@ -40,7 +42,12 @@ export const projectEdited = createAction<HistoryChange>('project/edited');
 export const editUndone = createAction<HistoryChange>('project/editUndone');
 export const editRedone = createAction<HistoryChange>('project/editRedone');
 
-const initialState: ProjectState = { current: null, undoStack: [], redoStack: [] };
+const initialState: ProjectState = {
+  current: null,
+  lastClosed: null,
+  undoStack: [],
+  redoStack: [],
+};
 
 function appendEntry(undoStack: HistoryEntry[], entry: HistoryEntry): HistoryEntry[] {
   const previous = undoStack[undoStack.length - 1];
@@ -59,14 +66,20 @@ function appendEntry(undoStack: HistoryEntry[], entry: HistoryEntry): HistoryEnt
 function reduceProjectState(state = initialState, action: UnknownAction): ProjectState {
   if (projectOpened.match(action))
     return { ...initialState, current: freeze(action.payload, true) };
-  if (projectClosed.match(action)) return initialState;
+  if (projectClosed.match(action)) return { ...initialState, lastClosed: state.current };
   if (projectEdited.match(action)) {
     const { project, entry } = action.payload;
-    return { current: project, undoStack: appendEntry(state.undoStack, entry), redoStack: [] };
+    return {
+      ...state,
+      current: project,
+      undoStack: appendEntry(state.undoStack, entry),
+      redoStack: [],
+    };
   }
   if (editUndone.match(action)) {
     const { project, entry } = action.payload;
     return {
+      ...state,
       current: project,
       undoStack: state.undoStack.slice(0, -1),
       redoStack: [...state.redoStack, entry],
@@ -75,6 +88,7 @@ function reduceProjectState(state = initialState, action: UnknownAction): Projec
   if (editRedone.match(action)) {
     const { project, entry } = action.payload;
     return {
+      ...state,
       current: project,
       undoStack: [...state.undoStack, entry],
       redoStack: state.redoStack.slice(0, -1),

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { selectPatterns } from '@/features/project/selectors';
+import { useAppSelector } from '@/store/hooks';
+import { formatListNumber } from '@polyrow/project';
+import { AppText, LabelButton, ListCard, ListItem, SearchField } from '@polyrow/ui';
+
+const PAGE_SIZE = 24;
+
+interface PatternListProps {
+  selectedPatternId: string | null;
+  onSelect: (patternId: string) => void;
+}
+
+/** Shows one page at a time, so that a sheet opens as fast with 256 patterns as with 24. */
+export function PatternList({ selectedPatternId, onSelect }: PatternListProps) {
+  const patterns = useAppSelector(selectPatterns);
+  const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const matches = patterns
+    .map((pattern, index) => ({ pattern, number: formatListNumber(index) }))
+    .filter(({ pattern, number }) =>
+      `${number} ${pattern.name}`.toLowerCase().includes(query.trim().toLowerCase()),
+    );
+
+  return (
+    <>
+      {patterns.length > PAGE_SIZE && (
+        <SearchField label="Search by name or number" value={query} onChangeText={setQuery} />
+      )}
+      {matches.length === 0 ? (
+        <AppText variant="detail" tone="muted">
+          No pattern matches this search.
+        </AppText>
+      ) : (
+        <ListCard>
+          {matches.slice(0, visibleCount).map(({ pattern, number }) => (
+            <ListItem
+              key={pattern.id}
+              title={pattern.name}
+              accessibilityLabel={`${number} ${pattern.name}`}
+              leading={
+                <AppText variant="transport" tone="subtle">
+                  {number}
+                </AppText>
+              }
+              valueText={`${pattern.rows} rows`}
+              isChecked={pattern.id === selectedPatternId}
+              onPress={() => onSelect(pattern.id)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {matches.length > visibleCount && (
+        <LabelButton
+          label="Show more"
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

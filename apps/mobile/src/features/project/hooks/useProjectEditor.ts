@@ -1,0 +1,34 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useRef } from 'react';
+
+import { useAppDispatch } from '@/store/hooks';
+import type { Project } from '@polyrow/project';
+import type { ChangeBoundaryProps } from '@polyrow/ui';
+
+import { editProject } from '../edit-project';
+
+interface ProjectEditor {
+  /** Returns false when the edit is refused. */
+  applyEdit: (label: string, edit: (project: Project) => void) => boolean;
+  /** Spread on a knob, slider or stepper: the edits of one gesture become one undo step. */
+  gestureProps: Required<ChangeBoundaryProps>;
+  getGestureId: () => string | undefined;
+}
+
+export function useProjectEditor(): ProjectEditor {
+  const dispatch = useAppDispatch();
+  const gestureId = useRef<string>(undefined);
+  return {
+    applyEdit: (label, edit) =>
+      dispatch(editProject(label, edit, { gestureId: gestureId.current })),
+    gestureProps: {
+      onChangeStart: () => {
+        gestureId.current = nanoid();
+      },
+      onChangeEnd: () => {
+        gestureId.current = undefined;
+      },
+    },
+    getGestureId: () => gestureId.current,
+  };
+}

@@ -1,0 +1,27 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import { colors } from '@polyrow/theme';
+
+export type RootRoutes = {
+  ProjectBrowser: undefined;
+  Settings: undefined;
+  Workspace: undefined;
+};
+
+/** The pages of an open project, shown between its transport and its tab bar. */
+export type WorkspaceRoutes = {
+  Tabs: undefined;
+  /** Shows the selected track. paramPath selects one of its automation lanes. */
+  TrackSettings: { paramPath: string } | undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes, WorkspaceRoutes {}
+  }
+}
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};
