@@ -2,6 +2,7 @@ const expoPreset = require('jest-expo/ios/jest-preset');
 
 const [transformAllowList, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' };
+const audioAssetTransform = { '\\.wav$': '<rootDir>/test/support/asset-path-transformer.js' };
 
 module.exports = {
   testTimeout: 60000,
@@ -12,6 +13,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper,
+      transform: { ...audioAssetTransform, '\\.[jt]sx?$': 'babel-jest' },
     },
     // *.test.tsx: the React Native test environment.
     {
@@ -19,6 +21,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       moduleNameMapper,
+      transform: audioAssetTransform,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup-app-tests.ts'],

@@ -1,0 +1,38 @@
+import { createBirpc } from 'birpc';
+import type { WebSocket } from 'ws';
+
+import { decodeMessage, encodeMessage } from '../rpc/codec';
+import type { HostFunctions, PageFunctions } from '../rpc/protocol';
+import { createNodeServices } from '../node-services';
+import { startAudioStream } from './audio-stream';
+import { createCallDispatcher } from './call-dispatcher';
+
+/** Serves one page with its own engine until the socket closes. */
+export function startSession(socket: WebSocket, rootDirectory: string): void {
+  const services = createNodeServices(rootDirectory);
+  const { cancelAllCalls, ...dispatcher } = createCallDispatcher(services, (callId, value) =>
+    page.invokeCallback(callId, value),
+  );
+
+  const hostFunctions: HostFunctions = {
+    ...dispatcher,
+    setSimulatedStates(states) {
+      services.fileStorage.setDiskFull(states.isDiskFull);
+    },
+  };
+  const page = createBirpc<PageFunctions, HostFunctions>(hostFunctions, {
+    post: (message) => socket.send(message),
+    on: (listener) => socket.on('message', listener),
+    serialize: encodeMessage,
+    deserialize: decodeMessage,
+    eventNames: ['invokeCallback', 'playFrames'],
+  });
+  const stopAudioStream = startAudioStream(services.audioEngine, page.playFrames);
+
+  socket.on('error', (error) => console.error(`Preview connection failed: ${error.message}`));
+  socket.on('close', () => {
+    stopAudioStream();
+    cancelAllCalls();
+    services.audioEngine.dispose();
+  });
+}

@@ -1,0 +1,106 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createSampleTools } from '@polyrow/audio-engine/src/create-sample-tools';
+import {
+  ServiceError,
+  type AudioEngine,
+  type ExtractAudio,
+  type HardwareKeyEvent,
+  type Services,
+} from '@polyrow/contracts';
+
+import { createEventSource } from '../../dev/fakes/event-source';
+import {
+  createSilentAudioEngine,
+  type SilentAudioEngine,
+} from '../../dev/fakes/silent-audio-engine';
+import { loadHybridObject } from '../../dev/node-host';
+import { replaceFile } from '../../dev/storage/file-helpers';
+import { createNodeFileStorage, type NodeFileStorage } from '../../dev/storage/node-file-storage';
+import {
+  createScriptedFilePicker,
+  createScriptedFileSharing,
+  type ScriptedFilePicker,
+  type ScriptedFileSharing,
+} from './scripted-file-exchange';
+
+export interface TestServices<Engine extends AudioEngine = SilentAudioEngine> extends Services {
+  rootDirectory: string;
+  audioEngine: Engine;
+  /** Rejects with "unreadableAudio" until a test gives it an implementation. */
+  extractAudio: jest.MockedFunction<ExtractAudio>;
+  filePicker: ScriptedFilePicker;
+  fileSharing: ScriptedFileSharing;
+  fileStorage: NodeFileStorage;
+  hardwareKeys: Services['hardwareKeys'] & {
+    /** Sends one event: by default a key going down, without modifiers. */
+    sendKey(code: string, details?: Partial<HardwareKeyEvent>): void;
+  };
+}
+
+interface TestServicesOptions {
+  /** The directory of earlier services, to simulate a relaunch. The default is a new one. */
+  rootDirectory?: string;
+}
+
+const cleanupTasks: (() => void)[] = [];
+
+afterAll(() => {
+  for (const task of cleanupTasks.splice(0).reverse()) task();
+});
+
+/** Creates a directory that is deleted after the test file has run. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'polyrow-test-'));
+  cleanupTasks.push(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+function createTestFileStorage(rootDirectory: string): NodeFileStorage {
+  const storage: NodeFileStorage = {
+    ...createNodeFileStorage(rootDirectory),
+    // asset-path-transformer.js makes the path of an audio file the value of its import.
+    copyAsset: (assetModule, destinationPath) =>
+      replaceFile(storage, destinationPath, readFileSync(String(assetModule))),
+  };
+  return storage;
+}
+
+function createScriptedHardwareKeys(): TestServices['hardwareKeys'] {
+  const keyEvents = createEventSource<HardwareKeyEvent>();
+  return {
+    subscribeToKeys: keyEvents.addListener,
+    sendKey: (code, details) =>
+      keyEvents.emitEvent({
+        code,
+        character: null,
+        isDown: true,
+        isRepeat: false,
+        hasShift: false,
+        hasAlt: false,
+        hasCommand: false,
+        ...details,
+      }),
+  };
+}
+
+/** Real files and sample tools, the silent engine, and pickers that the test scripts. */
+export function createTestServices({
+  rootDirectory = createTemporaryDirectory(),
+}: TestServicesOptions = {}): TestServices {
+  const fileStorage = createTestFileStorage(rootDirectory);
+  return {
+    rootDirectory,
+    audioEngine: createSilentAudioEngine(fileStorage),
+    extractAudio: jest.fn<ReturnType<ExtractAudio>, Parameters<ExtractAudio>>(() =>
+      Promise.reject(new ServiceError('unreadableAudio')),
+    ),
+    filePicker: createScriptedFilePicker(fileStorage),
+    fileSharing: createScriptedFileSharing(fileStorage),
+    fileStorage,
+    hardwareKeys: createScriptedHardwareKeys(),
+    sampleTools: createSampleTools(loadHybridObject('SampleTools'), rootDirectory),
+  };
+}
