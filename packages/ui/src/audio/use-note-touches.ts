@@ -9,6 +9,7 @@ import { motion } from '@polyrow/theme';
 import { triggerHaptic } from '../foundation/haptics';
 
 const SLIDE_TOLERANCE = 200;
+const UNREACHABLE_DURATION_MS = 3_600_000;
 const ACTIVATION_HOLD_MS = 250;
 
 export interface NoteTouchHandlers {
@@ -44,7 +45,8 @@ export function useNoteTouches(label: string, handlers: NoteTouchHandlers) {
 
   const gesture = Gesture.LongPress()
     .withTestId(`note-${label}`)
-    .minDuration(motion.longPressMs)
+    // Activation cancels the gestures of overlapping keys, so it happens only when needed.
+    .minDuration(onLongPress ? motion.longPressMs : UNREACHABLE_DURATION_MS)
     .maxDistance(SLIDE_TOLERANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(() => {

@@ -92,7 +92,7 @@ export function useValueDrag(
 
   const reset = Gesture.Tap()
     .withTestId(`${testID}-reset`)
-    .enabled(!isDisabled && defaultValue !== undefined)
+    .enabled(!isDisabled)
     .numberOfTaps(2)
     .maxDelay(250)
     .onStart(() => {
@@ -107,6 +107,8 @@ export function useValueDrag(
     .onStart((event) => {
       scheduleOnRN(commitValue, (event.x - (trackStart ?? 0)) / travel);
     });
+
+  const taps = defaultValue === undefined ? tap : Gesture.Exclusive(reset, tap);
 
   const longPress = Gesture.LongPress()
     .withTestId(`${testID}-long-press`)
@@ -127,7 +129,7 @@ export function useValueDrag(
   return {
     position,
     detectorProps: {
-      gesture: Gesture.Race(drag, longPress, Gesture.Exclusive(reset, tap)),
+      gesture: Gesture.Race(drag, longPress, taps),
       touchAction: axis === 'x' ? ('pan-y' as const) : ('pan-x' as const),
     },
     viewProps: { ...adjustableProps, 'aria-disabled': isDisabled, testID: props.testID },

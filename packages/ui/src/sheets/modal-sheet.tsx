@@ -53,13 +53,14 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [hasOpened, setHasOpened] = useState(false);
-  const topInset = insets.top + spacing.md;
-  useSheetRegistration(onClose);
+  const topInset = insets.top + spacing.xxl;
+  const isTopmost = useSheetRegistration(onClose);
 
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isTopmost}
+      importantForAccessibility={isTopmost ? 'auto' : 'no-hide-descendants'}
       aria-label={title}
       onAccessibilityEscape={() => onClose()}
       style={StyleSheet.absoluteFill}
@@ -67,6 +68,10 @@ function OpenSheet({
       <Animated.View
         entering={FadeIn.duration(motion.sheetMs)}
         exiting={FadeOut.duration(motion.sheetMs)}
+        style={styles.backdrop}
+      />
+      <Animated.View
+        exiting={SlideOutDown.duration(motion.sheetMs)}
         style={StyleSheet.absoluteFill}
       >
         <Pressable
@@ -74,10 +79,8 @@ function OpenSheet({
           aria-label="Close sheet"
           disabled={isPersistent}
           onPress={() => onClose()}
-          style={styles.backdrop}
+          style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
-      <Animated.View exiting={SlideOutDown.duration(motion.sheetMs)} style={styles.layer}>
         <SheetContext value={{ title, detail, hasOpened, onClose }}>
           <BottomSheet
             accessible={false}
@@ -132,8 +135,7 @@ function SheetHeader() {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surfaceLow,
     borderTopLeftRadius: radii.sheet,

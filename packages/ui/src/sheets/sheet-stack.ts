@@ -1,11 +1,16 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useId, useSyncExternalStore } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-let closeHandlers: readonly (() => void)[] = [];
+interface OpenSheet {
+  id: string;
+  close: () => void;
+}
+
+let openSheets: readonly OpenSheet[] = [];
 const listeners = new Set<() => void>();
 
-function setCloseHandlers(handlers: typeof closeHandlers): void {
-  closeHandlers = handlers;
+function setOpenSheets(sheets: readonly OpenSheet[]): void {
+  openSheets = sheets;
   listeners.forEach((listener) => listener());
 }
 
@@ -15,7 +20,7 @@ function subscribeToSheets(listener: () => void): () => void {
 }
 
 export function hasOpenSheet(): boolean {
-  return closeHandlers.length > 0;
+  return openSheets.length > 0;
 }
 
 export function useHasOpenSheet(): boolean {
@@ -24,25 +29,27 @@ export function useHasOpenSheet(): boolean {
 
 /** Asks the topmost sheet to close. Returns false when no sheet is open. */
 export function closeTopSheet(): boolean {
-  const closeSheet = closeHandlers.at(-1);
-  closeSheet?.();
-  return closeSheet !== undefined;
+  const topSheet = openSheets.at(-1);
+  topSheet?.close();
+  return topSheet !== undefined;
 }
 
-/** Keeps the calling sheet on the stack while it is mounted. */
-export function useSheetRegistration(onClose: () => void): void {
+/** Keeps the calling sheet on the stack while it is mounted. Returns whether it is topmost. */
+export function useSheetRegistration(onClose: () => void): boolean {
+  const id = useId();
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
-    const closeSheet = () => requestClose();
-    setCloseHandlers([...closeHandlers, closeSheet]);
-    return () => setCloseHandlers(closeHandlers.filter((handler) => handler !== closeSheet));
-  }, []);
+    setOpenSheets([...openSheets, { id, close: () => requestClose() }]);
+    return () => setOpenSheets(openSheets.filter((sheet) => sheet.id !== id));
+  }, [id]);
 
   // Subscribed per sheet, because the latest subscriber runs before the navigator's.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', closeTopSheet);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeTopSheet());
     return () => subscription.remove();
   }, []);
+
+  return useSyncExternalStore(subscribeToSheets, () => openSheets.at(-1)?.id === id);
 }
