@@ -143,10 +143,8 @@ export function selectKeyNote(state: RootState, keyIndex: number): number | null
   return note <= LIMITS.maxNote ? note : null;
 }
 
-/** Keys light up while held; otherwise they show the step at the cursor. */
-export function selectIsNoteLit(state: RootState, note: number): boolean {
-  return (
-    state.tracker.heldNotes.some((held) => held.note === note) ||
-    (selectCursorStep(state)?.notes.includes(note) ?? false)
-  );
-}
+/** Keys light up while held, from any device, and show the step at the cursor. */
+export const selectLitNotes = createSelector(
+  [(state: RootState) => state.tracker.heldNotes, selectCursorStep],
+  (heldNotes, step) => [...heldNotes.map(({ note }) => note), ...(step?.notes ?? [])],
+);

@@ -57,14 +57,7 @@ export interface EntryOptions {
 }
 
 export type TrackerSheet =
-  | 'tools'
-  | 'fill'
-  | 'pitch'
-  | 'entryOptions'
-  | 'commands'
-  | 'addTrack'
-  | 'trackList'
-  | 'instrumentPicker';
+  'tools' | 'fill' | 'entryOptions' | 'commands' | 'addTrack' | 'trackList' | 'instrumentPicker';
 
 interface TrackerState {
   cursor: Cursor;

@@ -4,6 +4,7 @@ import { usePlaybackStatus } from '@/features/playback/provider';
 import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
 import { selectKeyNote } from '@/features/tracker/selectors';
 import { useAppStore } from '@/store/hooks';
+import { hasOpenSheet } from '@polyrow/ui';
 
 import { findNoteKeySemitone } from '../key-matching';
 import { useHardwareKeys } from './useHardwareKeys';
@@ -28,7 +29,8 @@ export function useNoteKeys({ isEnabled = true, canWrite = false }: NoteKeyOptio
       notesByCode.current.delete(code);
       store.dispatch(releaseNote(heldNote));
     }
-    if (!isEnabled || !isDown || isRepeat || hasAlt || hasCommand || hasShift) return;
+    const hasModifier = hasAlt || hasCommand || hasShift;
+    if (!isEnabled || !isDown || isRepeat || hasModifier || hasOpenSheet()) return;
     const keyIndex = findNoteKeySemitone(code);
     const note = keyIndex === null ? null : selectKeyNote(store.getState(), keyIndex);
     if (note === null) return;

@@ -1,13 +1,15 @@
+import { hasOpenSheet } from '@polyrow/ui';
+
 import type { ShortcutActionId } from '../bindings';
 import { findShortcutAction } from '../key-matching';
 import { useHardwareKeys } from './useHardwareKeys';
 
 export type ShortcutHandlers = Partial<Record<ShortcutActionId, () => void>>;
 
-/** A screen that stays mounted behind another passes its focus as isEnabled. */
+/** Keys do nothing while a sheet is open. A screen behind another passes its focus as isEnabled. */
 export function useShortcutHandlers(handlers: ShortcutHandlers, isEnabled = true): void {
   useHardwareKeys((event) => {
-    const actionId = isEnabled ? findShortcutAction(event) : null;
+    const actionId = isEnabled && !hasOpenSheet() ? findShortcutAction(event) : null;
     if (actionId !== null) handlers[actionId]?.();
   });
 }

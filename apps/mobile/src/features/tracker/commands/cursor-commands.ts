@@ -1,7 +1,5 @@
-import { openPattern } from '@/features/playback/transport-commands';
-import { selectPatterns, selectTracks } from '@/features/project/selectors';
+import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
-import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 import { clampValue } from '@polyrow/project';
 
@@ -114,19 +112,14 @@ export function expandSelection(): AppThunk {
     const lastRow = selectCurrentTrackLength(state) - 1;
     if (bounds?.firstRow !== 0 || bounds.lastRow < lastRow) {
       dispatch(
-        selectionChanged({ anchor: { trackIndex, row: 0 }, head: { trackIndex, row: lastRow } }),
+        selectionChanged({ anchor: { trackIndex, row: lastRow }, head: { trackIndex, row: 0 } }),
       );
       return;
     }
-    const head = { trackIndex: selectTracks(state).length - 1, row: selectGridRowCount(state) - 1 };
-    dispatch(selectionChanged({ anchor: { trackIndex: 0, row: 0 }, head }));
-  };
-}
-
-export function openAdjacentPattern(direction: 1 | -1): AppThunk {
-  return (dispatch, getState) => {
-    const patterns = selectPatterns(getState());
-    const pattern = patterns[patterns.indexOf(selectCurrentPattern(getState())) + direction];
-    if (pattern) dispatch(openPattern(pattern.id));
+    const anchor = {
+      trackIndex: selectTracks(state).length - 1,
+      row: selectGridRowCount(state) - 1,
+    };
+    dispatch(selectionChanged({ anchor, head: { trackIndex: 0, row: 0 } }));
   };
 }

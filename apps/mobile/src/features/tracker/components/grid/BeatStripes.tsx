@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, gridSizes } from '@polyrow/theme';
+
+import { listRows, type RowWindow } from '../../grid-layout';
+
+const BEATS_PER_BAR = 4;
+
+interface BeatStripesProps {
+  rowWindow: RowWindow;
+  rowsPerBeat: number;
+}
+
+export function BeatStripes({ rowWindow, rowsPerBeat }: BeatStripesProps) {
+  return listRows(rowWindow)
+    .filter((row) => row % rowsPerBeat === 0)
+    .map((row) => (
+      <View
+        key={row}
+        style={[
+          styles.beat,
+          row % (rowsPerBeat * BEATS_PER_BAR) === 0 && styles.bar,
+          { top: row * gridSizes.rowHeight },
+        ]}
+      />
+    ));
+}
+
+const styles = StyleSheet.create({
+  beat: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: gridSizes.rowHeight,
+    backgroundColor: colors.beatRow,
+  },
+  bar: { backgroundColor: colors.barRow },
+});

@@ -1,0 +1,153 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { selectProject } from '@/features/project/selectors';
+import { selectCurrentPattern } from '@/features/selection/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { findInstrument, getTrackLengthRows, type Track } from '@polyrow/project';
+import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
+import { AppText, Icon, PressableBase } from '@polyrow/ui';
+
+import { placeCursor } from '../../commands/cursor-commands';
+import { toggleMute, toggleSolo } from '../../commands/track-commands';
+import type { ColumnLayout } from '../../grid-layout';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { selectCurrentTrackIndex } from '../../selectors';
+import { getGridTrackColor } from '../../track-color';
+import { TrackLevelBar } from './TrackLevelBar';
+
+interface HeaderToggleProps {
+  letter: string;
+  label: string;
+  isOn: boolean;
+  color: string;
+  onPress: () => void;
+}
+
+function HeaderToggle({ letter, label, isOn, color, onPress }: HeaderToggleProps) {
+  return (
+    <PressableBase
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={styles.toggle}
+    >
+      <View style={[styles.toggleFace, isOn && { backgroundColor: color }]}>
+        <AppText variant="captionStrong" tone={isOn ? 'onPrimary' : 'muted'} isDense>
+          {letter}
+        </AppText>
+      </View>
+    </PressableBase>
+  );
+}
+
+interface TrackColumnHeaderProps {
+  track: Track;
+  trackIndex: number;
+  layout: ColumnLayout;
+  onOpenSettings: () => void;
+}
+
+export function TrackColumnHeader(props: TrackColumnHeaderProps) {
+  const { track, trackIndex, layout, onOpenSettings } = props;
+  const dispatch = useAppDispatch();
+  const isSelected = useAppSelector((state) => selectCurrentTrackIndex(state) === trackIndex);
+  const lengthRows = useAppSelector((state) =>
+    getTrackLengthRows(selectCurrentPattern(state), track),
+  );
+  const instrumentName = useAppSelector(
+    (state) => findInstrument(selectProject(state), track.instrumentId)?.name,
+  );
+  const columnStyle = useColumnStyle(layout);
+  const color = getGridTrackColor(track);
+  const isNarrow = layout.commandSlotCount === 0;
+
+  return (
+    <Animated.View style={[styles.header, { borderTopColor: color }, columnStyle]}>
+      {isSelected && (
+        <LinearGradient
+          colors={[withOpacity(color, 0.2), withOpacity(color, 0.05)]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <PressableBase
+        aria-label={`Track ${track.name}, ${lengthRows} rows`}
+        aria-selected={isSelected}
+        accessibilityHint={isSelected ? 'Opens the track settings' : 'Selects the track'}
+        hasPressScale={false}
+        onPress={() =>
+          isSelected ? onOpenSettings() : dispatch(placeCursor(trackIndex, { field: 'note' }))
+        }
+        style={[styles.summary, isNarrow && styles.narrowSummary]}
+      >
+        <AppText variant={isSelected ? 'label' : 'captionStrong'} color={color} isDense>
+          {track.name}
+        </AppText>
+        <View style={styles.details}>
+          {isNarrow && track.solo ? (
+            <Icon name="headset" size={12} color={colors.primaryText} />
+          ) : (
+            <Icon name="repeat" size={12} color={colors.foregroundSubtle} />
+          )}
+          <AppText variant="rowNumber" tone="muted" isDense>
+            {lengthRows}
+          </AppText>
+          {isSelected && (
+            <AppText variant="small" tone="muted" isDense style={styles.instrument}>
+              {instrumentName}
+            </AppText>
+          )}
+        </View>
+        <TrackLevelBar trackIndex={trackIndex} color={color} />
+      </PressableBase>
+      {!isNarrow && (
+        <>
+          <HeaderToggle
+            letter="M"
+            label={`Mute ${track.name}`}
+            isOn={track.muted}
+            color={colors.warning}
+            onPress={() => dispatch(toggleMute(track))}
+          />
+          <HeaderToggle
+            letter="S"
+            label={`Solo ${track.name}`}
+            isOn={track.solo}
+            color={colors.primary}
+            onPress={() => dispatch(toggleSolo(track))}
+          />
+        </>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderTopWidth: 2,
+    borderRightWidth: 1,
+    borderRightColor: colors.outline,
+  },
+  summary: { flex: 1, justifyContent: 'flex-end', paddingLeft: 10, paddingBottom: 5 },
+  narrowSummary: { paddingLeft: 6 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 3, marginBottom: spacing.xxs },
+  instrument: { flexShrink: 1, marginLeft: spacing.xxs },
+  toggle: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  toggleFace: {
+    width: 34,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pad,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceHigh,
+  },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  COMMAND_DEFINITIONS,
+  describeCommand,
+  findCommandProblem,
+  type FxCmd,
+} from '@polyrow/project';
+import { colors, sizes, spacing } from '@polyrow/theme';
+import { AppText, Card, IconButton } from '@polyrow/ui';
+
+import { removeCommand } from '../../commands/field-commands';
+import { selectCommandContext, selectValueFormat } from '../../selectors';
+import { formatFieldValue } from '../../value-format';
+import { CommandSlider } from './CommandSlider';
+
+interface CommandCardProps {
+  command: FxCmd;
+  commandIndex: number;
+}
+
+export function CommandCard({ command, commandIndex }: CommandCardProps) {
+  const dispatch = useAppDispatch();
+  const context = useAppSelector(selectCommandContext);
+  const valueFormat = useAppSelector(selectValueFormat);
+  const { name } = COMMAND_DEFINITIONS[command.code];
+  const problem = findCommandProblem(command.code, context);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <AppText variant="label" isDense>
+          {name}{' '}
+          <AppText variant="field" color={colors.fieldCommand} isDense>
+            {command.code}
+          </AppText>{' '}
+          <AppText variant="field" isDense>
+            {formatFieldValue(command.value, valueFormat)}
+          </AppText>
+        </AppText>
+        <AppText variant="caption" tone={problem ? 'warning' : 'muted'}>
+          {problem ?? describeCommand(command, context).join('')}
+        </AppText>
+      </View>
+      <View style={styles.slider}>
+        <CommandSlider command={command} commandIndex={commandIndex} />
+      </View>
+      <IconButton
+        icon="close"
+        label={`Remove ${name}`}
+        iconSize={sizes.iconSmall}
+        color={colors.foregroundSubtle}
+        onPress={() => dispatch(removeCommand(commandIndex))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    backgroundColor: colors.surfaceMedium,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  slider: { width: '43%' },
+});

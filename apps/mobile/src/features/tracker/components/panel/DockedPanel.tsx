@@ -1,0 +1,139 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { clampValue } from '@polyrow/project';
+import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
+import { AppText, IconButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
+
+import {
+  selectCurrentTrackIndex,
+  selectCurrentTrackLength,
+  selectHasSelection,
+  selectIsPanelCollapsed,
+  selectIsRollOpen,
+} from '../../selectors';
+import { panelToggled, rollVisibilityChanged, sheetOpened } from '../../tracker-slice';
+import { formatCount, formatOrdinal } from '../../value-format';
+import { EntryControls } from './EntryControls';
+import { NoteKeypad } from './NoteKeypad';
+import { SelectionToolbar } from './SelectionToolbar';
+import { StepInspector } from './StepInspector';
+
+const MODES = [
+  { value: 'keys', label: 'Keys' },
+  { value: 'roll', label: 'Piano roll' },
+] as const;
+const HEADER_HEIGHT = 48;
+const MIN_HEIGHT = 264;
+const MAX_HEIGHT = 344;
+const NARROW_INSPECTOR_WIDTH = 320;
+const REGULAR_MIN_WINDOW_WIDTH = 1100;
+
+function DockModeSwitch() {
+  const dispatch = useAppDispatch();
+  const isRollOpen = useAppSelector(selectIsRollOpen);
+  const isCollapsed = useAppSelector(selectIsPanelCollapsed);
+  return (
+    <View style={styles.modeSwitch}>
+      <SegmentedControl
+        label="Panel"
+        options={MODES}
+        value={isRollOpen ? 'roll' : 'keys'}
+        onChange={(mode) => dispatch(rollVisibilityChanged(mode === 'roll'))}
+      />
+      <IconButton
+        icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
+        label={isCollapsed ? 'Show panel' : 'Hide panel'}
+        color={colors.foregroundMuted}
+        onPress={() => dispatch(panelToggled())}
+      />
+    </View>
+  );
+}
+
+function DockHeader() {
+  const track = useAppSelector(selectCurrentTrack);
+  const trackIndex = useAppSelector(selectCurrentTrackIndex);
+  const instrumentName = useAppSelector((state) => selectCurrentInstrument(state)?.name);
+  const length = formatCount(useAppSelector(selectCurrentTrackLength), 'row');
+  return (
+    <View style={styles.header}>
+      <NumberBadge text={formatOrdinal(trackIndex + 1)} color={getTrackColor(track.colorIndex)} />
+      <AppText variant="bodyStrong" isDense style={styles.name}>
+        {track.name}
+      </AppText>
+      <AppText variant="caption" tone="muted" isDense style={styles.detail}>
+        {instrumentName ? `${instrumentName} · ${length}` : length}
+      </AppText>
+      <DockModeSwitch />
+    </View>
+  );
+}
+
+function DockedKeys() {
+  const dispatch = useAppDispatch();
+  const hasSelection = useAppSelector(selectHasSelection);
+  return (
+    <View style={styles.keys}>
+      <View style={styles.toolbar}>
+        {hasSelection ? <SelectionToolbar /> : <EntryControls />}
+        <IconButton
+          icon="construct-outline"
+          label="Edit tools"
+          variant="key"
+          onPress={() => dispatch(sheetOpened('tools'))}
+        />
+      </View>
+      <NoteKeypad />
+    </View>
+  );
+}
+
+/** The tablet's keys or piano roll under the grid, with the step inspector beside them. */
+export function DockedPanel() {
+  const { width, height } = useWindowDimensions();
+  const isCollapsed = useAppSelector(selectIsPanelCollapsed);
+  if (isCollapsed) {
+    return (
+      <View style={styles.dock}>
+        <View style={styles.editor}>
+          <DockHeader />
+        </View>
+      </View>
+    );
+  }
+  const isRegular = width >= REGULAR_MIN_WINDOW_WIDTH;
+  return (
+    <View style={[styles.dock, { height: clampValue(height / 3, MIN_HEIGHT, MAX_HEIGHT) }]}>
+      <View style={styles.editor}>
+        <DockHeader />
+        <DockedKeys />
+      </View>
+      <StepInspector style={{ width: isRegular ? sizes.inspector : NARROW_INSPECTOR_WIDTH }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flexDirection: 'row',
+    backgroundColor: colors.surfaceLow,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineStrong,
+  },
+  editor: { flex: 1 },
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+  detail: { flex: 1 },
+  modeSwitch: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  keys: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,74 @@
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAppSelector } from '@/store/hooks';
+import { colors, spacing } from '@polyrow/theme';
+import { useMeasuredSize } from '@polyrow/ui';
+
+import { selectCursorField, selectHasSelection } from '../../selectors';
+import type { CursorField } from '../../tracker-slice';
+import { CommandEditor } from './CommandEditor';
+import { CommandSlots } from './CommandSlots';
+import { EntryControls } from './EntryControls';
+import { ModeSwitch } from './ModeSwitch';
+import { NoteFieldEditor } from './NoteFieldEditor';
+import { NoteKeypad } from './NoteKeypad';
+import { SelectionToolbar } from './SelectionToolbar';
+
+/** Below this width the toolbar's 44-point targets fit only with narrower margins. */
+const REGULAR_MIN_WIDTH = 374;
+
+function FieldEditor({ field }: { field: CursorField }) {
+  if (field === 'note') return <NoteKeypad />;
+  if (field === 'command') return <CommandEditor />;
+  return (
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      <NoteFieldEditor field={field} />
+    </ScrollView>
+  );
+}
+
+interface KeypadPanelProps {
+  style: StyleProp<ViewStyle>;
+}
+
+/** The phone's editor for whichever field the cursor is on. */
+export function KeypadPanel({ style }: KeypadPanelProps) {
+  const field = useAppSelector(selectCursorField);
+  const hasSelection = useAppSelector(selectHasSelection);
+  const [{ width }, onLayout] = useMeasuredSize();
+  const isNarrow = width > 0 && width < REGULAR_MIN_WIDTH;
+  return (
+    <View style={[styles.panel, isNarrow && styles.narrowPanel, style]} onLayout={onLayout}>
+      <View style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+        {hasSelection ? (
+          <SelectionToolbar />
+        ) : (
+          <>
+            <ModeSwitch />
+            {field === 'command' ? <CommandSlots /> : <EntryControls />}
+          </>
+        )}
+      </View>
+      <FieldEditor field={field} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 5,
+    backgroundColor: colors.surfaceLow,
+    borderColor: colors.outlineStrong,
+  },
+  narrowPanel: { paddingHorizontal: spacing.xs },
+  toolbar: {
+    height: 47,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  narrowToolbar: { gap: spacing.xxs },
+  scrollContent: { flexGrow: 1 },
+});

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { noticeRaised } from '@/features/notices/notice-actions';
+import {
+  selectCurrentInstrument,
+  selectCurrentPattern,
+  selectCurrentTrack,
+} from '@/features/selection/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import type { RootState } from '@/store/types';
+import { formatNote, LIMITS, listFillHits, type FillRhythm } from '@polyrow/project';
+import { getTrackColor } from '@polyrow/theme';
+import { FilterChip, ModalSheet, NumberStepper, SegmentedControl, SheetButtons } from '@polyrow/ui';
+
+import { createSeed, fillSelection, selectBlockRange } from '../../commands/block-commands';
+import { useTrackerSheet } from '../../hooks/useTrackerSheet';
+import { isKit } from '../../pads';
+import { selectCursorStep, selectOctaveStartNote, selectPads } from '../../selectors';
+import { formatCount } from '../../value-format';
+import { FillPreview } from './FillPreview';
+import { RhythmControls } from './RhythmControls';
+
+const RHYTHM_KINDS = [
+  { value: 'interval', label: 'Every N rows' },
+  { value: 'euclidean', label: 'Euclidean' },
+  { value: 'random', label: 'Random' },
+] as const;
+
+function createRhythm(kind: FillRhythm['kind'], rowsPerBeat: number): FillRhythm {
+  if (kind === 'interval') return { kind, intervalRows: rowsPerBeat, offsetRows: 0 };
+  if (kind === 'euclidean') return { kind, hitCount: 5, cycleRows: 16, offsetRows: 0 };
+  return { kind, probability: 0.4, seed: createSeed() };
+}
+
+/** The note at the cursor, or else the last one played, if this track has a key for it. */
+function selectSuggestedNote(state: RootState): number {
+  const note = selectCursorStep(state)?.notes[0] ?? state.tracker.lastNote;
+  const pads = selectPads(state);
+  const pad = pads?.find((candidate) => candidate.note === note) ?? pads?.[0];
+  return pad?.note ?? note ?? selectOctaveStartNote(state);
+}
+
+function selectFillRowCount(state: RootState): number {
+  const { startRow, endRow } = selectBlockRange(state, 'track');
+  return endRow - startRow;
+}
+
+/** Stays open after a fill, so that a whole beat is built in one visit. */
+function FillForm({ onClose }: { onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const { colorIndex } = useAppSelector(selectCurrentTrack);
+  const rowsPerBeat = useAppSelector((state) => selectCurrentPattern(state).rowsPerBeat);
+  const isLayered = useAppSelector((state) => isKit(selectCurrentInstrument(state)));
+  const velocity = useAppSelector((state) => state.tracker.lastVelocity);
+  const pads = useAppSelector(selectPads);
+  const rowCount = useAppSelector(selectFillRowCount);
+  const [note, setNote] = useState(useAppSelector(selectSuggestedNote));
+  const [rhythm, setRhythm] = useState(createRhythm('interval', rowsPerBeat));
+
+  const hits = listFillHits(rhythm, rowCount);
+  const noteName = pads?.find((pad) => pad.note === note)?.name ?? formatNote(note);
+
+  function applyFill() {
+    if (!dispatch(fillSelection({ rhythm, note, velocity, isLayered }))) return;
+    const title = `Filled ${formatCount(hits.filter(Boolean).length, 'row')} with ${noteName}`;
+    dispatch(noticeRaised({ tone: 'success', title }));
+  }
+
+  return (
+    <>
+      {pads?.length ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.pads}
+        >
+          {pads.map((pad) => (
+            <FilterChip
+              key={pad.note}
+              label={pad.name}
+              isSelected={pad.note === note}
+              onPress={() => setNote(pad.note)}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        <NumberStepper
+          label="Note"
+          value={note}
+          valueText={noteName}
+          min={0}
+          max={LIMITS.maxNote}
+          onChange={setNote}
+        />
+      )}
+      <FillPreview hits={hits} rowsPerBeat={rowsPerBeat} color={getTrackColor(colorIndex)} />
+      <SegmentedControl
+        label="Rhythm"
+        options={RHYTHM_KINDS}
+        value={rhythm.kind}
+        onChange={(kind) => setRhythm(createRhythm(kind, rowsPerBeat))}
+      />
+      <RhythmControls rhythm={rhythm} rowsPerBeat={rowsPerBeat} onChange={setRhythm} />
+      <SheetButtons
+        confirmLabel={`Fill with ${noteName}`}
+        confirmIcon="color-fill-outline"
+        cancelLabel="Done"
+        onConfirm={applyFill}
+        onCancel={onClose}
+      />
+    </>
+  );
+}
+
+export function FillSheet() {
+  const sheet = useTrackerSheet('fill');
+  const trackName = useAppSelector((state) => selectCurrentTrack(state).name);
+  const rowCount = useAppSelector(selectFillRowCount);
+  return (
+    <ModalSheet {...sheet} title="Fill" detail={`${trackName} · ${formatCount(rowCount, 'row')}`}>
+      <FillForm onClose={sheet.onClose} />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ pads: { gap: 6 } });

@@ -1,0 +1,98 @@
+import { clampValue } from '@polyrow/project';
+import { gridSizes } from '@polyrow/theme';
+
+import type { Cursor, GridPosition } from './tracker-slice';
+
+const { fieldOffsets, rowHeight } = gridSizes;
+
+export const SELECTED_COMMAND_SLOT_COUNT = fieldOffsets.commands.length;
+export const COMMAND_WIDTH = 47;
+const NOTE_WIDTH = 35;
+const VALUE_WIDTH = 15;
+const FIELD_GAP = 3;
+
+export interface ColumnLayout {
+  left: number;
+  width: number;
+  /** With 0, the column shows only notes. */
+  commandSlotCount: number;
+}
+
+export interface RowWindow {
+  startRow: number;
+  /** Exclusive. */
+  endRow: number;
+}
+
+export type FieldPosition = Pick<Cursor, 'field' | 'commandIndex'>;
+
+export function layOutColumns(
+  trackCount: number,
+  selectedIndex: number,
+  isWide: boolean,
+): ColumnLayout[] {
+  const { selectedTrackWidth, trackWidth, trackWidthWide } = gridSizes;
+  const otherWidth = isWide ? trackWidthWide : trackWidth;
+  return Array.from({ length: trackCount }, (_, index) => {
+    const left = index * otherWidth + (index > selectedIndex ? selectedTrackWidth - otherWidth : 0);
+    return index === selectedIndex
+      ? { left, width: selectedTrackWidth, commandSlotCount: SELECTED_COMMAND_SLOT_COUNT }
+      : { left, width: otherWidth, commandSlotCount: isWide ? 1 : 0 };
+  });
+}
+
+export function getColumnsWidth(columns: readonly ColumnLayout[]): number {
+  return columns.reduce((total, { width }) => total + width, 0);
+}
+
+/** The cell nearest to a point of the grid's content. */
+export function findCellAt(
+  columns: readonly ColumnLayout[],
+  rowCount: number,
+  x: number,
+  y: number,
+): GridPosition {
+  const index = columns.findIndex(({ left, width }) => x < left + width);
+  return {
+    trackIndex: index < 0 ? columns.length - 1 : index,
+    row: clampValue(Math.floor(y / rowHeight), 0, rowCount - 1),
+  };
+}
+
+/** commandIndex counts the slots that the column shows. */
+export function findFieldAt({ left, commandSlotCount }: ColumnLayout, x: number): FieldPosition {
+  const offset = x - left + FIELD_GAP;
+  if (commandSlotCount === 0 || offset < fieldOffsets.instrument)
+    return { field: 'note', commandIndex: 0 };
+  if (offset < fieldOffsets.volume) return { field: 'instrument', commandIndex: 0 };
+  if (offset < fieldOffsets.commands[0]) return { field: 'volume', commandIndex: 0 };
+  const isSecondSlot = commandSlotCount > 1 && offset >= fieldOffsets.commands[1];
+  return { field: 'command', commandIndex: isSecondSlot ? 1 : 0 };
+}
+
+/** The cursor's row scrolls its commands, so that the cursor's slot is always shown. */
+export function getFirstShownCommandIndex({ field, commandIndex }: FieldPosition): number {
+  return field === 'command' ? Math.max(0, commandIndex - SELECTED_COMMAND_SLOT_COUNT + 1) : 0;
+}
+
+/** The extent of a field's text within its column. */
+export function getFieldFrame(position: FieldPosition): { left: number; width: number } {
+  if (position.field === 'note') return { left: fieldOffsets.note, width: NOTE_WIDTH };
+  if (position.field !== 'command')
+    return { left: fieldOffsets[position.field], width: VALUE_WIDTH };
+  return { left: fieldOffsets.commands[position.commandIndex > 0 ? 1 : 0], width: COMMAND_WIDTH };
+}
+
+export function listRows({ startRow, endRow }: RowWindow): number[] {
+  return Array.from({ length: Math.max(0, endRow - startRow) }, (_, offset) => startRow + offset);
+}
+
+/** The least scroll offset change that brings start to end into a viewport. */
+export function getRevealOffset(
+  offset: number,
+  viewportLength: number,
+  start: number,
+  end: number,
+): number {
+  return Math.max(0, Math.min(start, Math.max(offset, end - viewportLength)));
+}

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent } from 'react';
+import { scrollTo, useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
+
+import { selectIsPlaying } from '@/features/playback/selectors';
+import { useAppSelector } from '@/store/hooks';
+import { gridSizes } from '@polyrow/theme';
+import type { Size } from '@polyrow/ui';
+
+import { getRevealOffset, type ColumnLayout } from '../grid-layout';
+import { selectCurrentTrackIndex, selectCursorRow } from '../selectors';
+import type { GridPosition } from '../tracker-slice';
+import type { GridScroll } from './useGridScroll';
+import { usePlayheadRow } from './usePlayheadRow';
+
+const { rowHeight, trackWidth } = gridSizes;
+const PAGE_ALIGNMENT_ROWS = 4;
+
+/** Keeps the cursor, the moving end of the selection and the followed playhead in view. */
+export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewport: Size): void {
+  const { verticalRef, horizontalRef, offsetX, offsetY, isFollowSuspended } = scroll;
+  const cursor = useAppSelector((state) => state.tracker.cursor);
+  const cursorRow = useAppSelector(selectCursorRow);
+  const trackIndex = useAppSelector(selectCurrentTrackIndex);
+  const selectionHead = useAppSelector((state) => state.tracker.selection?.head);
+  const isPlaying = useAppSelector(selectIsPlaying);
+  const isFollowing = useAppSelector((state) => state.settings.isFollowingPlayhead);
+  const isAnimated = !useReducedMotion();
+  const playheadRow = usePlayheadRow(trackIndex);
+
+  const revealTrack = useEffectEvent((index: number) => {
+    const column = columns[index];
+    if (column === undefined || viewport.width === 0) return;
+    // A neighbour stays in view on each side, one tap away.
+    const margin = Math.min(trackWidth, Math.max(0, viewport.width - column.width) / 2);
+    const end = column.left + column.width + margin;
+    const x = getRevealOffset(offsetX.get(), viewport.width, column.left - margin, end);
+    horizontalRef.current?.scrollTo({ x, animated: isAnimated });
+  });
+
+  const revealCell = useEffectEvent((cell: GridPosition) => {
+    if (viewport.height === 0) return;
+    const top = cell.row * rowHeight;
+    const y = getRevealOffset(offsetY.get(), viewport.height, top - rowHeight, top + 2 * rowHeight);
+    verticalRef.current?.scrollTo({ y, animated: false });
+    revealTrack(cell.trackIndex);
+  });
+
+  const revealCursor = useEffectEvent(() => revealCell({ trackIndex, row: cursorRow }));
+
+  useEffect(() => revealTrack(trackIndex), [trackIndex, viewport.width]);
+  useEffect(() => revealCursor(), [cursor, cursorRow, viewport.height]);
+  useEffect(() => {
+    if (selectionHead) revealCell(selectionHead);
+  }, [selectionHead]);
+
+  useEffect(() => isFollowSuspended.set(true), [cursor, selectionHead, isFollowSuspended]);
+  useEffect(() => isFollowSuspended.set(false), [isPlaying, isFollowing, isFollowSuspended]);
+
+  // The view turns by pages: rows that scroll continuously cannot be read or tapped.
+  const visibleRows = Math.floor(viewport.height / rowHeight);
+  const pageRows = Math.max(1, visibleRows - (visibleRows % PAGE_ALIGNMENT_ROWS));
+  useAnimatedReaction(
+    () => playheadRow.get(),
+    (row, previousRow) => {
+      if (row < 0 || row === previousRow || !isFollowing || isFollowSuspended.get()) return;
+      const rowInView = row - offsetY.get() / rowHeight;
+      if (rowInView < 0 || rowInView >= pageRows)
+        scrollTo(verticalRef, 0, (row - (row % pageRows)) * rowHeight, false);
+    },
+  );
+}
