@@ -24,7 +24,7 @@ class FrameHistory {
   // The result points at block's first frame, and is valid from index -kHistoryFrames.
   const float* appendBlock(const MonoBlock& block) {
     std::memcpy(frames_.data(), &frames_[kBlockFrames], kHistoryFrames * sizeof(float));
-    std::ranges::copy(block, &frames_[kHistoryFrames]);
+    copyBlockFrames(block.data(), &frames_[kHistoryFrames]);
     return &frames_[kHistoryFrames];
   }
 
@@ -41,8 +41,8 @@ class Oversampler {
 
   void upsampleBlock(const MonoBlock& input, OversampledBlock& output) {
     const float* frames = inputHistory_.appendBlock(input);
+    copyBlockFrames(frames - kTapPairCount, output.even.data());
     for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-      storeVector(&output.even[frame], loadVector(frames + frame - kTapPairCount));
       storeVector(&output.odd[frame], interpolateMidpoints(frames + frame));
     }
   }

@@ -121,10 +121,12 @@ void Waveshaper::Channel::shapeBlock(MonoBlock& block, ShaperCurve targetCurve, 
   // Averaging loses 1 dB at 15 kHz, which three taps restore.
   constexpr float kSideTap = -0.046f;
   const float* frames = outputHistory.appendBlock(block);
-  transformBlock(block, [frames, gain](Float4 current, int frame) {
-    const Float4 sides = current + loadVector(frames + frame - 2);
-    return gain.getVector(frame) *
-           ((1 - 2 * kSideTap) * loadVector(frames + frame - 1) + kSideTap * sides);
+  runWithRamp(gain, [&](auto getGain) {
+    transformBlock(block, [frames, getGain](Float4 current, int frame) {
+      const Float4 sides = current + loadVector(frames + frame - 2);
+      return getGain(frame) *
+             ((1 - 2 * kSideTap) * loadVector(frames + frame - 1) + kSideTap * sides);
+    });
   });
 }
 

@@ -11,32 +11,37 @@ constexpr std::array kLineRatios = {0.571f, 0.887f, 1.193f, 1.531f, 0.619f, 0.95
                                     0.683f, 0.751f, 1.039f, 1.409f, 0.823f, 1.109f, 1.753f, 1.327f};
 // The share of the diffusion time that each stage spans.
 constexpr std::array kStageSpans = {0.11f, 0.27f, 0.62f};
+// Makes the feedback matrix lossless. The decay filters apply it.
+constexpr float kMatrixGain = 0.25f;
 constexpr float kDampingReferenceHz = 6000;
 constexpr float kModulationRetention = 0.98f;
 
-// Applies an unnormalized Hadamard matrix across blocks, and then gain.
+// Multiplies by an unnormalized Hadamard matrix.
 template <size_t kCount>
-void mixBlocks(std::array<MonoBlock, kCount>& blocks, float gain) {
+inline void applyHadamard(std::array<Float4, kCount>& values) {
+#pragma GCC unroll 4
+  for (size_t span = 1; span < kCount; span *= 2) {
+#pragma GCC unroll 16
+    for (size_t index = 0; index < kCount; ++index) {
+      if ((index & span) != 0) continue;
+      const Float4 first = values[index];
+      values[index] = first + values[index + span];
+      values[index + span] = first - values[index + span];
+    }
+  }
+}
+
+// For each vector of a block, mixes loadRow(row, frame) of all rows into storeRow(row, frame,
+// value).
+template <size_t kCount, class LoadRow, class StoreRow>
+inline void mixRows(LoadRow loadRow, StoreRow storeRow) {
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
     std::array<Float4, kCount> values;
 #pragma GCC unroll 16
-    for (size_t index = 0; index < kCount; ++index) {
-      values[index] = loadVector(&blocks[index][frame]);
-    }
-#pragma GCC unroll 4
-    for (size_t span = 1; span < kCount; span *= 2) {
+    for (size_t row = 0; row < kCount; ++row) values[row] = loadRow(row, frame);
+    applyHadamard(values);
 #pragma GCC unroll 16
-      for (size_t index = 0; index < kCount; ++index) {
-        if ((index & span) != 0) continue;
-        const Float4 first = values[index];
-        values[index] = first + values[index + span];
-        values[index + span] = first - values[index + span];
-      }
-    }
-#pragma GCC unroll 16
-    for (size_t index = 0; index < kCount; ++index) {
-      storeVector(&blocks[index][frame], gain * values[index]);
-    }
+    for (size_t row = 0; row < kCount; ++row) storeRow(row, frame, values[row]);
   }
 }
 
@@ -51,9 +56,17 @@ float computePole(float powerRatio, float cosine) {
 
 ReverbNetwork::ReverbNetwork(float sampleRate, const ReverbSettings& limits)
     : framesPerMs_(sampleRate / 1000), isModulated_(limits.modulationMs > 0) {
-  for (const float span : kStageSpans) {
-    diffuserLines_.insert(diffuserLines_.end(), kDiffuserChannelCount,
-                          Line(span * limits.diffusionMs * framesPerMs_));
+  RandomGenerator random(1);
+  for (int index = 0; index < kDiffuserStageCount; ++index) {
+    DiffuserStage& stage = diffuserStages_[index];
+    for (int channel = 0; channel < kDiffuserChannelCount; ++channel) {
+      // Each channel has a random delay within its own eighth of the span, in a shuffled order.
+      const auto slot =
+          static_cast<float>((channel * (2 * index + 3) + index) % kDiffuserChannelCount);
+      stage.delayRatios[channel] =
+          kStageSpans[index] * (slot + random.drawUnipolar()) / kDiffuserChannelCount;
+      stage.lines.emplace_back(stage.delayRatios[channel] * limits.diffusionMs * framesPerMs_);
+    }
   }
   for (const float ratio : kLineRatios) {
     feedbackLines_.emplace_back((ratio * limits.lineLengthMs + limits.modulationMs) * framesPerMs_);
@@ -61,13 +74,15 @@ ReverbNetwork::ReverbNetwork(float sampleRate, const ReverbSettings& limits)
 }
 
 void ReverbNetwork::clearState() {
-  for (std::vector<Line>* lines : {&diffuserLines_, &feedbackLines_}) {
-    for (Line& line : *lines) {
-      line.frames.clearFrames();
-      line.tap = {};
-      line.modulation = {};
-      line.modulationPhase = 0;
-    }
+  for (DiffuserStage& stage : diffuserStages_) {
+    for (DelayLine& line : stage.lines) line.clearFrames();
+    stage.span = {};
+  }
+  for (Line& line : feedbackLines_) {
+    line.frames.clearFrames();
+    line.tap = {};
+    line.modulation = {};
+    line.modulationPhase = 0;
   }
   decay_ = {};
   decayStates_ = {};
@@ -76,15 +91,7 @@ void ReverbNetwork::clearState() {
 }
 
 void ReverbNetwork::setSettings(const ReverbSettings& settings) {
-  for (uint32_t index = 0; index < diffuserLines_.size(); ++index) {
-    // Each channel has a random delay within its own eighth of the span, in a shuffled order.
-    const uint32_t stage = index / kDiffuserChannelCount;
-    const uint32_t slot = (index * (2 * stage + 3) + stage) % kDiffuserChannelCount;
-    const float fraction =
-        (static_cast<float>(slot) + RandomGenerator(index).drawUnipolar()) / kDiffuserChannelCount;
-    diffuserLines_[index].delay =
-        static_cast<int>(fraction * kStageSpans[stage] * settings.diffusionMs * framesPerMs_);
-  }
+  diffusionFrames_ = settings.diffusionMs * framesPerMs_;
   for (int index = 0; index < kLineCount; ++index) {
     const auto length = static_cast<int>(kLineRatios[index] * settings.lineLengthMs * framesPerMs_);
     feedbackLines_[index].delay = std::max(length - kBlockFrames, 0);
@@ -103,7 +110,7 @@ void ReverbNetwork::updateDecay(const ReverbSettings& settings) {
     const float trebleDb = std::max(extraTrebleDecay * gainDb, -18.f);
     const float pole = computePole(convertDbToGain(2 * trebleDb), cosine);
     targetDecay_.gains[index / kLaneCount][index % kLaneCount] =
-        convertDbToGain(gainDb) * (1 - pole);
+        kMatrixGain * convertDbToGain(gainDb) * (1 - pole);
     targetDecay_.poles[index / kLaneCount][index % kLaneCount] = pole;
   }
   // An exponent of 0.5 would give every decay the same energy, and make long decays seem faint.
@@ -111,19 +118,32 @@ void ReverbNetwork::updateDecay(const ReverbSettings& settings) {
   targetInputGain_ = 0.75f * (1 - settings.freeze) * computeExp2(0.4f * computeLog2(lossPerPass));
 }
 
+void ReverbNetwork::readDiffuserStage(const DiffuserStage& stage, float spanFrames,
+                                      DiffuserBlocks& output) {
+  // Equal signs would make the matrix's first row a low-pass filter.
+  constexpr float kGain = 0.35355339f;  // 1 / sqrt(kDiffuserChannelCount)
+  constexpr std::array kGains = {kGain, -kGain, -kGain, kGain, kGain, -kGain, kGain, kGain};
+  std::array<const float*, kDiffuserChannelCount> sources{};
+  for (int channel = 0; channel < kDiffuserChannelCount; ++channel) {
+    sources[channel] =
+        stage.lines[channel].getFrames(static_cast<int>(stage.delayRatios[channel] * spanFrames));
+  }
+  mixRows<kDiffuserChannelCount>(
+      [&](size_t row, int frame) { return kGains[row] * loadVector(sources[row] + frame); },
+      [&](size_t row, int frame, Float4 value) { storeVector(&output[row][frame], value); });
+}
+
 void ReverbNetwork::diffuseInput(const StereoBlock& input, DiffuserBlocks& channels) {
-  for (int stage = 0; stage < kDiffuserStageCount; ++stage) {
+  for (DiffuserStage& stage : diffuserStages_) {
+    const bool isFirstStage = &stage == &diffuserStages_.front();
     for (int channel = 0; channel < kDiffuserChannelCount; ++channel) {
-      Line& line = diffuserLines_[stage * kDiffuserChannelCount + channel];
       const MonoBlock& side = channel % 2 == 0 ? input.left : input.right;
-      line.frames.writeBlock(stage == 0 ? side : channels[channel]);
-      line.tap.renderBlock(line.delay, channels[channel], [&line](int delay, MonoBlock& output) {
-        line.frames.readBlock(delay, output);
-      });
-      // Equal signs would make the matrix's first row a low-pass filter.
-      if ((combineHash(stage, channel) & 1) != 0) scaleBlock(channels[channel], {-1, 0});
+      stage.lines[channel].writeBlock(isFirstStage ? side : channels[channel]);
     }
-    mixBlocks(channels, 1 / std::sqrt(float{kDiffuserChannelCount}));
+    stage.span.renderBlock(diffusionFrames_, channels,
+                           [&stage](float spanFrames, DiffuserBlocks& output) {
+                             readDiffuserStage(stage, spanFrames, output);
+                           });
   }
 }
 
@@ -187,9 +207,13 @@ void ReverbNetwork::processBlock(StereoBlock& block) {
   LineBlocks lines;
   readLines(lines);
   applyDecay(lines);
-  mixBlocks(lines, 1 / std::sqrt(float{kLineCount}));
+  mixRows<kLineCount>([&](size_t row, int frame) { return loadVector(&lines[row][frame]); },
+                      [&](size_t row, int frame, Float4 value) {
+                        storeVector(
+                            &lines[row][frame],
+                            value + loadVector(&diffused[row % kDiffuserChannelCount][frame]));
+                      });
   for (int index = 0; index < kLineCount; ++index) {
-    addScaledBlock(lines[index], diffused[index % kDiffuserChannelCount], {1, 0});
     // The permutation keeps the matrix, which is its own inverse, from undoing its last pass.
     feedbackLines_[(5 * index + 3) % kLineCount].frames.writeBlock(lines[index]);
   }

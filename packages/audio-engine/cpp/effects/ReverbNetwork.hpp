@@ -38,6 +38,12 @@ class ReverbNetwork {
   using DiffuserBlocks = std::array<MonoBlock, kDiffuserChannelCount>;
   using LineVectors = std::array<Float4, kLineGroupCount>;
 
+  struct DiffuserStage {
+    std::vector<DelayLine> lines;
+    std::array<float, kDiffuserChannelCount> delayRatios{};  // To the diffusion time.
+    Crossfade<float> span;
+  };
+
   struct Line {
     explicit Line(float maxDelayFrames) : frames(maxDelayFrames) {}
 
@@ -54,6 +60,8 @@ class ReverbNetwork {
     LineVectors poles{};
   };
 
+  static void readDiffuserStage(const DiffuserStage& stage, float spanFrames,
+                                DiffuserBlocks& output);
   void updateDecay(const ReverbSettings& settings);
   void diffuseInput(const StereoBlock& input, DiffuserBlocks& channels);
   void readLines(LineBlocks& blocks);
@@ -61,13 +69,14 @@ class ReverbNetwork {
 
   float framesPerMs_;
   bool isModulated_;
-  std::vector<Line> diffuserLines_;
+  std::array<DiffuserStage, kDiffuserStageCount> diffuserStages_;
   std::vector<Line> feedbackLines_;
   DecayCoefficients decay_;
   DecayCoefficients targetDecay_;
   LineVectors decayStates_{};
   BlockRamp inputGain_;
   float targetInputGain_ = 0;
+  float diffusionFrames_ = 0;
   float modulationFrames_ = 0;
   float targetModulationFrames_ = 0;
 };

@@ -31,7 +31,8 @@ class Tape final : public SmoothedEffect {
  public:
   using SmoothedEffect::SmoothedEffect;
 
-  int getLatencyFrames() const override { return Waveshaper::kLatencyFrames + centreDelay_; }
+  // The playback filter adds about one frame.
+  int getLatencyFrames() const override { return Waveshaper::kLatencyFrames + centreDelay_ + 1; }
   int getTailFrames() const override {
     return getTarget(kHiss) > 0 ? kEndlessTail : convertMsToWholeFrames(100);
   }

@@ -11,7 +11,6 @@ constexpr std::string_view kParameterIds[] = {"attack", "sustain", "length", "ou
 constexpr float kMaxAttackDb = 14;
 constexpr float kMaxSustainDb = 18;
 constexpr float kSustainLengthRatio = 12;
-// The measures rise smoothly, but a new hit ends the sustain gain at once.
 constexpr float kOnsetSmoothingMs = 0.3f;
 constexpr float kSustainSmoothingMs = 15;
 
@@ -55,9 +54,9 @@ class TransientDesigner final : public SmoothedEffect {
                                   levelDb + kMaxSustainDb);
     state.attackDb = smoothToward(state.attackDb, levelDb - state.slowRiseDb, onsetRetention_);
     const float sustainDb = state.slowFallDb - levelDb;
-    const bool isOnset = sustainDb == 0;
+    // The limit ends the sustain gain as soon as a new hit arrives.
     state.sustainDb =
-        smoothToward(state.sustainDb, sustainDb, isOnset ? onsetRetention_ : sustainRetention_);
+        std::min(smoothToward(state.sustainDb, sustainDb, sustainRetention_), 2 * sustainDb);
   }
 
   void renderBlock(StereoBlock& block, const StereoBlock& /*detectorInput*/,

@@ -32,7 +32,8 @@ class Vinyl final : public SmoothedEffect {
 
  private:
   struct State {
-    FilterCascade<2> grooveFilter;
+    FilterCascade<1> trebleFilter;
+    FilterCascade<1> bassFilter;
     FilterCascade<2> surfaceFilter;
     MediumNoise noise;
     RandomGenerator random{1};
@@ -53,11 +54,11 @@ class Vinyl final : public SmoothedEffect {
   void updateCoefficients() override {
     const FilterDesigner& designer = getDesigner();
     const float wear = getValue(kWear);
-    state_.grooveFilter.setSections({designer.designHighPass(15 * computeExp2(3.5f * wear)),
-                                     designer.designLowPass(20000 * computeExp2(-2.7f * wear))});
+    state_.trebleFilter.setSections({designer.designLowPass(20000 * computeExp2(-2.7f * wear))});
+    state_.bassFilter.setSections({designer.designHighPass(15 * computeExp2(3.5f * wear))});
     // The playback equalization turns flat surface noise into rumble and a soft hiss.
     state_.surfaceFilter.setSections(
-        {designer.designLowShelf(150, 0.5f, 14), designer.designLowPass(5500, 0.8f)});
+        {designer.designLowShelf(150, 0.5f, 14), designer.designLowPass(6000 - 2500 * wear, 0.8f)});
   }
 
   void applyWarp(StereoBlock& block) {
@@ -74,6 +75,7 @@ class Vinyl final : public SmoothedEffect {
 
   // A stylus that cannot follow the groove adds mostly the second harmonic.
   void applyWear(StereoBlock& block) {
+    state_.trebleFilter.processBlock(block);
     const RampSegment amount = state_.distortion.advanceTo(0.2f * getValue(kWear));
     transformBlock(block, [amount](Float4 value, int frame) {
       return value + amount.getVector(frame) * getMinimum(value * value, broadcastFloat(1));
@@ -118,7 +120,7 @@ class Vinyl final : public SmoothedEffect {
     applyWarp(block);
     applyWear(block);
     addSurfaceNoise(block, noiseFade);
-    state_.grooveFilter.processBlock(block);
+    state_.bassFilter.processBlock(block);
     scaleBlock(block, state_.outputGain.advanceTo(getGain(kOutput)));
   }
 
