@@ -21,13 +21,15 @@ struct LfoSettings {
   LfoShape shape = LfoShape::kSine;
   float rateHz = 2;
   float periodBeats = 0;  // Follows the tempo and replaces rateHz, unless 0.
+
+  float getHz(float bpm) const { return periodBeats > 0 ? bpm / (60 * periodBeats) : rateHz; }
 };
 
 // A low-frequency oscillator that yields one value per block.
 class Lfo {
  public:
-  void restart(uint32_t seed) {
-    phase_ = 0;
+  void restart(uint32_t seed, double startCycles = 0) {
+    phase_ = startCycles - std::floor(startCycles);
     random_ = RandomGenerator(seed);
     heldValue_ = random_.drawBipolar();
   }
@@ -35,8 +37,7 @@ class Lfo {
   // Returns this block's value, from -1 to 1.
   float advanceBlock(const LfoSettings& settings, float bpm, float sampleRate) {
     const float value = computeValue(settings.shape);
-    const float hz = settings.periodBeats > 0 ? bpm / (60 * settings.periodBeats) : settings.rateHz;
-    phase_ += hz * kBlockFrames / sampleRate;
+    phase_ += settings.getHz(bpm) * kBlockFrames / sampleRate;
     if (phase_ >= 1) {
       phase_ -= std::floor(phase_);
       heldValue_ = random_.drawBipolar();

@@ -1,5 +1,6 @@
 export * from './definition';
 export * from './effects';
+export * from './filter-response';
 export * from './format';
 export * from './mixer';
 export * from './paths';

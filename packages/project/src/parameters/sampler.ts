@@ -63,3 +63,40 @@ export const SAMPLER_PARAMETERS: readonly SamplerParameter[] = [
     },
   },
 ];
+
+export interface SamplerModeDefaults extends Pick<SamplerState, 'bitDepth' | 'rateHz' | 'interp'> {
+  label: string;
+  description: string;
+}
+
+/** Each playback mode with the settings of the hardware that it models. */
+export const SAMPLER_MODE_DEFAULTS: Record<SamplerState['mode'], SamplerModeDefaults> = {
+  modern: {
+    label: 'Modern',
+    description: 'Clean and transparent',
+    bitDepth: 24,
+    rateHz: 48000,
+    interp: 'cubic',
+  },
+  vintageA: {
+    label: 'Vintage A',
+    description: '12-bit drum machine: gritty, with a ringing top',
+    bitDepth: 12,
+    rateHz: 26000,
+    interp: 'none',
+  },
+  vintageB: {
+    label: 'Vintage B',
+    description: '8-bit keyboard: dark and breathy',
+    bitDepth: 8,
+    rateHz: 27700,
+    interp: 'linear',
+  },
+  vintageC: {
+    label: 'Vintage C',
+    description: '12-bit rack unit: warm and rounded',
+    bitDepth: 12,
+    rateHz: 32000,
+    interp: 'cubic',
+  },
+};
