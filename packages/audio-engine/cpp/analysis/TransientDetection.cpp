@@ -10,12 +10,15 @@ namespace polyrow {
 namespace {
 
 // The thresholds at sensitivity 0.5, and how far they move from sensitivity 0 to 1.
-constexpr double kMedianMinRiseDb = 0.8;
-constexpr double kMinRiseRangeOctaves = 3;
+constexpr double kMedianMinNovelty = 1;
+constexpr double kMinNoveltyRangeOctaves = 3;
 constexpr double kMedianMinLevelDb = -45;
 constexpr double kMinLevelRangeDb = 66;
 
-constexpr double kMinGapSeconds = 0.03;
+constexpr double kMinGapSeconds = 0.045;
+// The attack is searched for in this span around a peak of the curve.
+constexpr double kSearchBeforeSeconds = 0.008;
+constexpr double kSearchAfterSeconds = 0.01;
 // A marker precedes its attack, so that the slice before it does not end with a click.
 constexpr double kLeadSeconds = 0.0005;
 constexpr double kStartSnapSeconds = 0.004;
@@ -30,11 +33,11 @@ OnsetCurvePoint getPoint(const OnsetCurve& curve, int64_t index) {
   return index >= 0 && index < std::ssize(curve.points) ? curve.points[index] : OnsetCurvePoint{};
 }
 
-bool isHighestRise(const OnsetCurve& curve, int64_t index, int radius) {
-  const float riseDb = curve.points[index].riseDb;
+bool isLocalMaximum(const OnsetCurve& curve, int64_t index, int radius) {
+  const float novelty = curve.points[index].novelty;
   for (int distance = 1; distance <= radius; distance++) {
-    if (getPoint(curve, index - distance).riseDb >= riseDb ||
-        getPoint(curve, index + distance).riseDb > riseDb)
+    if (getPoint(curve, index - distance).novelty >= novelty ||
+        getPoint(curve, index + distance).novelty > novelty)
       return false;
   }
   return true;
@@ -43,16 +46,16 @@ bool isHighestRise(const OnsetCurve& curve, int64_t index, int radius) {
 // A sound that is cut off also spreads power over every band, but little follows it.
 bool isCutOff(const OnsetCurve& curve, int64_t index) {
   constexpr float kRemainingPowerRatio = 0.05f;
-  const int windowHops = curve.windowFrames / curve.hopFrames;
+  constexpr int kDistanceHops = 5;
   const float powerAfter =
-      getPoint(curve, std::min(index + windowHops, std::ssize(curve.points) - 1)).totalPower;
-  return powerAfter < kRemainingPowerRatio * getPoint(curve, index - windowHops).totalPower;
+      getPoint(curve, std::min(index + kDistanceHops, std::ssize(curve.points) - 1)).totalPower;
+  return powerAfter < kRemainingPowerRatio * getPoint(curve, index - kDistanceHops).totalPower;
 }
 
-std::vector<Candidate> findCandidates(const OnsetCurve& curve, double minRiseDb, int gapHops) {
+std::vector<Candidate> findCandidates(const OnsetCurve& curve, double minNovelty, int gapHops) {
   std::vector<Candidate> candidates;
   for (int64_t index = 0; index < std::ssize(curve.points); index++) {
-    if (curve.points[index].riseDb < minRiseDb || !isHighestRise(curve, index, gapHops) ||
+    if (curve.points[index].novelty < minNovelty || !isLocalMaximum(curve, index, gapHops) ||
         isCutOff(curve, index))
       continue;
     // The sum over the hit does not depend on where the hit falls within a hop.
@@ -75,11 +78,13 @@ void keepLoudest(std::vector<Candidate>& candidates, double minLevelDb, size_t m
 }
 
 int64_t placeMarker(AudioReader& reader, const OnsetCurve& curve, const Candidate& candidate) {
-  const int64_t windowEnd = (candidate.pointIndex + 1) * curve.hopFrames;
-  const int64_t attackFrame = locateAttack(reader, windowEnd - curve.windowFrames, windowEnd);
   const auto convertToFrames = [&](double seconds) {
     return std::lround(seconds * reader.getSampleRate());
   };
+  const int64_t peakFrame = candidate.pointIndex * curve.hopFrames;
+  const int64_t attackFrame =
+      locateAttack(reader, peakFrame - convertToFrames(kSearchBeforeSeconds),
+                   peakFrame + convertToFrames(kSearchAfterSeconds));
   return attackFrame < convertToFrames(kStartSnapSeconds)
              ? 0
              : attackFrame - convertToFrames(kLeadSeconds);
@@ -95,7 +100,7 @@ std::vector<int64_t> detectTransientFrames(const std::string& path, double sensi
   const auto gapHops =
       static_cast<int>(std::lround(kMinGapSeconds * reader.getSampleRate() / curve.hopFrames));
   std::vector<Candidate> candidates = findCandidates(
-      curve, kMedianMinRiseDb * std::exp2(strictness * kMinRiseRangeOctaves), gapHops);
+      curve, kMedianMinNovelty * std::exp2(strictness * kMinNoveltyRangeOctaves), gapHops);
   keepLoudest(candidates, kMedianMinLevelDb + strictness * kMinLevelRangeDb, maxCount);
 
   std::vector<int64_t> frames;

@@ -26,9 +26,8 @@ AudioLayout parseLayout(InputFile& file) {
   throw CodedError("unreadableAudio", "the header is neither WAV nor AIFF");
 }
 
-// The weight of each channel in one side (0 is left), for the usual surround order: a front pair,
-// a centre if the count is odd, a centre and an LFE if it is even and above 4, then further pairs.
-// The weights sum to 1, so the mix cannot clip.
+}  // namespace
+
 std::vector<float> computeDownmixWeights(int channelCount, int side) {
   constexpr float kHalfPowerGain = 0.70710678f;
   const int centerCount = channelCount % 2 == 1 ? 1 : (channelCount > 4 ? 2 : 0);
@@ -42,8 +41,6 @@ std::vector<float> computeDownmixWeights(int channelCount, int side) {
   for (float& weight : weights) weight /= sum;
   return weights;
 }
-
-}  // namespace
 
 AudioReader::AudioReader(const std::string& path) : file_(path), layout_(parseLayout(file_)) {
   validateFormat(layout_.format);

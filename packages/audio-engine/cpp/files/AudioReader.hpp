@@ -17,6 +17,11 @@ struct AudioSegment {
   std::span<const float> right;
 };
 
+// The weight of each channel in one side (0 is left), for the usual surround order: a front pair,
+// a centre if the count is odd, a centre and an LFE if it is even and above 4, then further pairs.
+// The weights sum to 1, so the mix cannot clip.
+std::vector<float> computeDownmixWeights(int channelCount, int side);
+
 // Streams a WAV or AIFF file in constant memory. More than two channels are mixed down to stereo.
 class AudioReader {
  public:
