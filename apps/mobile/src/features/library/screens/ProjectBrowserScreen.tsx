@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -12,7 +12,7 @@ import { loadLibrary } from '../index-commands';
 import { selectLibraryStatus } from '../selectors';
 
 export default function ProjectBrowserScreen() {
-  const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectLibraryStatus);
   const isCompact = useLayoutClass() === 'compact';
