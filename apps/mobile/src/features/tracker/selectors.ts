@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { dequal } from 'dequal/lite';
 
 import { selectInstruments, selectProject, selectTracks } from '@/features/project/selectors';
 import {
@@ -141,6 +142,11 @@ export function selectKeyNote(state: RootState, keyIndex: number): number | null
     return pads[selectPadBankIndex(state) * PADS_PER_BANK + keyIndex]?.note ?? null;
   const note = selectOctaveStartNote(state) + keyIndex;
   return note <= LIMITS.maxNote ? note : null;
+}
+
+export function selectNotesHeldOn(state: RootState, address: StepAddress): number[] {
+  const heldNotes = state.tracker.heldNotes.filter((held) => dequal(held.address, address));
+  return heldNotes.map(({ note }) => note);
 }
 
 /** Keys light up while held, from any device, and show the step at the cursor. */

@@ -13,6 +13,7 @@ import {
   type StepAddress,
 } from '@polyrow/project';
 
+import { selectNotesHeldOn } from '../selectors';
 import type { LiveTiming } from '../tracker-slice';
 
 const WRITE_MARGIN_MS = 15;
@@ -45,12 +46,14 @@ function hasClip(project: Project | null, { patternId, trackId }: StepAddress): 
  */
 function editAfterPlayhead(
   { address, timing, gestureId }: LiveStep,
-  applyEdit: (project: Project) => void,
+  applyEdit: (project: Project, heldNotes: number[]) => void,
 ): AppThunk {
   return (dispatch, getState) => {
     const commitEdit = () => {
       if (!hasClip(getState().project.current, address)) return;
-      dispatch(editProject('Record notes', applyEdit, { gestureId, location: address }));
+      const heldNotes = selectNotesHeldOn(getState(), address);
+      const options = { gestureId, location: address };
+      dispatch(editProject('Record notes', (project) => applyEdit(project, heldNotes), options));
     };
     const delayMs = timing.startMs + WRITE_MARGIN_MS - performance.now();
     if (delayMs > 0) setTimeout(commitEdit, delayMs);
@@ -65,12 +68,13 @@ function findStepAt(project: Project, { patternId, trackId, row }: StepAddress) 
 export function recordNoteStart(step: LiveStep, recorded: RecordedNote): AppThunk {
   const { address } = step;
   const { note, velocity, delayValue, isLayered } = recorded;
-  return editAfterPlayhead(step, (project) => {
+  return editAfterPlayhead(step, (project, heldNotes) => {
     if (isLayered && findStepAt(project, address)?.notes.length) {
       addStepNote(project, address, note);
       return;
     }
-    setStepNotes(project, address, [note], { velocity, durationRows: null });
+    // The timers of a chord's notes can fire in any order, so the first note keeps the later ones.
+    setStepNotes(project, address, [note, ...heldNotes], { velocity, durationRows: null });
     setStepCommandValue(project, address, 'DLAY', delayValue);
   });
 }

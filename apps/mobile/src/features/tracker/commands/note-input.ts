@@ -20,7 +20,12 @@ import {
 
 import { findLivePosition } from '../live-position';
 import { isKit, isPlayedFromPads } from '../pads';
-import { selectCursorAddress, selectCursorStep, selectGestureId } from '../selectors';
+import {
+  selectCursorAddress,
+  selectCursorStep,
+  selectGestureId,
+  selectNotesHeldOn,
+} from '../selectors';
 import { notePressed, noteReleased, type HeldNote } from '../tracker-slice';
 import { advanceCursor } from './cursor-commands';
 import { recordNoteEnd, recordNoteStart } from './live-recording';
@@ -36,7 +41,7 @@ export interface NotePress {
 type PressedNote = Pick<HeldNote, 'inputNote' | 'note' | 'trackId'>;
 
 function isStepHeld(state: RootState, address: StepAddress): boolean {
-  return state.tracker.heldNotes.some((held) => dequal(held.address, address));
+  return selectNotesHeldOn(state, address).length > 0;
 }
 
 function enterStepNote(pressed: PressedNote, measuredVelocity: number | undefined): AppThunk {
