@@ -26,17 +26,17 @@ void SmoothedEffect::setParameter(int index, float value) {
 }
 
 void SmoothedEffect::resetState() {
-  isStarted_ = false;
+  nextFrame_ = kNoFrame;
   clearState();
 }
 
 void SmoothedEffect::processBlock(StereoBlock& block, const StereoBlock* sidechain,
                                   const BlockContext& context) {
-  if (!isStarted_) {
+  // Before the first block, or after skipped ones, there is no sound that a jump could disturb.
+  if (context.frame > nextFrame_) {
     for (SmoothedParameter& parameter : parameters_) {
       parameter = {.value = parameter.target, .target = parameter.target};
     }
-    isStarted_ = true;
     remainingBlockCount_ = 0;
     updateCoefficients();
   } else if (remainingBlockCount_ > 0) {
@@ -44,6 +44,7 @@ void SmoothedEffect::processBlock(StereoBlock& block, const StereoBlock* sidecha
     --remainingBlockCount_;
     updateCoefficients();
   }
+  nextFrame_ = context.frame + kBlockFrames;
   renderBlock(block, sidechain != nullptr ? *sidechain : block, context);
 }
 
