@@ -9,7 +9,7 @@ const GRID = { columnCount: 3, rowCount: 6, columnWidth: 21, rowHeight: 13 };
 function EmptyGridDrawing() {
   const { columnCount, rowCount, columnWidth, rowHeight } = GRID;
   return (
-    <Svg aria-hidden width={columnCount * columnWidth} height={rowCount * rowHeight}>
+    <Svg width={columnCount * columnWidth} height={rowCount * rowHeight}>
       {Array.from({ length: columnCount * rowCount }, (_, index) => (
         <Rect
           key={index}
@@ -30,7 +30,9 @@ function EmptyGridDrawing() {
 export function NoProjectsCard() {
   return (
     <Card variant="dashed" style={styles.card}>
-      <EmptyGridDrawing />
+      <View aria-hidden>
+        <EmptyGridDrawing />
+      </View>
       <View style={styles.texts}>
         <AppText variant="title">No projects yet</AppText>
         <AppText variant="detail" tone="muted">

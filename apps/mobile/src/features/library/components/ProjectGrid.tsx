@@ -95,7 +95,7 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
             <EmptyView
               icon="search"
               title="No matching projects"
-              detail="Check the spelling, or try a shorter part of the name."
+              detail="Try a shorter part of the name."
             />
           )
         }

@@ -1,0 +1,61 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import {
+  forceQuitAndRelaunch,
+  getCardLabel,
+  pressButton,
+  renderAppWithProjects,
+} from '../../../../../../test/support/library-screen';
+import { renderApp } from '../../../../../../test/support/render-app';
+import { createSong } from '../../../../../../test/support/stored-projects';
+import { createTestServices } from '../../../../../../test/support/test-services';
+
+async function submitName(name: string) {
+  await pressButton('Options for Song');
+  await pressButton('Rename');
+  await fireEventAsync.changeText(screen.getByLabelText('Project name'), name);
+  await pressButton('Rename');
+}
+
+test('a card shows the name, tempo, duration and modified date', async () => {
+  await renderAppWithProjects(createSong('Song'));
+  expect(await screen.findByLabelText(/^Song, 120 BPM · 0:08, 1[01] January/)).toBeOnTheScreen();
+});
+
+test('a renamed project is listed under its trimmed name', async () => {
+  await renderAppWithProjects(createSong('Song'));
+  await submitName('  Night Drive ');
+  expect(await screen.findByLabelText(getCardLabel('Night Drive'))).toBeOnTheScreen();
+});
+
+test.each([' ', 'x'.repeat(61)])('the name "%s" is refused beside the field', async (name) => {
+  await renderAppWithProjects(createSong('Song'));
+  await submitName(name);
+  expect(screen.getByText('Enter a name of 1 to 60 characters.')).toBeOnTheScreen();
+});
+
+test('search narrows the list', async () => {
+  await renderAppWithProjects(createSong('Low Orbit'), createSong('Paper Lanterns'));
+  await pressButton('Search projects');
+  await fireEventAsync.changeText(screen.getByPlaceholderText('Search projects'), 'orb');
+  expect(screen.getByText('Low Orbit')).toBeOnTheScreen();
+  expect(screen.queryByText('Paper Lanterns')).toBeNull();
+});
+
+test('a damaged project says so, and a tap names the cause', async () => {
+  const song = createSong('Song');
+  const services = await renderAppWithProjects(song);
+  await screen.findByText('Song');
+  await services.fileStorage.writeText(`projects/${song.id}/project.json`, '{');
+  await forceQuitAndRelaunch(services);
+  await pressButton(/^Song, Damaged/);
+  expect(screen.getByText(/project.json is not UTF-8 JSON/)).toBeOnTheScreen();
+});
+
+test('a list that cannot be read can be tried again', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.fileStorage, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
+  await renderApp(services);
+  await pressButton('Try again');
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
