@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <cmath>
 
 #include "dsp/FilterSection.hpp"
 #include "effects/Effect.hpp"
@@ -31,13 +32,13 @@ class SmoothedEffect : public Effect {
   float getGain(int index) const { return convertDbToGain(getValue(index)); }
   // The value without smoothing, for a setting that changes by crossfade.
   float getTarget(int index) const { return parameters_[index].target; }
-  int getChoice(int index) const { return static_cast<int>(getTarget(index) + 0.5f); }
+  int getChoice(int index) const { return static_cast<int>(std::lround(getTarget(index))); }
 
   float getSampleRate() const { return sampleRate_; }
   const FilterDesigner& getDesigner() const { return designer_; }
   float convertMsToFrames(float milliseconds) const { return milliseconds * sampleRate_ / 1000; }
   int convertMsToWholeFrames(float milliseconds) const {
-    return static_cast<int>(convertMsToFrames(milliseconds) + 0.5f);
+    return static_cast<int>(std::lround(convertMsToFrames(milliseconds)));
   }
 
  private:
