@@ -1,6 +1,5 @@
-import { createSampleTools } from '@polyrow/audio-engine/src/create-sample-tools';
+import { createAudioEngine, createSampleTools } from '@polyrow/audio-engine';
 
-import { createSilentAudioEngine } from './fakes/silent-audio-engine';
 import { loadHybridObject } from './node-host';
 import { createNodeFileStorage } from './storage/node-file-storage';
 
@@ -9,7 +8,7 @@ export function createNodeServices(rootDirectory: string) {
   const fileStorage = createNodeFileStorage(rootDirectory);
   return {
     fileStorage,
-    audioEngine: createSilentAudioEngine(fileStorage),
+    audioEngine: createAudioEngine(loadHybridObject('AudioEngine'), rootDirectory),
     sampleTools: createSampleTools(loadHybridObject('SampleTools'), rootDirectory),
   };
 }

@@ -1,1 +1,2 @@
-export {};
+export { createSequencer, type Sequencer } from './create-sequencer';
+export { compileInstrument } from './instruments/compile-instrument';
