@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import WebCaptureScreen from '@/features/crate/screens/WebCaptureScreen';
+import EffectEditorScreen from '@/features/mixer/screens/EffectEditorScreen';
+import RecorderScreen from '@/features/recorder/screens/RecorderScreen';
 import TrackSettingsScreen from '@/features/tracks/screens/TrackSettingsScreen';
 import { WorkspaceShell } from '@/features/workspace/components/WorkspaceShell';
 import TabsScreen from '@/features/workspace/screens/TabsScreen';
@@ -20,7 +23,7 @@ export function WorkspaceNavigator() {
       layout={({ state, navigation, children }) => (
         <WorkspaceShell
           isPageOpen={state.index > 0}
-          onOpenPage={(name) => navigation.navigate(name, undefined, { pop: true })}
+          onClosePages={() => navigation.navigate('Tabs', undefined, { pop: true })}
         >
           {children}
         </WorkspaceShell>
@@ -28,6 +31,9 @@ export function WorkspaceNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="TrackSettings" component={TrackSettingsScreen} />
+      <Stack.Screen name="EffectEditor" component={EffectEditorScreen} />
+      <Stack.Screen name="Recorder" component={RecorderScreen} />
+      <Stack.Screen name="WebCapture" component={WebCaptureScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
+import type { ChannelRef } from '@polyrow/project';
 import { colors } from '@polyrow/theme';
 
 export type RootRoutes = {
@@ -13,6 +14,10 @@ export type WorkspaceRoutes = {
   Tabs: undefined;
   /** Shows the selected track. paramPath selects one of its automation lanes. */
   TrackSettings: { paramPath: string } | undefined;
+  EffectEditor: { channel: ChannelRef; slotId: string };
+  /** With a trackId, the recording is also loaded into that track. */
+  Recorder: { trackId: string } | undefined;
+  WebCapture: undefined;
 };
 
 declare global {

@@ -30,3 +30,10 @@ export const presetSchema = z.discriminatedUnion('kind', [
 export type Preset = z.infer<typeof presetSchema>;
 export type PresetKind = Preset['kind'];
 export type PresetState<Kind extends PresetKind> = Extract<Preset, { kind: Kind }>['state'];
+
+export interface PresetOfKind<Kind extends PresetKind> {
+  id: string;
+  name: string;
+  kind: Kind;
+  state: PresetState<Kind>;
+}

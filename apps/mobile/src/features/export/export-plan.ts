@@ -26,7 +26,7 @@ export interface StemFile {
 }
 
 /** Neither a WAV file nor our archives can be larger. */
-export const MAX_EXPORT_BYTES = 2 ** 32 - 1;
+const MAX_EXPORT_BYTES = 2 ** 32 - 1;
 
 const MAX_TAIL_SECONDS = 30;
 const FILE_OVERHEAD_BYTES = 1024;
@@ -97,4 +97,13 @@ export function estimateExportBytes(project: Project, options: ExportOptions): n
     getRangeSeconds(project, options.range) + (options.includeTail ? MAX_TAIL_SECONDS : 0);
   const frameBytes = (2 * options.bitDepth) / 8;
   return fileCount * (Math.ceil(seconds * options.sampleRate) * frameBytes + FILE_OVERHEAD_BYTES);
+}
+
+/** Says why the export cannot start, or returns null. */
+export function findExportProblem(project: Project, options: ExportOptions): string | null {
+  if (!project.tracks.some(isRenderedTrack))
+    return 'Every track is a MIDI track, so there is no audio.';
+  if (estimateExportBytes(project, options) <= MAX_EXPORT_BYTES) return null;
+  const container = options.content === 'mix' ? 'A WAV file' : 'The archive of stems';
+  return `${container} holds up to 4 GB. Choose 16 bit, a lower sample rate or a shorter range.`;
 }

@@ -21,18 +21,20 @@ export const patternPreviewSchema = z.array(z.object({ colorIndex: z.int(), cell
 
 export type PatternPreview = z.infer<typeof patternPreviewSchema>;
 
+type PreviewSource = Pick<Project, 'tracks' | 'instruments'>;
+
 function hasNotes(step: Step): boolean {
   return step.notes.length > 0;
 }
 
-function isKitTrack(project: Project, track: Track): boolean {
+function isKitTrack(project: PreviewSource, track: Track): boolean {
   const instrument = project.instruments.find(({ id }) => id === track.instrumentId);
   return instrument?.type === 'sampler' && instrument.state.keyMode !== 'pitched';
 }
 
 /** The PREVIEW_CELLS characters of a track's first rowCount rows. */
 export function describeTrackRows(
-  project: Project,
+  project: PreviewSource,
   pattern: Pattern,
   track: Track,
   rowCount: number,
@@ -54,18 +56,22 @@ export function describeTrackRows(
   return cells;
 }
 
-function listPlayingTracks(project: Project, pattern: Pattern): Track[] {
+function listPlayingTracks(project: PreviewSource, pattern: Pattern): Track[] {
   return project.tracks.filter((track) => getSteps(pattern, track.id).some(hasNotes));
 }
 
 /** All tracks when they fit; otherwise tracks with notes come before empty ones. */
-export function listPreviewTracks(project: Project, pattern: Pattern, maxCount: number): Track[] {
+export function listPreviewTracks(
+  project: PreviewSource,
+  pattern: Pattern,
+  maxCount: number,
+): Track[] {
   const rankedTracks = new Set([...listPlayingTracks(project, pattern), ...project.tracks]);
   const shownTracks = [...rankedTracks].slice(0, maxCount);
   return project.tracks.filter((track) => shownTracks.includes(track));
 }
 
-export function createPatternPreview(project: Project, pattern: Pattern): PatternPreview {
+export function createPatternPreview(project: PreviewSource, pattern: Pattern): PatternPreview {
   return listPreviewTracks(project, pattern, MAX_COLUMN_COUNT).map((track) => ({
     colorIndex: track.colorIndex,
     cells: describeTrackRows(project, pattern, track, PREVIEW_ROW_COUNT),

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { projectClosed } from '@/features/project/project-slice';
-import type { Cue, SongLoopMode } from '@polyrow/contracts';
+import type { Cue, CueBoundary, SongLoopMode } from '@polyrow/contracts';
 
 export type PlayMode = 'pattern' | 'song';
 
@@ -22,6 +22,8 @@ interface PlaybackState extends TransportSummary {
   isAutomationArmed: boolean;
   isMetronomeEnabled: boolean;
   isCountInEnabled: boolean;
+  cueBoundary: CueBoundary;
+  latestRandomSeed: number;
   missingSampleIds: string[];
 }
 
@@ -36,6 +38,8 @@ const initialState: PlaybackState = {
   isAutomationArmed: false,
   isMetronomeEnabled: false,
   isCountInEnabled: false,
+  cueBoundary: 'pattern',
+  latestRandomSeed: 0,
   missingSampleIds: [],
 };
 
@@ -52,6 +56,12 @@ export const playbackSlice = createSlice({
     },
     songLoopModeChanged(state, action: PayloadAction<SongLoopMode>) {
       state.songLoopMode = action.payload;
+    },
+    cueBoundaryChanged(state, action: PayloadAction<CueBoundary>) {
+      state.cueBoundary = action.payload;
+    },
+    randomSeedChosen(state, action: PayloadAction<number>) {
+      state.latestRandomSeed = action.payload;
     },
     recordToggled(state) {
       state.isRecordArmed = !state.isRecordArmed;
@@ -78,6 +88,8 @@ export const {
   transportChanged,
   playModeChanged,
   songLoopModeChanged,
+  cueBoundaryChanged,
+  randomSeedChosen,
   recordToggled,
   automationRecordToggled,
   metronomeToggled,

@@ -5,19 +5,21 @@ import type { AppThunk } from '@/store/types';
 import type { PlaybackSource } from '@polyrow/contracts';
 import { getPlayedSections } from '@polyrow/project';
 
-import { playModeChanged, type PlayMode } from './playback-slice';
+import { playModeChanged, randomSeedChosen, type PlayMode } from './playback-slice';
 
 const COUNT_IN_BEATS = 4;
 
 export function startPlaybackFrom(source: PlaybackSource, startRow = 0): AppThunk {
   return (dispatch, getState, { audioEngine }) => {
     const { isRecordArmed, isCountInEnabled } = getState().playback;
+    const randomSeed = Math.floor(Math.random() * 2 ** 32);
     dispatch(playModeChanged(source.kind));
+    dispatch(randomSeedChosen(randomSeed));
     audioEngine.startPlayback({
       source,
       startRow,
       countInBeats: isRecordArmed && isCountInEnabled ? COUNT_IN_BEATS : 0,
-      randomSeed: Math.floor(Math.random() * 2 ** 32),
+      randomSeed,
     });
   };
 }

@@ -1,28 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
+import { parseStoredJson } from '@/features/persistence/storage/parse-stored-json';
 import type { AppThunk } from '@/store/types';
-import { presetSchema, type Preset } from '@polyrow/project';
+import { presetSchema, type PresetKind, type PresetOfKind } from '@polyrow/project';
 
 import { presetDeleted, presetsLoaded, presetStored } from './presets-slice';
 
 // One key per preset, so that an unreadable entry neither hides the others nor gets overwritten.
 const KEY_PREFIX = 'presets/';
 
-function parseStoredPreset(text: string | null): Preset[] {
-  try {
-    return [presetSchema.parse(JSON.parse(text ?? ''))];
-  } catch {
-    return [];
-  }
-}
-
 export function loadUserPresets(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       const entries = await AsyncStorage.multiGet(keys);
-      const presets = entries.flatMap(([, text]) => parseStoredPreset(text));
+      const presets = entries.flatMap(([, text]) => parseStoredJson(presetSchema, text) ?? []);
       dispatch(presetsLoaded(presets));
       if (presets.length < keys.length)
         dispatch(
@@ -35,7 +28,9 @@ export function loadUserPresets(): AppThunk<Promise<void>> {
 }
 
 /** Saves a new preset, or replaces the one with the same id. Resolves to whether it was saved. */
-export function storeUserPreset(fields: Record<keyof Preset, unknown>): AppThunk<Promise<boolean>> {
+export function storeUserPreset<Kind extends PresetKind>(
+  fields: PresetOfKind<Kind>,
+): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
     try {
       const preset = presetSchema.parse(fields);

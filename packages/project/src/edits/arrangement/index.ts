@@ -1,1 +1,2 @@
+export * from './bounce';
 export * from './sections';

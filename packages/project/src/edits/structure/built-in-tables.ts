@@ -27,6 +27,9 @@ function defineNoteTable(
   return { name, entries, entriesPerRow, loopStartIndex };
 }
 
+export const BLANK_GROOVE = defineGroove('My groove', [0, 0, 0, 0], []);
+export const BLANK_NOTE_TABLE = defineNoteTable('My table', 1, 0, [0, 0, 0, 0]);
+
 export const BUILT_IN_GROOVES: readonly GrooveTemplate[] = [
   defineGroove('Straight', [0, 0, 0, 0], []),
   defineGroove('Late sixteenths', [0, 0.16], [1, 0.9]),

@@ -2,6 +2,7 @@ import { createUniqueName, getById, type Project } from '../../model';
 import { removeDanglingTargets } from '../automation/targets';
 import { EditRefusedError } from '../edit-refused-error';
 import { cloneData, getIndexById } from '../list-edits';
+import { releaseSamples } from '../samples/project-samples';
 import { addInstrument, setTrackInstrument } from '../tracks';
 
 export function renameInstrument(project: Project, instrumentId: string, name: string): void {
@@ -38,18 +39,17 @@ function describeInstrumentUse(project: Project, instrumentId: string): string |
   return pattern ? `the pattern ${pattern.name}` : null;
 }
 
-function listZoneSampleIds(project: Project): string[] {
-  return project.instruments.flatMap((instrument) =>
-    instrument.type === 'sampler' ? instrument.state.zones.map((zone) => zone.sampleId) : [],
-  );
-}
-
 /** Samples that only this instrument played leave the project with it. */
 export function deleteInstrument(project: Project, instrumentId: string): void {
   const use = describeInstrumentUse(project, instrumentId);
   if (use !== null) throw new EditRefusedError(`This instrument plays in ${use}.`);
-  const releasedSampleIds = new Set(listZoneSampleIds(project));
-  project.instruments.splice(getIndexById(project.instruments, instrumentId), 1);
-  for (const sampleId of listZoneSampleIds(project)) releasedSampleIds.delete(sampleId);
-  project.samples = project.samples.filter((sample) => !releasedSampleIds.has(sample.id));
+  const [instrument] = project.instruments.splice(
+    getIndexById(project.instruments, instrumentId),
+    1,
+  );
+  if (instrument?.type === 'sampler')
+    releaseSamples(
+      project,
+      instrument.state.zones.map((zone) => zone.sampleId),
+    );
 }

@@ -1,13 +1,25 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { metronomeToggled } from '@/features/playback/playback-slice';
+import { selectIsMetronomeEnabled } from '@/features/playback/selectors';
 import { editProject } from '@/features/project/edit-project';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { LIMITS, setBpm, setSwingPct } from '@polyrow/project';
+import { LIMITS, setBpm, setLockedRandomSeed, setSwingPct } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { Card, LabelButton, ModalSheet, NumberStepper, type SheetProps } from '@polyrow/ui';
+import {
+  Card,
+  LabelButton,
+  ListCard,
+  ListItem,
+  ModalSheet,
+  NumberStepper,
+  Slider,
+  Switch,
+  type SheetProps,
+} from '@polyrow/ui';
 
 import { appendTap, estimateBpm } from '../tap-tempo';
 
@@ -24,12 +36,20 @@ function TempoControls() {
   const { applyEdit, gestureProps } = useProjectEditor();
   const bpm = useAppSelector((state) => selectProject(state).bpm);
   const swingPct = useAppSelector((state) => selectProject(state).swingPct);
+  const isMetronomeEnabled = useAppSelector(selectIsMetronomeEnabled);
+  const isSeedLocked = useAppSelector((state) => selectProject(state).lockedRandomSeed !== null);
+  const latestSeed = useAppSelector((state) => state.playback.latestRandomSeed);
   const tapSeries = useRef({ timesMs: [] as number[], gestureId: '' });
 
   const changeBpm = (value: number) =>
     applyEdit('Tempo', (project) => setBpm(project, Math.round(value)));
   const changeSwing = (value: number) =>
     applyEdit('Swing', (project) => setSwingPct(project, value));
+
+  const changeSeedLock = (isLocked: boolean) =>
+    applyEdit('Lock chance', (project) =>
+      setLockedRandomSeed(project, isLocked ? latestSeed : null),
+    );
 
   function handleTap() {
     const timesMs = appendTap(tapSeries.current.timesMs, Date.now());
@@ -55,6 +75,16 @@ function TempoControls() {
           />
           <LabelButton label="Tap tempo" variant="tonal" onPress={handleTap} />
         </View>
+        <Slider
+          label="Tempo"
+          value={bpm}
+          valueText={`${bpm} BPM`}
+          min={LIMITS.minBpm}
+          max={LIMITS.maxBpm}
+          step={1}
+          onChange={changeBpm}
+          {...gestureProps}
+        />
       </Card>
       <Card isPadded style={styles.card}>
         <NumberStepper
@@ -66,7 +96,35 @@ function TempoControls() {
           onChange={changeSwing}
           {...gestureProps}
         />
+        <Slider
+          label="Swing amount"
+          value={swingPct}
+          valueText={`${swingPct}%`}
+          max={LIMITS.maxSwingPct}
+          step={1}
+          defaultValue={0}
+          onChange={changeSwing}
+          {...gestureProps}
+        />
       </Card>
+      <ListCard>
+        <ListItem
+          title="Metronome"
+          subtitle="Never exported"
+          trailing={
+            <Switch
+              label="Metronome"
+              value={isMetronomeEnabled}
+              onChange={() => dispatch(metronomeToggled())}
+            />
+          }
+        />
+        <ListItem
+          title="Lock chance"
+          subtitle="Random commands fall the same way every time"
+          trailing={<Switch label="Lock chance" value={isSeedLocked} onChange={changeSeedLock} />}
+        />
+      </ListCard>
     </>
   );
 }

@@ -6,41 +6,47 @@ import { SaveFailureBanner } from '@/features/persistence/components/SaveFailure
 import { useProjectSaving } from '@/features/persistence/hooks/useProjectSaving';
 import { tabSelected, type WorkspaceTab } from '@/features/selection/selection-slice';
 import { selectCurrentTab } from '@/features/selection/selectors';
-import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { colors } from '@polyrow/theme';
+import { colors, spacing } from '@polyrow/theme';
 import { useLayoutClass } from '@polyrow/ui';
 
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useWorkspaceShortcuts } from '../hooks/useWorkspaceShortcuts';
+import { NavigationItem } from './NavigationItem';
 import { NavigationRail } from './NavigationRail';
 import { PlaybackKeepAwake } from './PlaybackKeepAwake';
 import { ProjectHeader } from './ProjectHeader';
+import { ProjectMenu, type ProjectSheetName } from './ProjectMenu';
 import { ProjectTabBar } from './ProjectTabBar';
 import { TransportBar } from './TransportBar';
+import { ProjectSubtitle, WideHeaderContent } from './WideHeaderContent';
 
 interface WorkspaceShellProps {
   /** True while a page, such as Track Settings, covers the selected tab. */
   isPageOpen: boolean;
-  onOpenPage: (name: keyof WorkspaceRoutes) => void;
+  onClosePages: () => void;
   children: ReactNode;
 }
 
-export function WorkspaceShell({ isPageOpen, onOpenPage, children }: WorkspaceShellProps) {
+export function WorkspaceShell({ isPageOpen, onClosePages, children }: WorkspaceShellProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isCompact = useLayoutClass() === 'compact';
+  const layoutClass = useLayoutClass();
   const selectedTab = useAppSelector(selectCurrentTab);
-  const [, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<ProjectSheetName | null>(null);
   const { requestSave, requestClose, prompts } = useProjectSaving();
 
   function showTab(tab: WorkspaceTab) {
     dispatch(tabSelected(tab));
-    if (isPageOpen) onOpenPage('Tabs');
+    if (isPageOpen) onClosePages();
   }
-  useWorkspaceShortcuts(showTab, { save: requestSave });
+  useWorkspaceShortcuts(showTab, {
+    save: requestSave,
+    showShortcuts: () => setOpenSheet('shortcuts'),
+  });
   useHardwareBack(!isPageOpen, requestClose);
 
+  const isCompact = layoutClass === 'compact';
   const isEditingNotes = selectedTab === 'pattern' && !isPageOpen;
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -50,18 +56,35 @@ export function WorkspaceShell({ isPageOpen, onOpenPage, children }: WorkspaceSh
   };
   return (
     <View style={[styles.shell, safeAreaStyle]}>
-      <ProjectHeader onBack={requestClose} onOpenMenu={() => setIsMenuOpen(true)}>
-        {!isCompact && <TransportBar isEditingNotes={isEditingNotes} style={{ width: 400 }} />}
+      <ProjectHeader
+        subtitle={layoutClass === 'wide' && <ProjectSubtitle />}
+        onBack={requestClose}
+        onOpenMenu={() => setOpenSheet('menu')}
+      >
+        {!isCompact && (
+          <WideHeaderContent isEditingNotes={isEditingNotes} onShowSong={() => showTab('song')} />
+        )}
       </ProjectHeader>
       {isCompact && <TransportBar isEditingNotes={isEditingNotes} />}
-      <SaveFailureBanner />
+      <SaveFailureBanner style={styles.banner} />
       <View style={styles.body}>
         {!isCompact && (
-          <NavigationRail selectedTab={selectedTab} onSelectTab={showTab} footer={null} />
+          <NavigationRail
+            selectedTab={selectedTab}
+            onSelectTab={showTab}
+            footer={
+              <NavigationItem
+                label="Export"
+                icon="share-outline"
+                onPress={() => setOpenSheet('export')}
+              />
+            }
+          />
         )}
         <View style={styles.page}>{children}</View>
       </View>
       {isCompact && <ProjectTabBar selectedTab={selectedTab} onSelectTab={showTab} />}
+      <ProjectMenu openSheet={openSheet} onOpenSheetChange={setOpenSheet} onSave={requestSave} />
       <PlaybackKeepAwake />
       {prompts}
     </View>
@@ -70,6 +93,7 @@ export function WorkspaceShell({ isPageOpen, onOpenPage, children }: WorkspaceSh
 
 const styles = StyleSheet.create({
   shell: { flex: 1, backgroundColor: colors.background },
+  banner: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
   body: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.outline },
   page: { flex: 1, overflow: 'hidden' },
 });

@@ -1,0 +1,223 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import { PatternThumbnail } from '@/features/library/components/PatternThumbnail';
+import { createPatternPreview } from '@/features/library/pattern-preview';
+import { selectRepeatIndex, usePlaybackValue } from '@/features/playback/hooks/usePlaybackValue';
+import { usePlaybackStatus } from '@/features/playback/provider';
+import {
+  selectIsPlaying,
+  selectPendingCue,
+  selectPlayingSectionId,
+} from '@/features/playback/selectors';
+import { selectInstruments, selectPatterns, selectTracks } from '@/features/project/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { formatDuration, formatListNumber, type Pattern, type Section } from '@polyrow/project';
+import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
+import { AppText, Card, IconButton, PressableBase } from '@polyrow/ui';
+
+import { cueSection } from '../cue-commands';
+import { CUE_BOUNDARY_LABELS } from '../cue-labels';
+import { RowCueBar } from './RowCueBar';
+import { SectionProgress } from './SectionProgress';
+
+interface SectionRowProps {
+  section: Section;
+  pattern: Pattern;
+  sectionIndex: number;
+  durationSeconds: number;
+  dragHandle: ReactNode;
+  onEdit: () => void;
+}
+
+export function SectionRow({
+  section,
+  pattern,
+  sectionIndex,
+  durationSeconds,
+  dragHandle,
+  onEdit,
+}: SectionRowProps) {
+  const isPlaying = useAppSelector(
+    (state) => selectIsPlaying(state) && selectPlayingSectionId(state) === section.id,
+  );
+  const pendingBoundary = useAppSelector((state) => {
+    const cue = selectPendingCue(state);
+    return cue?.kind === 'section' && cue.sectionId === section.id ? cue.boundary : null;
+  });
+  const patternNumber = useAppSelector((state) =>
+    formatListNumber(selectPatterns(state).indexOf(pattern)),
+  );
+  const summary = [
+    `Pattern ${patternNumber}`,
+    formatDuration(durationSeconds),
+    section.bpm !== null && `${section.bpm} BPM`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Card style={[isPlaying && styles.playingCard, pendingBoundary !== null && styles.queuedCard]}>
+      <View style={styles.row}>
+        <PressableBase
+          role="button"
+          aria-label={`Section ${sectionIndex + 1}: ${section.name}, ${section.repeats} times`}
+          hasPressScale={false}
+          onPress={onEdit}
+          style={styles.summary}
+        >
+          <AppText variant="field" tone="subtle" isDense style={styles.number}>
+            {sectionIndex + 1}
+          </AppText>
+          <SectionThumbnail pattern={pattern} />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {section.name}
+            </AppText>
+            {pendingBoundary !== null ? (
+              <AppText variant="caption" tone="warning" numberOfLines={1}>
+                Queued · {CUE_BOUNDARY_LABELS[pendingBoundary].toLowerCase()}
+              </AppText>
+            ) : isPlaying ? (
+              <PlayingLabel repeatCount={section.repeats} />
+            ) : (
+              <AppText variant="caption" tone="muted" numberOfLines={1}>
+                {summary}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.repeats}>
+            <AppText variant="note" isDense>
+              ×{section.repeats}
+            </AppText>
+          </View>
+        </PressableBase>
+        <SectionCueButton
+          section={section}
+          rowsPerBeat={pattern.rowsPerBeat}
+          isPlaying={isPlaying}
+          isQueued={pendingBoundary !== null}
+        />
+        {dragHandle}
+      </View>
+      {isPlaying && (
+        <>
+          <SectionProgress
+            rowCount={pattern.rows}
+            repeatCount={section.repeats}
+            backgroundColor={colors.surfaceLow}
+          />
+          <RowCueBar pattern={pattern} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function SectionThumbnail({ pattern }: { pattern: Pattern }) {
+  const tracks = useAppSelector(selectTracks);
+  const instruments = useAppSelector(selectInstruments);
+  return (
+    <View style={styles.thumbnailFrame}>
+      <PatternThumbnail
+        preview={createPatternPreview({ tracks, instruments }, pattern)}
+        style={styles.text}
+      />
+    </View>
+  );
+}
+
+function PlayingLabel({ repeatCount }: { repeatCount: number }) {
+  const repeatIndex = usePlaybackValue(selectRepeatIndex);
+  return (
+    <AppText variant="caption" tone="primary" numberOfLines={1}>
+      Playing · repeat {repeatIndex + 1} of {repeatCount}
+    </AppText>
+  );
+}
+
+interface SectionCueButtonProps {
+  section: Section;
+  rowsPerBeat: number;
+  isPlaying: boolean;
+  isQueued: boolean;
+}
+
+function SectionCueButton({ section, rowsPerBeat, isPlaying, isQueued }: SectionCueButtonProps) {
+  const dispatch = useAppDispatch();
+  const isTransportRunning = useAppSelector(selectIsPlaying);
+  const onPress = () => dispatch(cueSection(section.id));
+  if (isQueued) {
+    return (
+      <BeatPulse rowsPerBeat={rowsPerBeat}>
+        <IconButton
+          icon="hourglass-outline"
+          label={`Cancel the cue of ${section.name}`}
+          variant="filled"
+          color={colors.onPrimary}
+          backgroundColor={colors.warning}
+          onPress={onPress}
+        />
+      </BeatPulse>
+    );
+  }
+  return (
+    <IconButton
+      icon={isTransportRunning && !isPlaying ? 'play-skip-forward' : 'play'}
+      iconSize={16}
+      label={`${isTransportRunning ? 'Cue' : 'Play from'} ${section.name}`}
+      variant={isPlaying ? 'primary' : 'filled'}
+      color={isPlaying ? undefined : colors.primaryText}
+      onPress={onPress}
+    />
+  );
+}
+
+function BeatPulse({ rowsPerBeat, children }: { rowsPerBeat: number; children: ReactNode }) {
+  const { status } = usePlaybackStatus();
+  const isMotionReduced = useReducedMotion();
+  const pulseStyle = useAnimatedStyle(() => {
+    const beatPhase = (status.get().sectionRowPosition / rowsPerBeat) % 1;
+    return { opacity: isMotionReduced ? 1 : 1 - 0.4 * beatPhase };
+  });
+  return <Animated.View style={pulseStyle}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  playingCard: { borderColor: colors.primary, backgroundColor: withOpacity(colors.primary, 0.07) },
+  queuedCard: {
+    borderColor: colors.warning,
+    borderStyle: 'dashed',
+    backgroundColor: withOpacity(colors.warning, 0.06),
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    minHeight: sizes.listItem,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.xs,
+  },
+  number: { minWidth: 18, textAlign: 'center' },
+  thumbnailFrame: {
+    width: 48,
+    height: 40,
+    padding: spacing.xs,
+    borderRadius: radii.cell,
+    backgroundColor: colors.backgroundInset,
+  },
+  text: { flex: 1 },
+  repeats: {
+    minWidth: 40,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pad,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceMedium,
+  },
+});

@@ -1,0 +1,134 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ExportSheet } from '@/features/export/components/ExportSheet';
+import { PatternList } from '@/features/patterns/components/PatternList';
+import {
+  selectWholeSongSeconds,
+  usePlaybackValue,
+} from '@/features/playback/hooks/usePlaybackValue';
+import { selectPlayingSectionId } from '@/features/playback/selectors';
+import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
+import { selectProject, selectSongSeconds } from '@/features/project/selectors';
+import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import { formatCount } from '@/features/tracker/value-format';
+import { useAppSelector } from '@/store/hooks';
+import { addSection, formatDuration } from '@polyrow/project';
+import { spacing } from '@polyrow/theme';
+import {
+  IconButton,
+  LabelButton,
+  ModalSheet,
+  PageHeader,
+  ScreenLayout,
+  useLayoutClass,
+} from '@polyrow/ui';
+
+import { PerformanceDrawer, PerformancePanel } from '../components/PerformancePanel';
+import { PlaybackOptions } from '../components/PlaybackOptions';
+import { SectionList } from '../components/SectionList';
+import { SongOverview } from '../components/SongOverview';
+
+export default function SongScreen() {
+  const { applyEdit } = useProjectEditor();
+  const layoutClass = useLayoutClass();
+  const [openSheet, setOpenSheet] = useState<'add' | 'export' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isCompact = layoutClass === 'compact';
+  useNoteKeys();
+
+  function appendSection(patternId: string) {
+    closeSheet();
+    applyEdit('Add section', (project) => addSection(project, randomUUID(), patternId));
+  }
+
+  return (
+    <ScreenLayout
+      isNested
+      header={
+        <SongHeader
+          onAddSection={() => setOpenSheet('add')}
+          onExport={() => setOpenSheet('export')}
+        />
+      }
+    >
+      <View style={styles.columns}>
+        <ScrollView style={styles.mainColumn} contentContainerStyle={styles.content}>
+          <SongOverview height={layoutClass === 'wide' ? 180 : 102} />
+          {isCompact && <PlaybackOptions />}
+          <SectionList onAddSection={() => setOpenSheet('add')} />
+        </ScrollView>
+        {!isCompact && (
+          <ScrollView
+            style={styles.sideColumn}
+            contentContainerStyle={[styles.content, styles.sideContent]}
+          >
+            <PlaybackOptions />
+            <PerformancePanel />
+          </ScrollView>
+        )}
+      </View>
+      {isCompact && <PerformanceDrawer />}
+      <ModalSheet
+        isOpen={openSheet === 'add'}
+        onClose={closeSheet}
+        title="Add a section"
+        detail="Choose its pattern"
+      >
+        <PatternList selectedPatternId={null} onSelect={appendSection} />
+      </ModalSheet>
+      <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
+    </ScreenLayout>
+  );
+}
+
+interface SongHeaderProps {
+  onAddSection: () => void;
+  onExport: () => void;
+}
+
+function SongHeader({ onAddSection, onExport }: SongHeaderProps) {
+  const songSeconds = useAppSelector(selectSongSeconds);
+  const sectionCount = useAppSelector((state) => selectProject(state).arrangement.length);
+  const isSongPlaying = useAppSelector(selectPlayingSectionId) !== null;
+  const elapsedSeconds = usePlaybackValue(selectWholeSongSeconds);
+  const position = isSongPlaying ? `${formatDuration(elapsedSeconds)} of ` : '';
+  return (
+    <PageHeader
+      icon="layers-outline"
+      title="Song"
+      subtitle={`${position}${formatDuration(songSeconds)} · ${formatCount(sectionCount, 'section')}`}
+      actions={
+        <>
+          <IconButton
+            icon="share-outline"
+            label="Export audio"
+            variant="filled"
+            onPress={onExport}
+          />
+          <LabelButton
+            label="Section"
+            accessibilityLabel="Add section"
+            icon="add"
+            variant="tonal"
+            onPress={onAddSection}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  mainColumn: { flex: 1 },
+  sideColumn: { flexGrow: 0, flexShrink: 0, width: '46%', maxWidth: 440 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  sideContent: { paddingLeft: 0 },
+});

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+
+import { noticeRaised } from '@/features/notices/notice-actions';
+import { selectProject, selectTracks } from '@/features/project/selectors';
+import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
+import { formatCount } from '@/features/tracker/value-format';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import type { BounceRequest } from '@polyrow/contracts';
+import { getRowSeconds, getTrackLengthRows, LIMITS, TRACK_LIMIT_HINT } from '@polyrow/project';
+import {
+  ListCard,
+  ListItem,
+  ModalSheet,
+  SegmentedControl,
+  SheetButtons,
+  type SheetProps,
+} from '@polyrow/ui';
+
+import { applyBounce, type BounceDestination } from '../bounce-commands';
+import { useBouncePreview } from '../hooks/useBouncePreview';
+import { BouncePreviewCard } from './BouncePreviewCard';
+
+const TAIL_OPTIONS = [
+  { value: 'wrap', label: 'Wrap tail into the start' },
+  { value: 'cut', label: 'Cut tail' },
+] as const;
+
+/** Bounces the selected track in the selected pattern. */
+export function BounceSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  return isOpen ? <OpenBounceSheet onClose={onClose} /> : null;
+}
+
+function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
+  const dispatch = useAppDispatch();
+  const track = useAppSelector(selectCurrentTrack);
+  const pattern = useAppSelector(selectCurrentPattern);
+  const bpm = useAppSelector((state) => selectProject(state).bpm);
+  const trackCount = useAppSelector((state) => selectTracks(state).length);
+  const canAdd = trackCount < LIMITS.trackCount;
+  const [destination, setDestination] = useState<BounceDestination>(canAdd ? 'add' : 'replace');
+  const [tail, setTail] = useState<BounceRequest['tail']>('wrap');
+  const [isApplying, setIsApplying] = useState(false);
+  const preview = useBouncePreview({ trackId: track.id, patternId: pattern.id, tail });
+
+  const rowCount = getTrackLengthRows(pattern, track);
+  const seconds = rowCount * getRowSeconds(bpm, pattern.rowsPerBeat);
+
+  async function confirmBounce() {
+    if (preview.status === 'failed')
+      dispatch(noticeRaised({ tone: 'error', title: 'Could not bounce', detail: preview.message }));
+    if (preview.status !== 'ready') return;
+    setIsApplying(true);
+    if (await dispatch(applyBounce(preview.rendered, destination))) onClose();
+    setIsApplying(false);
+  }
+
+  return (
+    <ModalSheet
+      isOpen
+      isPersistent={isApplying}
+      onClose={onClose}
+      title="Bounce in place"
+      detail={`${formatCount(rowCount, 'row')} · ${seconds.toFixed(2)} s`}
+    >
+      <BouncePreviewCard preview={preview} />
+      <ListCard role="radiogroup">
+        <ListItem
+          title="Add a new track"
+          subtitle={
+            canAdd
+              ? `Becomes track ${trackCount + 1}. ${track.name} stays as it is.`
+              : TRACK_LIMIT_HINT
+          }
+          isChecked={destination === 'add'}
+          isDisabled={!canAdd}
+          onPress={() => setDestination('add')}
+        />
+        <ListItem
+          title={`Replace ${track.name}`}
+          subtitle="The sample takes over in this pattern."
+          isChecked={destination === 'replace'}
+          onPress={() => setDestination('replace')}
+        />
+      </ListCard>
+      <SegmentedControl label="Tail" options={TAIL_OPTIONS} value={tail} onChange={setTail} />
+      <SheetButtons
+        confirmLabel="Bounce"
+        confirmIcon="flash"
+        isBusy={isApplying || preview.status === 'rendering'}
+        onConfirm={confirmBounce}
+        onCancel={onClose}
+      />
+    </ModalSheet>
+  );
+}

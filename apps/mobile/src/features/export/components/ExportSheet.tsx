@@ -1,0 +1,155 @@
+import { useState } from 'react';
+
+import { formatByteCount } from '@/features/library/format-labels';
+import { selectMissingSampleIds } from '@/features/playback/selectors';
+import { selectProject } from '@/features/project/selectors';
+import { selectCurrentPattern } from '@/features/selection/selectors';
+import { formatCount } from '@/features/tracker/value-format';
+import { useAppSelector } from '@/store/hooks';
+import { formatDuration, type Project } from '@polyrow/project';
+import { LabelButton, ModalSheet, NoticeBanner, SheetButtons, type SheetProps } from '@polyrow/ui';
+
+import {
+  estimateExportBytes,
+  findExportProblem,
+  getRangeSeconds,
+  isRenderedTrack,
+  listStemFiles,
+  listUsedReturns,
+  type ExportOptions,
+} from '../export-plan';
+import { useExportJob } from '../hooks/useExportJob';
+import { ExportOptionsForm } from './ExportOptionsForm';
+import { ExportProgress } from './ExportProgress';
+import { ExportResult } from './ExportResult';
+
+const DEFAULT_OPTIONS: ExportOptions = {
+  content: 'mix',
+  range: { kind: 'song' },
+  sampleRate: 48000,
+  bitDepth: 24,
+  includeTail: false,
+  includeReturns: true,
+};
+
+export function ExportSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  if (!isOpen) return null;
+  return <OpenExportSheet chosenOptions={options} onOptionsChange={setOptions} onClose={onClose} />;
+}
+
+interface OpenExportSheetProps {
+  chosenOptions: ExportOptions;
+  onOptionsChange: (options: ExportOptions) => void;
+  onClose: () => void;
+}
+
+function OpenExportSheet({ chosenOptions, onOptionsChange, onClose }: OpenExportSheetProps) {
+  const project = useAppSelector(selectProject);
+  const pattern = useAppSelector(selectCurrentPattern);
+  const { job, startExport, cancelExport, resetExport, shareFile } = useExportJob();
+
+  const isPatternRange = chosenOptions.range.kind === 'pattern';
+  const options: ExportOptions = isPatternRange
+    ? { ...chosenOptions, range: { kind: 'pattern', patternId: pattern.id } }
+    : chosenOptions;
+  const isRunning = job.phase === 'rendering' || job.phase === 'packing';
+  const problem = findExportProblem(project, options);
+  const sizeText = formatByteCount(
+    estimateExportBytes(project, { ...options, includeTail: false }),
+  );
+  const contentText =
+    options.content === 'mix'
+      ? 'the mix'
+      : formatCount(listStemFiles(project, options.includeReturns).length, 'stem');
+  const detail = `${isPatternRange ? pattern.name : project.name} · ${formatDuration(getRangeSeconds(project, options.range))} · WAV`;
+  const sharedPath = job.phase === 'finished' ? job.sharedPath : null;
+
+  return (
+    <ModalSheet
+      isOpen
+      isPersistent={isRunning}
+      onClose={isRunning ? cancelExport : onClose}
+      title="Export"
+      detail={detail}
+    >
+      {job.phase !== 'finished' && (
+        <ExportOptionsForm
+          options={options}
+          patternId={pattern.id}
+          hasUsedReturns={listUsedReturns(project).length > 0}
+          isLocked={isRunning}
+          onChange={(changes) => onOptionsChange({ ...options, ...changes })}
+        />
+      )}
+      {(job.phase === 'idle' || job.phase === 'failed') && (
+        <>
+          <OmissionNotices project={project} />
+          {problem !== null && (
+            <NoticeBanner tone="warning" title="This cannot be exported" detail={problem} />
+          )}
+          {job.phase === 'failed' && (
+            <NoticeBanner tone="error" title="Could not export" detail={job.message} />
+          )}
+          <LabelButton
+            label={`Export ${contentText} · ${sizeText}`}
+            icon="share-outline"
+            size="large"
+            isDisabled={problem !== null}
+            onPress={() => startExport(project, options)}
+          />
+        </>
+      )}
+      {isRunning && (
+        <ExportProgress
+          title={`${job.phase === 'packing' ? 'Packing' : 'Rendering'} ${contentText}`}
+          progress={job.progress}
+          secondsLeft={job.secondsLeft}
+          sizeText={sizeText}
+          onCancel={cancelExport}
+        />
+      )}
+      {job.phase === 'finished' && (
+        <>
+          <ExportResult
+            result={job.result}
+            isOutOfSpace={sharedPath === null}
+            onShareFile={shareFile}
+          />
+          <SheetButtons
+            cancelLabel="Done"
+            onCancel={onClose}
+            confirmLabel={sharedPath === null ? 'Try again' : 'Share again'}
+            confirmIcon={sharedPath === null ? 'refresh' : 'share-outline'}
+            onConfirm={sharedPath === null ? resetExport : () => shareFile(sharedPath)}
+          />
+        </>
+      )}
+    </ModalSheet>
+  );
+}
+
+function OmissionNotices({ project }: { project: Project }) {
+  const missingSampleCount = useAppSelector(selectMissingSampleIds).length;
+  const midiTrackNames = project.tracks
+    .filter((track) => !isRenderedTrack(track))
+    .map((track) => track.name);
+  return (
+    <>
+      {midiTrackNames.length > 0 && (
+        <NoticeBanner
+          tone="info"
+          title="MIDI tracks are not rendered"
+          detail={midiTrackNames.join(', ')}
+        />
+      )}
+      {missingSampleCount > 0 && (
+        <NoticeBanner
+          tone="warning"
+          title={`${formatCount(missingSampleCount, 'sample')} missing`}
+          detail="Missing samples are silent. Relink them in the Sound tab."
+        />
+      )}
+    </>
+  );
+}

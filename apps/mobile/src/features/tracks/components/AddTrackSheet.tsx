@@ -1,0 +1,54 @@
+import { selectTracks } from '@/features/project/selectors';
+import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { LIMITS } from '@polyrow/project';
+import { ActionListSheet, type SheetAction, type SheetProps } from '@polyrow/ui';
+
+import { addInstrumentTrack } from '../track-commands';
+
+export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const dispatch = useAppDispatch();
+  const trackCount = useAppSelector((state) => selectTracks(state).length);
+
+  function addSamplerTrack(loadSamples: typeof loadFilesIntoTrack) {
+    const trackId = dispatch(addInstrumentTrack('sampler'));
+    if (trackId !== null) void dispatch(loadSamples(trackId));
+  }
+
+  const actions: SheetAction[] = [
+    {
+      label: 'Synth',
+      detail: 'Ready to play',
+      icon: 'pulse-outline',
+      onPress: () => dispatch(addInstrumentTrack('synth')),
+    },
+    {
+      label: 'Samples from files',
+      detail: 'One to play in pitch, or several as a kit',
+      icon: 'document-outline',
+      onPress: () => addSamplerTrack(loadFilesIntoTrack),
+    },
+    {
+      label: 'Kit from a folder',
+      detail: 'Each file gets a pad',
+      icon: 'folder-open-outline',
+      onPress: () => addSamplerTrack(loadDirectoryIntoTrack),
+    },
+    {
+      label: 'Empty sampler',
+      detail: 'Record or choose its sounds later',
+      icon: 'disc-outline',
+      onPress: () => dispatch(addInstrumentTrack('sampler')),
+    },
+  ];
+  const isAtLimit = trackCount >= LIMITS.trackCount;
+
+  return (
+    <ActionListSheet
+      {...sheetProps}
+      title="Add a track"
+      detail={`${trackCount} of ${LIMITS.trackCount}`}
+      actions={actions.map((action) => ({ ...action, isAtLimit }))}
+    />
+  );
+}

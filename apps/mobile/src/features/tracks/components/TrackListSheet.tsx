@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
+import { selectProject, selectTracks } from '@/features/project/selectors';
+import { trackSelected } from '@/features/selection/selection-slice';
+import { selectCurrentTrack } from '@/features/selection/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { findInstrument, formatListNumber, LIMITS, moveTrack } from '@polyrow/project';
+import { getTrackColor, spacing } from '@polyrow/theme';
+import {
+  Card,
+  IconButton,
+  ListItem,
+  ModalSheet,
+  NumberBadge,
+  ReorderableList,
+  type SheetProps,
+} from '@polyrow/ui';
+
+import { AddTrackButton } from './AddTrackButton';
+import { TrackActionsSheet } from './TrackActionsSheet';
+
+export function TrackListSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const trackCount = useAppSelector((state) => selectTracks(state).length);
+  return (
+    <ModalSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Tracks"
+      detail={`${trackCount} of ${LIMITS.trackCount}`}
+    >
+      <TrackList onSelected={onClose} />
+      <AddTrackButton label="Add a track" />
+    </ModalSheet>
+  );
+}
+
+function TrackList({ onSelected }: { onSelected: () => void }) {
+  const dispatch = useAppDispatch();
+  const { applyEdit } = useProjectEditor();
+  const project = useAppSelector(selectProject);
+  const selectedTrack = useAppSelector(selectCurrentTrack);
+  const [menu, setMenu] = useState({ isOpen: false, trackId: selectedTrack.id });
+
+  return (
+    <>
+      <ReorderableList
+        items={project.tracks}
+        getKey={(track) => track.id}
+        getLabel={(track) => track.name}
+        gap={spacing.xs}
+        onMove={(fromIndex, toIndex) => {
+          // Without a stored id the selection is the first track, whichever that becomes.
+          dispatch(trackSelected(selectedTrack.id));
+          applyEdit('Move track', (draft) => moveTrack(draft, fromIndex, toIndex));
+        }}
+        renderItem={(track, index, { handle }) => (
+          <Card style={track === selectedTrack && { borderColor: getTrackColor(track.colorIndex) }}>
+            <ListItem
+              title={track.name}
+              subtitle={
+                track.kind === 'midi'
+                  ? 'MIDI out'
+                  : (findInstrument(project, track.instrumentId)?.name ?? 'No instrument')
+              }
+              leading={
+                <NumberBadge
+                  text={formatListNumber(index)}
+                  color={getTrackColor(track.colorIndex)}
+                />
+              }
+              onPress={() => {
+                dispatch(trackSelected(track.id));
+                onSelected();
+              }}
+              trailing={
+                <View style={styles.trailing}>
+                  <IconButton
+                    icon="ellipsis-horizontal"
+                    label={`Edit ${track.name}`}
+                    onPress={() => setMenu({ isOpen: true, trackId: track.id })}
+                  />
+                  {handle}
+                </View>
+              }
+            />
+          </Card>
+        )}
+      />
+      <TrackActionsSheet {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
+import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
+import { EmptyView, ScreenLayout } from '@polyrow/ui';
+
+/** Shows the editor of the selected track's instrument. */
+export default function SoundScreen() {
+  useNoteKeys();
+  return <NoInstrumentView />;
+}
+
+function NoInstrumentView() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <ScreenLayout isNested header={<InstrumentHeader subtitle="No instrument" />}>
+      <EmptyView
+        icon="pulse-outline"
+        title="This track has no instrument"
+        detail="Give it a synth or a sampler to hear its notes."
+        action={{ label: 'Choose an instrument', onPress: () => setIsSheetOpen(true) }}
+      />
+      <TrackInstrumentSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </ScreenLayout>
+  );
+}
