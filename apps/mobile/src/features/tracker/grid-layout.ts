@@ -2,13 +2,14 @@ import { clampValue } from '@polyrow/project';
 import { gridSizes } from '@polyrow/theme';
 
 import type { Cursor, GridPosition } from './tracker-slice';
+import type { ValueFormat } from './value-format';
 
 const { fieldOffsets, rowHeight } = gridSizes;
 
-export const SELECTED_COMMAND_SLOT_COUNT = fieldOffsets.commands.length;
-export const COMMAND_WIDTH = 47;
+const SELECTED_COMMAND_SLOT_COUNT = fieldOffsets.commands.length;
+export const COMMAND_VALUE_OFFSET = 32;
 const NOTE_WIDTH = 35;
-const VALUE_WIDTH = 15;
+const DIGIT_WIDTH = 7;
 const FIELD_GAP = 3;
 
 export interface ColumnLayout {
@@ -76,11 +77,13 @@ export function getFirstShownCommandIndex({ field, commandIndex }: FieldPosition
 }
 
 /** The extent of a field's text within its column. */
-export function getFieldFrame(position: FieldPosition): { left: number; width: number } {
-  if (position.field === 'note') return { left: fieldOffsets.note, width: NOTE_WIDTH };
-  if (position.field !== 'command')
-    return { left: fieldOffsets[position.field], width: VALUE_WIDTH };
-  return { left: fieldOffsets.commands[position.commandIndex > 0 ? 1 : 0], width: COMMAND_WIDTH };
+export function getFieldFrame({ field, commandIndex }: FieldPosition, valueFormat: ValueFormat) {
+  if (field === 'note') return { left: fieldOffsets.note, width: NOTE_WIDTH };
+  if (field === 'instrument') return { left: fieldOffsets.instrument, width: 2 * DIGIT_WIDTH };
+  const valueWidth = (valueFormat === 'decimal' ? 3 : 2) * DIGIT_WIDTH;
+  if (field === 'volume') return { left: fieldOffsets.volume, width: valueWidth };
+  const left = fieldOffsets.commands[commandIndex > 0 ? 1 : 0];
+  return { left, width: COMMAND_VALUE_OFFSET + valueWidth };
 }
 
 export function listRows({ startRow, endRow }: RowWindow): number[] {

@@ -10,7 +10,7 @@ import {
   openTrackerSession,
 } from '../../../../../../test/support/tracker-session';
 import { clearSelection, copySelection, pasteClipboard } from '../commands/block-commands';
-import { extendSelection, moveCursorToRow } from '../commands/cursor-commands';
+import { extendSelection, moveCursorByTracks, moveCursorToRow } from '../commands/cursor-commands';
 import {
   clearCursorField,
   enterCommand,
@@ -19,7 +19,7 @@ import {
   moveToFreeCommandSlot,
 } from '../commands/field-commands';
 import { pressNote, releaseNote } from '../commands/note-input';
-import { selectCursorRow } from '../selectors';
+import { selectCursorRow, selectEntryOptions } from '../selectors';
 import { entryOptionsChanged } from '../tracker-slice';
 
 const openSession = (options?) => openTrackerSession(createTrackerProject(options));
@@ -97,6 +97,12 @@ describe('step entry', () => {
     playChord(64);
     expect(getSteps()[0].notes).toEqual([63]);
     expect(audioEngine.stopNote).toHaveBeenCalledWith('track0', 63);
+  });
+
+  test("the keys turn to the octave of a new track's notes", () => {
+    const { dispatch, getState } = openSession({ tracks: [[], [{ row: 4, notes: [38] }]] });
+    dispatch(moveCursorByTracks(1));
+    expect(selectEntryOptions(getState()).octave).toBe(2);
   });
 
   test('erase on an empty row takes back the last note', () => {

@@ -1,19 +1,22 @@
 import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
+import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk, RootState } from '@/store/types';
-import { clampValue } from '@polyrow/project';
+import { clampValue, getSteps } from '@polyrow/project';
 
 import {
   selectCurrentTrackIndex,
   selectCurrentTrackLength,
   selectCursor,
   selectCursorRow,
+  selectCursorStep,
   selectGridRowCount,
   selectLastCommandSlot,
   selectSelectionBounds,
 } from '../selectors';
 import { cursorMoved, selectionChanged } from '../tracker-slice';
 import type { Cursor, CursorField, GridPosition } from '../tracker-slice';
+import { showKeyForNote } from './entry-option-commands';
 
 const FIELDS: readonly CursorField[] = ['note', 'instrument', 'volume', 'command'];
 const FIRST_COMMAND_COLUMN = FIELDS.indexOf('command');
@@ -26,13 +29,19 @@ function selectCursorPosition(state: RootState): GridPosition {
   return { trackIndex: selectCurrentTrackIndex(state), row: selectCursorRow(state) };
 }
 
-/** Leaves the selection as it is. */
+/** Leaves the selection as it is. The keys turn to the note there, or to a new track's range. */
 export function placeCursor(trackIndex: number, cursor: Partial<Cursor>): AppThunk {
   return (dispatch, getState) => {
     const track = selectTracks(getState())[trackIndex];
-    if (track && trackIndex !== selectCurrentTrackIndex(getState()))
-      dispatch(trackSelected(track.id));
+    if (track === undefined) return;
+    const isNewTrack = trackIndex !== selectCurrentTrackIndex(getState());
+    if (isNewTrack) dispatch(trackSelected(track.id));
     dispatch(cursorMoved(cursor));
+    const trackSteps = isNewTrack ? getSteps(selectCurrentPattern(getState()), track.id) : [];
+    const [note] = [selectCursorStep(getState()), ...trackSteps].flatMap(
+      (step) => step?.notes ?? [],
+    );
+    if (note !== undefined) dispatch(showKeyForNote(note));
   };
 }
 

@@ -1,6 +1,7 @@
 import type { AppThunk } from '@/store/types';
 import { clampValue } from '@polyrow/project';
 
+import { PADS_PER_BANK } from '../pads';
 import {
   selectEntryOptions,
   selectPadBankCount,
@@ -25,6 +26,21 @@ export function shiftKeyRange(direction: 1 | -1): AppThunk {
     const lastBankIndex = selectPadBankCount(state) - 1;
     const padBankIndex = clampValue(selectPadBankIndex(state) + direction, 0, lastBankIndex);
     dispatch(entryOptionsChanged({ padBankIndex }));
+  };
+}
+
+/** Turns to the octave or the bank that has the note. */
+export function showKeyForNote(note: number): AppThunk {
+  return (dispatch, getState) => {
+    const pads = selectPads(getState());
+    if (pads === null) {
+      const octave = clampValue(Math.floor(note / 12) - 1, MIN_OCTAVE, MAX_OCTAVE);
+      dispatch(entryOptionsChanged({ octave }));
+      return;
+    }
+    const padIndex = pads.findIndex((pad) => pad.note === note);
+    if (padIndex >= 0)
+      dispatch(entryOptionsChanged({ padBankIndex: Math.floor(padIndex / PADS_PER_BANK) }));
   };
 }
 

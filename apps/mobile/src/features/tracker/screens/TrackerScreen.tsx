@@ -35,7 +35,7 @@ export default function TrackerScreen() {
         <TrackerGrid isWide={isWide} onOpenTrackSettings={openTrackSettings} />
         {!isWide && (
           <IconButton
-            icon="construct-outline"
+            icon="color-wand-outline"
             label="Edit tools"
             variant="filled"
             iconSize={sizes.iconSmall}

@@ -8,7 +8,12 @@ import type { Point, Size } from '@polyrow/ui';
 import { getFieldFrame, type ColumnLayout } from '../../grid-layout';
 import { useAutoScroll } from '../../hooks/useAutoScroll';
 import type { GridScroll } from '../../hooks/useGridScroll';
-import { selectCurrentTrackIndex, selectCursor, selectHasSelection } from '../../selectors';
+import {
+  selectCurrentTrackIndex,
+  selectCursor,
+  selectHasSelection,
+  selectValueFormat,
+} from '../../selectors';
 
 const { rowHeight, cursorBorderWidth } = gridSizes;
 const CURSOR_PADDING = 4.5;
@@ -25,7 +30,7 @@ export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursor
   const cursor = useAppSelector(selectCursor);
   const column = columns[useAppSelector(selectCurrentTrackIndex)];
   const hasSelection = useAppSelector(selectHasSelection);
-  const { left, width } = getFieldFrame(cursor);
+  const { left, width } = getFieldFrame(cursor, useAppSelector(selectValueFormat));
   useAutoScroll(scroll, columns, viewport);
 
   const hoverStyle = useAnimatedStyle(() => {

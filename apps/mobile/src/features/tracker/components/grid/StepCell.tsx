@@ -13,12 +13,12 @@ import {
 import { colors, gridSizes, textStyles, withOpacity } from '@polyrow/theme';
 
 import { NOTE_FIELD, tapCell } from '../../commands/pointer-commands';
+import { COMMAND_VALUE_OFFSET } from '../../grid-layout';
 import { getGridTrackColor } from '../../track-color';
 import { formatFieldValue, formatOrdinal, type ValueFormat } from '../../value-format';
 
 const { rowHeight, fieldOffsets, chordBadge } = gridSizes;
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-const COMMAND_VALUE_OFFSET = 32;
 const NARROW_NOTE_OFFSET = 10;
 
 interface StepCellProps {

@@ -4,7 +4,7 @@ import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selectio
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { clampValue } from '@polyrow/project';
 import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
-import { AppText, IconButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
+import { AppText, IconButton, LabelButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
 
 import {
   selectCurrentTrackIndex,
@@ -25,6 +25,7 @@ const MODES = [
   { value: 'roll', label: 'Piano roll' },
 ] as const;
 const HEADER_HEIGHT = 48;
+const HEIGHT_SHARE = 0.32;
 const MIN_HEIGHT = 264;
 const MAX_HEIGHT = 344;
 const NARROW_INSPECTOR_WIDTH = 320;
@@ -77,11 +78,18 @@ function DockedKeys() {
   return (
     <View style={styles.keys}>
       <View style={styles.toolbar}>
-        {hasSelection ? <SelectionToolbar /> : <EntryControls />}
-        <IconButton
-          icon="construct-outline"
-          label="Edit tools"
-          variant="key"
+        {hasSelection ? (
+          <SelectionToolbar />
+        ) : (
+          <View style={styles.entryControls}>
+            <EntryControls />
+          </View>
+        )}
+        <LabelButton
+          icon="color-wand-outline"
+          label="Edit"
+          accessibilityLabel="Edit tools"
+          variant="secondary"
           onPress={() => dispatch(sheetOpened('tools'))}
         />
       </View>
@@ -105,7 +113,9 @@ export function DockedPanel() {
   }
   const isRegular = width >= REGULAR_MIN_WINDOW_WIDTH;
   return (
-    <View style={[styles.dock, { height: clampValue(height / 3, MIN_HEIGHT, MAX_HEIGHT) }]}>
+    <View
+      style={[styles.dock, { height: clampValue(height * HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT) }]}
+    >
       <View style={styles.editor}>
         <DockHeader />
         <DockedKeys />
@@ -135,5 +145,6 @@ const styles = StyleSheet.create({
   detail: { flex: 1 },
   modeSwitch: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   keys: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  entryControls: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -36,6 +36,7 @@ export function InstrumentChoices() {
               variant="fieldStrong"
               color={isCurrent ? colors.onPrimary : colors.fieldInstrument}
               isDense
+              style={styles.number}
             >
               {formatOrdinal(index + 1)}
             </AppText>
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   currentFace: { backgroundColor: colors.fieldInstrument, borderColor: colors.fieldInstrument },
+  number: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

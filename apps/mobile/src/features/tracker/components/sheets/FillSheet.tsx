@@ -15,7 +15,7 @@ import { FilterChip, ModalSheet, NumberStepper, SegmentedControl, SheetButtons }
 
 import { createSeed, fillSelection, selectBlockRange } from '../../commands/block-commands';
 import { useTrackerSheet } from '../../hooks/useTrackerSheet';
-import { isKit } from '../../pads';
+import { isKit, PADS_PER_BANK } from '../../pads';
 import { selectCursorStep, selectOctaveStartNote, selectPads } from '../../selectors';
 import { formatCount } from '../../value-format';
 import { FillPreview } from './FillPreview';
@@ -71,9 +71,10 @@ function FillForm({ onClose }: { onClose: () => void }) {
     <>
       {pads?.length ? (
         <ScrollView
-          horizontal
+          horizontal={pads.length > PADS_PER_BANK}
+          scrollEnabled={pads.length > PADS_PER_BANK}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.pads}
+          contentContainerStyle={[styles.pads, pads.length <= PADS_PER_BANK && styles.wrappedPads]}
         >
           {pads.map((pad) => (
             <FilterChip
@@ -124,4 +125,7 @@ export function FillSheet() {
   );
 }
 
-const styles = StyleSheet.create({ pads: { gap: 6 } });
+const styles = StyleSheet.create({
+  pads: { columnGap: 6 },
+  wrappedPads: { flexDirection: 'row', flexWrap: 'wrap' },
+});
