@@ -8,6 +8,8 @@ import { BUILD_DIRECTORY, ENGINE_DIRECTORY, NODE_HOST_DIRECTORY, SANITIZER } fro
 
 const SPECS_DIRECTORY = path.join(ENGINE_DIRECTORY, 'src/specs');
 const SPEC_HASH_PATH = path.join(ENGINE_DIRECTORY, 'nitrogen/spec-hash');
+/** Prints the tools' output only when one fails. */
+const IS_QUIET = process.argv.includes('--quiet');
 
 const PREREQUISITES = [
   { command: 'cmake', description: 'CMake 3.22 or later' },
@@ -27,11 +29,13 @@ function checkPrerequisites(): void {
 }
 
 function runCommand(command: string, commandArguments: string[]): void {
-  const { status } = spawnSync(command, commandArguments, {
+  const { status, output } = spawnSync(command, commandArguments, {
     cwd: ENGINE_DIRECTORY,
-    stdio: 'inherit',
+    stdio: IS_QUIET ? 'pipe' : 'inherit',
+    encoding: 'utf8',
   });
-  if (status !== 0) exitWithMessage(`"${command} ${commandArguments.join(' ')}" failed.`);
+  if (status === 0) return;
+  exitWithMessage(`${output?.join('') ?? ''}"${command} ${commandArguments.join(' ')}" failed.`);
 }
 
 /** package.json is an input because it pins nitrogen's version. */

@@ -2,12 +2,14 @@ import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import type { AudioEngine } from '@polyrow/audio-engine/src/specs/AudioEngine.nitro';
+import type { AudioExtraction } from '@polyrow/audio-engine/src/specs/AudioExtraction.nitro';
 import type { SampleTools } from '@polyrow/audio-engine/src/specs/SampleTools.nitro';
 
 import { ADDON_PATH } from './paths';
 
 interface HybridObjects {
   AudioEngine: AudioEngine;
+  AudioExtraction: AudioExtraction;
   SampleTools: SampleTools;
 }
 

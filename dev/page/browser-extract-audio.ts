@@ -1,12 +1,11 @@
+import { MAX_EXTRACTED_SECONDS } from '@polyrow/audio-engine/src/create-extract-audio';
 import { ServiceError, type ExtractAudio, type FileStorage } from '@polyrow/contracts';
-import { LIMITS } from '@polyrow/project';
 
 import { PREVIEW_SAMPLE_RATE } from '../rpc/protocol';
 import { encodeWav } from '../storage/encode-wav';
 import { readFile, storeTemporaryFile } from '../storage/file-helpers';
 
-/** One second past the limit, so that the import can tell that it cut the audio. */
-const MAX_FRAME_COUNT = (LIMITS.importSeconds + 1) * PREVIEW_SAMPLE_RATE;
+const MAX_FRAME_COUNT = MAX_EXTRACTED_SECONDS * PREVIEW_SAMPLE_RATE;
 
 function hasVideoTrack(media: Blob): Promise<boolean> {
   const video = document.createElement('video');

@@ -2,7 +2,11 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createSampleTools } from '@polyrow/audio-engine/src/create-sample-tools';
+import {
+  createAudioEngine,
+  createSampleTools,
+  type NativeAudioEngine,
+} from '@polyrow/audio-engine';
 import {
   ServiceError,
   type AudioEngine,
@@ -103,4 +107,14 @@ export function createTestServices({
     hardwareKeys: createScriptedHardwareKeys(),
     sampleTools: createSampleTools(loadHybridObject('SampleTools'), rootDirectory),
   };
+}
+
+/** The same, with the native engine. It plays only while the test calls renderFrames. */
+export function createRealEngineTestServices(
+  options?: TestServicesOptions,
+): TestServices<NativeAudioEngine> {
+  const services = createTestServices(options);
+  const audioEngine = createAudioEngine(loadHybridObject('AudioEngine'), services.rootDirectory);
+  cleanupTasks.push(() => audioEngine.dispose());
+  return { ...services, audioEngine };
 }

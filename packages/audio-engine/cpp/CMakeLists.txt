@@ -4,8 +4,8 @@ list(FILTER core_sources EXCLUDE REGEX "/cpp/binding/")
 
 find_package(Threads REQUIRED)
 
-add_library(polyrow_core STATIC ${core_sources} dsp/Block.hpp)
-set_target_properties(polyrow_core PROPERTIES POSITION_INDEPENDENT_CODE ON LINKER_LANGUAGE CXX)
+add_library(polyrow_core STATIC ${core_sources})
+set_target_properties(polyrow_core PROPERTIES POSITION_INDEPENDENT_CODE ON)
 target_compile_features(polyrow_core PUBLIC cxx_std_20)
 target_include_directories(polyrow_core PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
 target_link_libraries(polyrow_core PUBLIC Threads::Threads)

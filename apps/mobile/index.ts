@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DeviceRoot } from '@/services/DeviceRoot';
+
+registerRootComponent(DeviceRoot);
