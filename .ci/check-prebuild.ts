@@ -1,0 +1,49 @@
+// Generates the native projects in apps/mobile and checks what the engine needs from them.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { APP_DIRECTORY, runExpoTool } from './run-expo';
+
+function readProjectFile(relativePath: string): string {
+  return readFileSync(path.join(APP_DIRECTORY, relativePath), 'utf8');
+}
+
+function getLinkedPackage(packageName: string, platform: string): Record<string, string> {
+  const config = runExpoTool('expo-modules-autolinking', [
+    'react-native-config',
+    '--platform',
+    platform,
+    '--json',
+  ]);
+  const linkedPackage = JSON.parse(config).dependencies[packageName]?.platforms[platform];
+  assert(linkedPackage, `${packageName} is not autolinked on ${platform}`);
+  return linkedPackage;
+}
+
+runExpoTool('expo', ['prebuild', '--clean', '--no-install']);
+
+getLinkedPackage('react-native-nitro-modules', 'ios');
+getLinkedPackage('react-native-nitro-modules', 'android');
+assert.match(
+  getLinkedPackage('@polyrow/audio-engine', 'ios').podspecPath ?? '',
+  /PolyrowAudioEngine\.podspec$/,
+);
+assert.equal(
+  getLinkedPackage('@polyrow/audio-engine', 'android').packageInstance,
+  'new PolyrowAudioEnginePackage()',
+);
+
+const infoPlist = readProjectFile('ios/Polyrow/Info.plist');
+assert.match(infoPlist, /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>/);
+assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
+assert.match(infoPlist, /<string>trackproj<\/string>/);
+assert.doesNotMatch(infoPlist, /NSCameraUsageDescription/);
+
+assert.match(readProjectFile('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
+assert.match(
+  readProjectFile('android/app/src/main/AndroidManifest.xml'),
+  /application\/x-trackproj/,
+);
+
+console.log('The engine is autolinked; background audio, scenes and the document type are set.');
