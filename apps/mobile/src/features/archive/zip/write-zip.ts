@@ -1,4 +1,5 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { buf as updateCrc } from 'crc-32';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import { ServiceError, type FileStorage, type OperationOptions } from '@polyrow/contracts';
 
@@ -20,6 +21,22 @@ export interface ZipSource {
 }
 
 type MeasuredSource = ZipSource & { byteCount: number };
+
+/** fflate's ZipPassThrough, but with crc-32's checksum, which is three times faster on Hermes. */
+function createStoredEntry(filename: string) {
+  const entry: ZipInputFile & Pick<ZipDeflate, 'push'> = {
+    filename,
+    compression: 0,
+    size: 0,
+    crc: 0,
+    push(chunk, isFinal = false) {
+      entry.crc = updateCrc(chunk, entry.crc);
+      entry.size += chunk.length;
+      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+    },
+  };
+  return entry;
+}
 
 async function measureSource(fileStorage: FileStorage, source: ZipSource): Promise<MeasuredSource> {
   const entry = await fileStorage.getEntry(source.path);
@@ -43,7 +60,7 @@ async function streamSources(
   }
 
   for (const { name, path, byteCount, isCompressed } of sources) {
-    const entry = isCompressed ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+    const entry = isCompressed ? new ZipDeflate(name, { level: 1 }) : createStoredEntry(name);
     zip.add(entry);
     await readChunks(fileStorage, { path, offset: 0, byteCount }, async (chunk) => {
       entry.push(chunk);
