@@ -26,12 +26,14 @@ template <class Shape>
 void addShape(float* output, uint32_t previousPhase, uint32_t increment, RampSegment level,
               Shape computeShape) {
   Uint4 phases = spreadPhase(previousPhase + increment, increment);
-  RampCursor levels(level);
-#pragma GCC unroll 4
-  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    addVector(output + frame, computeShape(phases) * levels.readNext());
-    phases += kLaneCount * increment;
-  }
+  visitRamp(level, [&](auto levels) {
+#pragma GCC unroll 8
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+      const Float4 value = computeShape(phases) * levels.readNext();
+      storeVector(output + frame, value + loadAlignedVector(output + frame));
+      phases += kLaneCount * increment;
+    }
+  });
 }
 
 }  // namespace

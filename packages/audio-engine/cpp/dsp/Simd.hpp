@@ -23,6 +23,11 @@ inline Vector loadVector(const void* source) {
   return value;
 }
 
+// source is a multiple of 16 bytes, which lets SSE use it as an operand without a separate load.
+inline Float4 loadAlignedVector(const float* source) {
+  return loadVector(__builtin_assume_aligned(source, sizeof(Float4)));
+}
+
 template <class Vector>
 inline void storeVector(void* destination, Vector value) {
   std::memcpy(destination, &value, sizeof value);

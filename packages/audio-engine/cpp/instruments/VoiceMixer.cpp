@@ -22,17 +22,17 @@ void multiplyBlock(MonoBlock& block, const MonoBlock& gains) {
   }
 }
 
-template <class LeftGain, class RightGain>
-void addToDestination(const MixJob& job, LeftGain readLeftGain, RightGain readRightGain) {
+template <bool kIsStereo, class Cursor>
+void addToDestination(const MixJob& job, Cursor leftGains, Cursor rightGains) {
   const StereoBlock& signal = job.output.signal;
-  const float* leftSource = signal.left.data();
-  const float* rightSource = job.output.isStereo ? signal.right.data() : leftSource;
   float* left = &job.destination->left[job.frameOffset];
   float* right = &job.destination->right[job.frameOffset];
-#pragma GCC unroll 4
+#pragma GCC unroll 8
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    addVector(left + frame, loadVector(leftSource + frame) * readLeftGain());
-    addVector(right + frame, loadVector(rightSource + frame) * readRightGain());
+    const Float4 leftValue = loadVector(&signal.left[frame]);
+    const Float4 rightValue = kIsStereo ? loadVector(&signal.right[frame]) : leftValue;
+    addVector(left + frame, leftValue * leftGains.readNext());
+    addVector(right + frame, rightValue * rightGains.readNext());
   }
 }
 
@@ -41,15 +41,14 @@ void accumulateJob(MixJob& job) {
     multiplyBlock(job.output.signal.left, job.gainCurve);
     if (job.output.isStereo) multiplyBlock(job.output.signal.right, job.gainCurve);
   }
-  if (job.leftGain.step == 0 && job.rightGain.step == 0) {
-    addToDestination(
-        job, [gain = job.leftGain.start] { return gain; },
-        [gain = job.rightGain.start] { return gain; });
-    return;
+  if (job.output.isStereo) {
+    addToDestination<true>(job, RampCursor(job.leftGain), RampCursor(job.rightGain));
+  } else if (job.leftGain.step != 0 || job.rightGain.step != 0) {
+    addToDestination<false>(job, RampCursor(job.leftGain), RampCursor(job.rightGain));
+  } else {
+    addToDestination<false>(job, ConstantCursor{broadcastFloat(job.leftGain.start)},
+                            ConstantCursor{broadcastFloat(job.rightGain.start)});
   }
-  addToDestination(
-      job, [gains = RampCursor(job.leftGain)]() mutable { return gains.readNext(); },
-      [gains = RampCursor(job.rightGain)]() mutable { return gains.readNext(); });
 }
 
 }  // namespace

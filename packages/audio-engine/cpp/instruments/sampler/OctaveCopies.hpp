@@ -38,7 +38,7 @@ class OctaveCopies {
   // From settledFrame_ on, no copy holds a trace of the intro.
   double settledFrame_;
   double endFrame_;
-  const Float4* kernel_;
+  const float* kernel_;  // Four weights per phase.
   std::array<std::array<Copy, kLevelCount>, 2> copies_;
 };
 
