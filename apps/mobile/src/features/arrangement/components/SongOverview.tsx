@@ -18,7 +18,7 @@ import { Card, useMeasuredSize } from '@polyrow/ui';
 
 const LABEL_HEIGHT = 20;
 const MIN_LABEL_WIDTH = 16;
-const MIN_LANE_COUNT = 4;
+const MAX_LANE_HEIGHT = 20;
 const GAP = 2;
 
 /** From 0, for a track that is silent in the section, to 1, for a note on every fourth row. */
@@ -32,16 +32,17 @@ function getNoteDensity({ section, pattern }: TimedSection, track: Track): numbe
 }
 
 interface SongOverviewProps {
-  height: number;
+  maxHeight: number;
 }
 
-export function SongOverview({ height }: SongOverviewProps) {
+export function SongOverview({ maxHeight }: SongOverviewProps) {
   const project = useAppSelector(selectProject);
   const songSeconds = useAppSelector(selectSongSeconds);
   const playingSectionId = useAppSelector(selectPlayingSectionId);
   const [{ width }, handleLayout] = useMeasuredSize();
   const pointsPerSecond = width / songSeconds;
-  const laneHeight = (height - LABEL_HEIGHT) / Math.max(MIN_LANE_COUNT, project.tracks.length);
+  const laneHeight = Math.min(MAX_LANE_HEIGHT, (maxHeight - LABEL_HEIGHT) / project.tracks.length);
+  const height = LABEL_HEIGHT + laneHeight * project.tracks.length;
 
   function drawSection(entry: TimedSection, sectionIndex: number) {
     const x = entry.startSeconds * pointsPerSecond;

@@ -55,7 +55,7 @@ export default function SongScreen() {
     >
       <View style={styles.columns}>
         <ScrollView style={styles.mainColumn} contentContainerStyle={styles.content}>
-          <SongOverview height={layoutClass === 'wide' ? 180 : 102} />
+          <SongOverview maxHeight={layoutClass === 'wide' ? 180 : 102} />
           {isCompact && <PlaybackOptions />}
           <SectionList onAddSection={() => setOpenSheet('add')} />
         </ScrollView>

@@ -97,7 +97,7 @@ export function AutomationLane({ lane, definition }: AutomationLaneProps) {
             x: row,
             y: normalizeParameterValue(definition, value),
           }))}
-          xMax={Math.max(1, rowCount - 1)}
+          xMax={rowCount}
           xStep={1}
           isStepped={definition.curve === 'stepped'}
           mode={mode}

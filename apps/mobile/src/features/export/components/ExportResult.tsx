@@ -58,7 +58,7 @@ export function ExportResult({ result, isOutOfSpace, onShareFile }: ExportResult
           <ExportedFileRow
             key={file.path}
             file={file}
-            frameCount={result.frameCount}
+            result={result}
             onShare={() => onShareFile(file.path)}
           />
         ))}
@@ -69,18 +69,18 @@ export function ExportResult({ result, isOutOfSpace, onShareFile }: ExportResult
 
 interface ExportedFileRowProps {
   file: ExportedFile;
-  frameCount: number;
+  result: RenderedExport;
   onShare: () => void;
 }
 
-function ExportedFileRow({ file, frameCount, onShare }: ExportedFileRowProps) {
+function ExportedFileRow({ file, result, onShare }: ExportedFileRowProps) {
   const track = useAppSelector((state) =>
     selectTracks(state).find(({ id }) => id === file.trackId),
   );
   const { peaks } = useFilePeaks({
     path: file.path,
     startFrame: 0,
-    endFrame: frameCount,
+    endFrame: result.frameCount,
     bucketCount: BUCKET_COUNT,
   });
   const color = track ? getTrackColor(track.colorIndex) : colors.primary;
@@ -90,7 +90,12 @@ function ExportedFileRow({ file, frameCount, onShare }: ExportedFileRowProps) {
       <AppText variant="labelMedium" isDense style={styles.fileLabel}>
         {file.label}
       </AppText>
-      <BarWaveform peaks={peaks} color={color} height={24} style={styles.text} />
+      <BarWaveform
+        peaks={peaks.map((peak) => peak / (result.peak || 1))}
+        color={color}
+        height={24}
+        style={styles.text}
+      />
       <IconButton icon="share-outline" label={`Share ${file.label}`} onPress={onShare} />
     </View>
   );
