@@ -67,6 +67,7 @@ export function openTrackerSession(project: Project = createTrackerProject()) {
   dispatch(projectOpened(project));
 
   return {
+    store,
     dispatch,
     getState,
     notices,

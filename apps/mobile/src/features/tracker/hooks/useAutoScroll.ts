@@ -62,7 +62,8 @@ export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewp
   useAnimatedReaction(
     () => playheadRow.get(),
     (row, previousRow) => {
-      if (row < 0 || row === previousRow || !isFollowing || isFollowSuspended.get()) return;
+      const isActive = isFollowing && visibleRows > 0 && !isFollowSuspended.get();
+      if (!isActive || row < 0 || row === previousRow) return;
       const rowInView = row - offsetY.get() / rowHeight;
       if (rowInView < 0 || rowInView >= pageRows)
         scrollTo(verticalRef, 0, (row - (row % pageRows)) * rowHeight, false);
