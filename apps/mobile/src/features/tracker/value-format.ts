@@ -11,7 +11,7 @@ export function formatFieldValue(value: number, format: ValueFormat): string {
 }
 
 /** Formats a row, a track number or an instrument number, which are always decimal. */
-export function formatOrdinal(value: number): string {
+export function formatRow(value: number): string {
   return String(value).padStart(2, '0');
 }
 

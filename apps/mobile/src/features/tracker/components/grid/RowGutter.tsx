@@ -7,7 +7,7 @@ import { colors, gridSizes, textStyles } from '@polyrow/theme';
 import { listRows, type RowWindow } from '../../grid-layout';
 import { usePlayheadRow, usePlayheadStyle } from '../../hooks/usePlayheadRow';
 import { selectCurrentTrackIndex } from '../../selectors';
-import { formatOrdinal } from '../../value-format';
+import { formatRow } from '../../value-format';
 
 const { rowHeight, gutterWidth } = gridSizes;
 
@@ -35,7 +35,7 @@ export function RowGutter({ rowWindow, rowsPerBeat }: RowGutterProps) {
           allowFontScaling={false}
           style={[styles.number, row % rowsPerBeat === 0 && styles.beat, { top: row * rowHeight }]}
         >
-          {formatOrdinal(row)}
+          {formatRow(row)}
         </Text>
       ))}
       <Animated.View style={[styles.playhead, playheadStyle]}>
@@ -43,7 +43,7 @@ export function RowGutter({ rowWindow, rowsPerBeat }: RowGutterProps) {
           allowFontScaling={false}
           style={[styles.number, styles.playing, { height: rows.length * rowHeight }, numbersStyle]}
         >
-          {rows.map(formatOrdinal).join('\n')}
+          {rows.map(formatRow).join('\n')}
         </Animated.Text>
       </Animated.View>
     </View>

@@ -14,7 +14,7 @@ import {
   selectIsRollOpen,
 } from '../../selectors';
 import { panelToggled, rollVisibilityChanged, sheetOpened } from '../../tracker-slice';
-import { formatCount, formatOrdinal } from '../../value-format';
+import { formatCount, formatRow } from '../../value-format';
 import { EntryControls } from './EntryControls';
 import { NoteKeypad } from './NoteKeypad';
 import { SelectionToolbar } from './SelectionToolbar';
@@ -60,7 +60,7 @@ function DockHeader() {
   const length = formatCount(useAppSelector(selectCurrentTrackLength), 'row');
   return (
     <View style={styles.header}>
-      <NumberBadge text={formatOrdinal(trackIndex + 1)} color={getTrackColor(track.colorIndex)} />
+      <NumberBadge text={formatRow(trackIndex + 1)} color={getTrackColor(track.colorIndex)} />
       <AppText variant="bodyStrong" isDense style={styles.name}>
         {track.name}
       </AppText>

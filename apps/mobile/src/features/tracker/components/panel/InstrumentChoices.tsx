@@ -9,7 +9,7 @@ import { AppText, Icon } from '@polyrow/ui';
 import { enterInstrument } from '../../commands/field-commands';
 import { selectCursorInstrument } from '../../selectors';
 import { sheetOpened } from '../../tracker-slice';
-import { formatOrdinal } from '../../value-format';
+import { formatRow } from '../../value-format';
 import { KeypadButton } from './KeypadButton';
 
 /** Chooses the instrument of the step at the cursor. */
@@ -38,7 +38,7 @@ export function InstrumentChoices() {
               isDense
               style={styles.number}
             >
-              {formatOrdinal(index + 1)}
+              {formatRow(index + 1)}
             </AppText>
             <AppText
               variant="label"

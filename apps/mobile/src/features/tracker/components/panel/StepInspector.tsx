@@ -16,7 +16,7 @@ import {
   selectValueFormat,
 } from '../../selectors';
 import { cursorMoved, sheetOpened, type CursorField } from '../../tracker-slice';
-import { formatFieldValue, formatOrdinal } from '../../value-format';
+import { formatFieldValue, formatRow } from '../../value-format';
 import { CommandCard } from './CommandCard';
 import { KeypadButton } from './KeypadButton';
 import { NoteFieldEditor } from './NoteFieldEditor';
@@ -71,7 +71,7 @@ function FieldCards() {
       <FieldCard
         field="instrument"
         label="Instrument"
-        valueText={hasNotes && instrumentIndex >= 0 ? formatOrdinal(instrumentIndex + 1) : null}
+        valueText={hasNotes && instrumentIndex >= 0 ? formatRow(instrumentIndex + 1) : null}
         color={colors.fieldInstrument}
       />
       <FieldCard
@@ -103,7 +103,7 @@ export function StepInspector({ style }: StepInspectorProps) {
     <View style={[styles.inspector, style]}>
       <View style={styles.header}>
         <AppText role="heading" variant="bodyStrong" isDense>
-          Row {formatOrdinal(row)}
+          Row {formatRow(row)}
         </AppText>
         <AppText variant="caption" tone="muted" isDense>
           {commands.length} of {LIMITS.commandCount} commands

@@ -31,7 +31,7 @@ import { toggleChordEntry } from '../../commands/entry-option-commands';
 import { useTrackerSheet } from '../../hooks/useTrackerSheet';
 import { selectCursorRow, selectEntryOptions, selectHasSelection } from '../../selectors';
 import { sheetOpened } from '../../tracker-slice';
-import { formatOrdinal } from '../../value-format';
+import { formatRow } from '../../value-format';
 import { TransposeButtons } from '../panel/TransposeButtons';
 
 interface EditTool {
@@ -94,7 +94,7 @@ function EditTools({ onClose }: { onClose: () => void }) {
     <>
       <SectionLabel title={hasSelection ? 'Shape the selection' : 'Whole track'} />
       {renderTools(TRACK_TOOLS)}
-      <SectionLabel title={hasSelection ? 'Move the selection' : `Row ${formatOrdinal(row)}`} />
+      <SectionLabel title={hasSelection ? 'Move the selection' : `Row ${formatRow(row)}`} />
       {renderTools(STEP_TOOLS)}
       <View style={styles.transposition}>
         <AppText variant="labelMedium" tone="muted">
