@@ -2,13 +2,20 @@ import { addProject } from '@/features/library/add-project';
 import { openProject } from '@/features/library/open-commands';
 import { runOperation } from '@/features/library/run-operation';
 import { noticeRaised, reportFailure, type Notice } from '@/features/notices/notice-actions';
+import { copyWithVersion, getVersionMs } from '@/features/persistence/storage/project-version';
 import { selectIsProjectOpen } from '@/features/project/selectors';
 import type { AppThunk } from '@/store/types';
 import type { OperationOptions, PickedFile } from '@polyrow/contracts';
+import type { Project } from '@polyrow/project';
 
 import { unpackProjectArchive, type UnpackedProject } from './unpack-project-archive';
 
 const FAILURE_TITLE = 'Could not import the project';
+
+/** Versions only increase, so a date from a wrong clock would otherwise stay in the future. */
+function limitVersionToNow(project: Project): Project {
+  return copyWithVersion(project, Math.min(getVersionMs(project), Date.now()));
+}
 
 function addArchivedProject(
   archivePath: string,
@@ -21,7 +28,7 @@ function addArchivedProject(
         addProject(async (directory) => {
           const unpacked = await unpackProjectArchive(fileStorage, archivePath, directory, options);
           missingFileNames = unpacked.missingFileNames;
-          return unpacked.project;
+          return limitVersionToNow(unpacked.project);
         }),
       );
       return { project, missingFileNames };

@@ -6,7 +6,11 @@ import { setStepNotes } from '@polyrow/project';
 
 import { encodeWav } from '../../../../../../dev/storage/encode-wav';
 import { renderProject } from '../../../../../../test/support/engine-rendering';
-import { launchStore, relaunchStore, type LaunchedStore } from '../../../../../../test/support/launch-store';
+import {
+  launchStore,
+  relaunchStore,
+  type LaunchedStore,
+} from '../../../../../../test/support/launch-store';
 import { measurePeak } from '../../../../../../test/support/signal-analysis';
 import { openNewProject, openProject } from '../open-commands';
 import { deleteProject, duplicateProject, renameStoredProject } from '../project-commands';

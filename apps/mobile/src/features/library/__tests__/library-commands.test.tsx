@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { strToU8, zipSync } from 'fflate';
 
 import { importProjectArchive, pickAndImportProject } from '@/features/archive/import-commands';
 import { shareOpenProject, shareStoredProject } from '@/features/archive/share-commands';
@@ -216,6 +217,15 @@ describe('importing', () => {
     receiver.filePicker.queueSelection(sender.fileSharing.sharedFiles);
     await receiver.dispatch(pickAndImportProject());
     expect(selectProject(receiver.getState()).bpm).toBe(90);
+  });
+
+  test('a project dated in the future dates it now', async () => {
+    const app = await launchStore();
+    const text = JSON.stringify({ ...song, updatedAt: '9999-12-31T23:59:59.999Z' });
+    const bytes = zipSync({ 'project.json': strToU8(text) });
+    app.filePicker.queueSelection([{ name: 'Song.trackproj', bytes }]);
+    await app.dispatch(pickAndImportProject());
+    expect(getEntries(app)).toMatchObject([{ updatedAtMs: Date.now() }]);
   });
 
   test('another kind of file names the cause and leaves nothing', async () => {

@@ -25,7 +25,7 @@ export function SavePrompts() {
       isOpen
       isDestructive
       title="Your latest edits are not saved"
-      message={`${advice}\nIf you close now, you may lose them.`}
+      message={`If you close now, you may lose them. ${advice}`}
       cancelLabel="Keep open"
       confirmLabel="Close anyway"
       onClose={closePrompt}
