@@ -5,6 +5,11 @@ import { strToU8, zipSync } from 'fflate';
 
 import { importProjectArchive, pickAndImportProject } from '@/features/archive/import-commands';
 import { shareOpenProject, shareStoredProject } from '@/features/archive/share-commands';
+import { DEMO_SAMPLE_ASSETS, loadDemoProject } from '@/features/demo/bundled-demo';
+import {
+  listSampleFileNames,
+  listStoredSampleFileNames,
+} from '@/features/persistence/storage/sample-files';
 import { editProject } from '@/features/project/edit-project';
 import { projectClosed } from '@/features/project/project-slice';
 import { selectIsProjectOpen, selectProject } from '@/features/project/selectors';
@@ -29,7 +34,7 @@ import {
   sweepWrites,
 } from '../../../../../../test/support/write-fault-sweep';
 import { operationChanged } from '../library-slice';
-import { openNewProject, openProject, openRecoveredProject } from '../open-commands';
+import { openDemoCopy, openNewProject, openProject, openRecoveredProject } from '../open-commands';
 import { duplicateProject, renameStoredProject } from '../project-commands';
 import { selectCurrentOperation, selectLibraryEntries } from '../selectors';
 import { LIBRARY_INDEX_KEY } from '../storage/library-index';
@@ -157,6 +162,20 @@ test('a double tap on New creates one project', async () => {
   const app = await launchStore();
   await Promise.all([app.dispatch(openNewProject()), app.dispatch(openNewProject())]);
   expect(listNames(app)).toEqual(['Untitled']);
+});
+
+test('each opening of the demo makes a complete copy of the unchanged original', async () => {
+  const app = await launchStore();
+  const { bpm, name } = loadDemoProject();
+  await app.dispatch(openDemoCopy(loadDemoProject(), DEMO_SAMPLE_ASSETS));
+  app.dispatch(editProject('Tempo', (project: Project) => setBpm(project, bpm + 1)));
+  app.dispatch(projectClosed());
+  await finishPendingWork();
+
+  await app.dispatch(openDemoCopy(loadDemoProject(), DEMO_SAMPLE_ASSETS));
+  const copy = selectProject(app.getState());
+  expect([copy.bpm, listNames(app)]).toEqual([bpm, [name, `${name} 2`]]);
+  expect(await listStoredSampleFileNames(app.fileStorage, copy)).toEqual(listSampleFileNames(copy));
 });
 
 test('New on a full disk reports it and creates nothing', async () => {

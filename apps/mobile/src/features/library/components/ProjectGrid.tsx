@@ -10,6 +10,7 @@ import type { LibraryEntry } from '../library-entry';
 import { listEntries } from '../list-entries';
 import { openProject } from '../open-commands';
 import { selectLibraryEntries, selectOpeningTarget } from '../selectors';
+import { DemoCard, FirstRunDemoCard } from './DemoCard';
 import { NoProjectsCard } from './NoProjectsCard';
 import { ProjectCard } from './ProjectCard';
 import { ProjectListControls } from './ProjectListControls';
@@ -57,6 +58,7 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
       {!isSearching && (
         <View style={styles.highlights}>
           <RecoveryBanners />
+          {entries.length === 0 ? <FirstRunDemoCard /> : <DemoCard />}
         </View>
       )}
       {entries.length > 0 ? (
