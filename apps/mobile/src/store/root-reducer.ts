@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { librarySlice } from '@/features/library/library-slice';
 import { persistenceSlice } from '@/features/persistence/persistence-slice';
+import { pianoRollSlice } from '@/features/piano-roll/piano-roll-slice';
 import { playbackSlice } from '@/features/playback/playback-slice';
 import { presetsSlice } from '@/features/presets/presets-slice';
 import { projectSlice } from '@/features/project/project-slice';
@@ -12,6 +13,7 @@ import { trackerSlice } from '@/features/tracker/tracker-slice';
 export const rootReducer = combineSlices(
   librarySlice,
   persistenceSlice,
+  pianoRollSlice,
   playbackSlice,
   presetsSlice,
   projectSlice,

@@ -2,6 +2,7 @@ export * from './blocks';
 export * from './command-catalog';
 export * from './fill';
 export * from './note-edits';
+export * from './note-lengths';
 export * from './note-spans';
 export * from './scales';
 export * from './step-access';

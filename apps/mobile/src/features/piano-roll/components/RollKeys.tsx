@@ -1,0 +1,141 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useNoteInput } from '@/features/tracker/hooks/useNoteInput';
+import { selectCursorRow } from '@/features/tracker/selectors';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { formatNote } from '@polyrow/project';
+import { colors, spacing } from '@polyrow/theme';
+import { AppText, PressableBase } from '@polyrow/ui';
+
+import { getLaneTop, isBlackKey, listLaneNotesIn } from '../geometry';
+import type { Rectangle, RollGeometry } from '../geometry';
+import { auditionNote, drawNote } from '../note-commands';
+import { selectPadNames, selectSelectedNotes } from '../selectors';
+
+const KEY_ACTIONS = [
+  { name: 'activate', label: 'Play' },
+  { name: 'addNote', label: 'Add this note at the cursor' },
+];
+
+interface KeyFaceProps {
+  note: number;
+  /** The track's colour while the key is held or its note is selected. */
+  litColor: string | undefined;
+}
+
+function PianoKeyFace({ note, litColor }: KeyFaceProps) {
+  if (isBlackKey(note)) {
+    return (
+      <View style={styles.pianoKey}>
+        <View style={styles.whiteKeyEdge} />
+        <View style={[styles.blackKey, litColor !== undefined && { backgroundColor: litColor }]} />
+      </View>
+    );
+  }
+  const isAboveWhiteKey = note % 12 === 0 || note % 12 === 5;
+  return (
+    <View
+      style={[
+        styles.pianoKey,
+        isAboveWhiteKey && styles.edgedKey,
+        litColor !== undefined && { backgroundColor: litColor },
+      ]}
+    >
+      {(isAboveWhiteKey || litColor !== undefined) && (
+        <AppText variant="rowNumber" color={colors.whiteKeyLabel} isDense style={styles.keyLabel}>
+          {formatNote(note)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function PadFace({ note, litColor, name }: KeyFaceProps & { name: string | undefined }) {
+  return (
+    <View style={[styles.pad, name === undefined && styles.emptyPad]}>
+      <AppText
+        variant={name === undefined ? 'rowNumber' : 'smallStrong'}
+        tone={name === undefined ? 'subtle' : 'default'}
+        color={litColor}
+        isDense
+      >
+        {name ?? formatNote(note)}
+      </AppText>
+    </View>
+  );
+}
+
+interface RollKeysProps {
+  geometry: RollGeometry;
+  area: Rectangle;
+  width: number;
+  color: string;
+}
+
+/** The keys beside the lanes, or the names of a kit's samples. */
+export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
+  const { dispatch, getState } = useAppStore();
+  const { pressNote, releaseNote } = useNoteInput();
+  const padNames = useAppSelector(selectPadNames);
+  const heldNotes = useAppSelector((state) => state.tracker.heldNotes);
+  const selectedNotes = useAppSelector(selectSelectedNotes);
+  const litNotes = [...heldNotes, ...selectedNotes].map(({ note }) => note);
+
+  return (
+    <View style={{ width, height: geometry.height }}>
+      {listLaneNotesIn(geometry, area).map((note) => {
+        const faceProps = { note, litColor: litNotes.includes(note) ? color : undefined };
+        return (
+          <PressableBase
+            key={note}
+            aria-label={`${padNames?.get(note) ?? formatNote(note)} key`}
+            hasPressScale={false}
+            onPressIn={() => pressNote(note)}
+            onPressOut={() => releaseNote(note)}
+            accessibilityActions={KEY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => {
+              const position = { row: selectCursorRow(getState()), note };
+              dispatch(
+                nativeEvent.actionName === 'addNote' ? drawNote(position) : auditionNote(note),
+              );
+            }}
+            style={[styles.key, { top: getLaneTop(geometry, note), height: geometry.laneHeight }]}
+          >
+            {padNames ? (
+              <PadFace {...faceProps} name={padNames.get(note)} />
+            ) : (
+              <PianoKeyFace {...faceProps} />
+            )}
+          </PressableBase>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { position: 'absolute', left: 0, right: 0 },
+  pianoKey: { flex: 1, justifyContent: 'center', backgroundColor: colors.faderCap },
+  edgedKey: { borderBottomWidth: 1, borderBottomColor: colors.foregroundSubtle },
+  whiteKeyEdge: { height: 1, backgroundColor: colors.foregroundSubtle },
+  blackKey: {
+    position: 'absolute',
+    top: 1,
+    bottom: 1,
+    width: '60%',
+    borderTopRightRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.surfaceMedium,
+  },
+  keyLabel: { textAlign: 'right', paddingRight: spacing.xs },
+  pad: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surfaceHigh,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.background,
+  },
+  emptyPad: { backgroundColor: colors.surfaceLow },
+});

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
+import { selectCursorRow } from '@/features/tracker/selectors';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { MIDDLE_C_NOTE } from '@polyrow/project';
+import type { Point, Size } from '@polyrow/ui';
+
+import {
+  areRectanglesOverlapping,
+  getLaneTop,
+  getNoteRectangle,
+  type Rectangle,
+  type RollGeometry,
+  type RollNote,
+} from '../geometry';
+import { selectPadRange, selectRollNotes, selectSelectedNotes } from '../selectors';
+import { useScrollAxis, type ScrollControls } from './useScrollAxis';
+
+const EMPTY_CENTER_NOTE = MIDDLE_C_NOTE + 5;
+
+function centerOn({ scrollToOffset, viewportSize }: ScrollControls, position: number) {
+  scheduleOnUI(scrollToOffset, position - viewportSize / 2);
+}
+
+function revealPosition(controls: ScrollControls, position: number) {
+  if (controls.getOverflow(position) !== 0) centerOn(controls, position);
+}
+
+function findCenterNote(notes: readonly RollNote[]): number {
+  if (notes.length === 0) return EMPTY_CENTER_NOTE;
+  const pitches = notes.map(({ note }) => note);
+  return (Math.min(...pitches) + Math.max(...pitches)) / 2;
+}
+
+/** Scrolls to a track's notes when it opens, follows the cursor, and zooms about the centre. */
+export function useRollViewport(geometry: RollGeometry, viewport: Size) {
+  const store = useAppStore();
+  const horizontal = useScrollAxis('x', viewport.width, geometry.width);
+  const vertical = useScrollAxis('y', viewport.height, geometry.height);
+  const clipKey = useAppSelector(
+    (state) => `${selectCurrentPattern(state).id}/${selectCurrentTrack(state).id}`,
+  );
+  const cursorRow = useAppSelector(selectCursorRow);
+  const selectedNote = useAppSelector((state) => selectSelectedNotes(state)[0]?.note);
+  const { rowWidth, laneHeight } = geometry;
+  const previousScale = useRef<Point>({ x: rowWidth, y: laneHeight });
+  const getLaneCenter = (note: number) => getLaneTop(geometry, note) + laneHeight / 2;
+
+  const keepCenter = useEffectEvent(() => {
+    const { x, y } = previousScale.current;
+    const rescale = (controls: ScrollControls, factor: number) => {
+      const offset = controls.offset.get();
+      // A view at the start of the track stays there.
+      if (offset > 0) centerOn(controls, (offset + controls.viewportSize / 2) * factor);
+    };
+    rescale(horizontal.controls, rowWidth / x);
+    rescale(vertical.controls, laneHeight / y);
+    previousScale.current = { x: rowWidth, y: laneHeight };
+  });
+  useEffect(() => keepCenter(), [rowWidth, laneHeight]);
+
+  const showNotes = useEffectEvent(() => {
+    const state = store.getState();
+    const note = selectPadRange(state)?.lowestNote ?? findCenterNote(selectRollNotes(state));
+    centerOn(vertical.controls, getLaneCenter(note));
+  });
+  useEffect(() => showNotes(), [clipKey, viewport.height]);
+
+  const showCursor = useEffectEvent(() => {
+    const selectedNotes = selectSelectedNotes(store.getState());
+    const visibleArea = {
+      ...viewport,
+      x: horizontal.controls.offset.get(),
+      y: vertical.controls.offset.get(),
+    };
+    const isVisible = (note: RollNote) =>
+      areRectanglesOverlapping(visibleArea, getNoteRectangle(geometry, note));
+    if (selectedNotes.some(isVisible)) return;
+    revealPosition(horizontal.controls, (cursorRow + 0.5) * rowWidth);
+    if (selectedNote !== undefined) revealPosition(vertical.controls, getLaneCenter(selectedNote));
+  });
+  useEffect(() => showCursor(), [cursorRow, selectedNote]);
+
+  /** The part of the content that is drawn. One Svg of the whole roll would exhaust memory. */
+  const drawnArea: Rectangle = {
+    x: horizontal.windowStart,
+    y: vertical.windowStart,
+    width: horizontal.windowSize,
+    height: vertical.windowSize,
+  };
+  return { horizontal, vertical, drawnArea };
+}
