@@ -28,6 +28,8 @@ export function createSampleTools(
       if (signal?.aborted) throw new ServiceError('cancelled');
       const conversionId = conversionCount++;
       const cancelConversion = () => hybridObject.cancelConversion(conversionId);
+      // Queued progress calls can arrive after the promise has settled.
+      let isSettled = false;
       signal?.addEventListener('abort', cancelConversion);
       const { info, isTruncated, rootNote, loop, cueFrames } = await hybridObject
         .convertAudio(
@@ -35,10 +37,15 @@ export function createSampleTools(
           resolvePath(sourcePath),
           resolvePath(destinationPath),
           LIMITS.importSeconds,
-          (fraction) => onProgress?.(fraction),
+          (fraction) => {
+            if (!isSettled) onProgress?.(fraction);
+          },
         )
         .catch(throwServiceError)
-        .finally(() => signal?.removeEventListener('abort', cancelConversion));
+        .finally(() => {
+          isSettled = true;
+          signal?.removeEventListener('abort', cancelConversion);
+        });
       return {
         ...convertInfo(info),
         isTruncated,
@@ -55,9 +62,9 @@ export function createSampleTools(
       return new Float32Array(buffer);
     },
 
-    detectTransients(path, sensitivity, maxCount) {
+    detectTransients(path, sensitivity, maxCount, startFrame, endFrame) {
       return hybridObject
-        .detectTransients(resolvePath(path), sensitivity, maxCount)
+        .detectTransients(resolvePath(path), sensitivity, maxCount, startFrame, endFrame)
         .catch(throwServiceError);
     },
 

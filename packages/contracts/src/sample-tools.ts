@@ -29,8 +29,14 @@ export interface SampleTools {
     endFrame: number,
     bucketCount: number,
   ): Promise<Float32Array>;
-  /** Resolves to sorted start frames: the strongest maxCount. sensitivity is from 0 to 1. */
-  detectTransients(path: string, sensitivity: number, maxCount: number): Promise<number[]>;
+  /** Resolves to the sorted frames of the range's strongest maxCount hits. sensitivity is from 0 to 1. */
+  detectTransients(
+    path: string,
+    sensitivity: number,
+    maxCount: number,
+    startFrame: number,
+    endFrame: number,
+  ): Promise<number[]>;
   /** Corrects the header of a WAV file whose writer was interrupted. */
   repairWav(path: string): Promise<AudioFileInfo>;
 }

@@ -50,6 +50,7 @@ BandRise BandRiseMeter::measureRise(const float* left, const float* right) {
     const auto bins = binPowers.subspan(band.startBin, band.binCount);
     prependValue(band.recentPowers, std::accumulate(bins.begin(), bins.end(), 0.0f));
     rise.totalPower += band.recentPowers.front();
+    rise.highestBandPower = band.recentPowers.front();
   }
   prependValue(recentTotalPowers_, rise.totalPower);
   const float maskedPower =

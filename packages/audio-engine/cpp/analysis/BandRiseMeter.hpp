@@ -25,6 +25,7 @@ struct BandRise {
   float riseDb = 0;  // The mean over the bands, in which a wide band weighs more.
   float addedPower = 0;
   float totalPower = 0;
+  float highestBandPower = 0;
 };
 
 // Measures, window by window, how far frequency bands exceed their recent levels.

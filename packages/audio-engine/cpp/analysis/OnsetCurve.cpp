@@ -34,6 +34,18 @@ const BandRiseSettings kBodySettings{.windowHops = 8,
                                      .maskDb = -45};
 constexpr float kBodyNoveltyPerDb = 5;
 
+// A bass drum without a click rises only in the lowest bands.
+const BandRiseSettings kBassSettings{.windowHops = 4,
+                                     .lowestHz = 0,
+                                     .highestHz = 180,
+                                     .bandRatio = 2,
+                                     .referenceHops = 12,
+                                     .isReferencePeak = true,
+                                     .marginDb = 4,
+                                     .noiseMarginDb = 0,
+                                     .maskDb = -30};
+constexpr float kBassNoveltyPerDb = 0.5f;
+
 // Narrow bands fluctuate, so only a rise well above those around it counts.
 constexpr std::ptrdiff_t kBackgroundRadiusHops = 30;
 constexpr double kBackgroundQuantile = 0.7;
@@ -61,6 +73,7 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
   const auto hopFrames =
       static_cast<int>(std::bit_ceil(static_cast<unsigned>(kMinHopSeconds * sampleRate)));
   BandRiseMeter attackMeter(kAttackSettings, hopFrames, sampleRate);
+  BandRiseMeter bassMeter(kBassSettings, hopFrames, sampleRate);
   BandRiseMeter bodyMeter(kBodySettings, hopFrames, sampleRate);
   OnsetCurve curve{hopFrames, {}};
   std::vector<float> bodyRisesDb;
@@ -76,8 +89,10 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
     std::ptrdiff_t center = marginFrames;
     for (; center + marginFrames <= std::ssize(left); center += hopFrames) {
       const BandRise attack = attackMeter.measureRise(&left[center], &right[center]);
+      const BandRise bass = bassMeter.measureRise(&left[center], &right[center]);
+      const float novelty = kAttackNoveltyPerDb * attack.riseDb + kBassNoveltyPerDb * bass.riseDb;
       curve.points.push_back(
-          {kAttackNoveltyPerDb * attack.riseDb, attack.addedPower, attack.totalPower});
+          {novelty, attack.addedPower, attack.totalPower, attack.highestBandPower});
       bodyRisesDb.push_back(bodyMeter.measureRise(&left[center], &right[center]).riseDb);
     }
     left.erase(left.begin(), left.begin() + center - marginFrames);

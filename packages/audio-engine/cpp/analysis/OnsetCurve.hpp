@@ -10,6 +10,7 @@ struct OnsetCurvePoint {
   float novelty = 0;     // About 1 for the faintest hit that is worth a slice.
   float addedPower = 0;  // The power by which the signal exceeds its recent level.
   float totalPower = 0;
+  float treblePower = 0;
 };
 
 // Point n describes the audio around frame n * hopFrames.

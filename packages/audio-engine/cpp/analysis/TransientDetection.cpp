@@ -47,9 +47,10 @@ bool isLocalMaximum(const OnsetCurve& curve, int64_t index, int radius) {
 bool isCutOff(const OnsetCurve& curve, int64_t index) {
   constexpr float kRemainingPowerRatio = 0.05f;
   constexpr int kDistanceHops = 5;
-  const float powerAfter =
-      getPoint(curve, std::min(index + kDistanceHops, std::ssize(curve.points) - 1)).totalPower;
-  return powerAfter < kRemainingPowerRatio * getPoint(curve, index - kDistanceHops).totalPower;
+  const OnsetCurvePoint before = getPoint(curve, index - kDistanceHops);
+  const OnsetCurvePoint after = getPoint(curve, index + kDistanceHops);
+  return after.totalPower < kRemainingPowerRatio * before.totalPower &&
+         after.treblePower <= before.treblePower;
 }
 
 std::vector<Candidate> findCandidates(const OnsetCurve& curve, double minNovelty, int gapHops) {
@@ -92,9 +93,8 @@ int64_t placeMarker(AudioReader& reader, const OnsetCurve& curve, const Candidat
 
 }  // namespace
 
-std::vector<int64_t> detectTransientFrames(const std::string& path, double sensitivity,
+std::vector<int64_t> detectTransientFrames(AudioReader& reader, double sensitivity,
                                            size_t maxCount) {
-  AudioReader reader(path);
   const OnsetCurve curve = computeOnsetCurve(reader);
   const double strictness = 0.5 - sensitivity;
   const auto gapHops =
@@ -106,6 +106,7 @@ std::vector<int64_t> detectTransientFrames(const std::string& path, double sensi
   std::vector<int64_t> frames;
   for (const Candidate& candidate : candidates)
     frames.push_back(placeMarker(reader, curve, candidate));
+  std::erase_if(frames, [&](int64_t frame) { return frame >= reader.getFrameCount(); });
   std::sort(frames.begin(), frames.end());
   frames.erase(std::unique(frames.begin(), frames.end()), frames.end());
   return frames;

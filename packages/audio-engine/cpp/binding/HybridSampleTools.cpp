@@ -1,5 +1,6 @@
 #include "binding/HybridSampleTools.hpp"
 
+#include <cmath>
 #include <stdexcept>
 
 #include "analysis/TransientDetection.hpp"
@@ -17,6 +18,10 @@ double requireInRange(const std::string& name, double value, double maximum) {
   if (value >= 0 && value <= maximum) return value;
   throw std::invalid_argument(name + "=" + std::to_string(value) + " is outside 0 to " +
                               std::to_string(maximum));
+}
+
+int64_t convertFrame(const std::string& name, double frame) {
+  return static_cast<int64_t>(requireInRange(name, frame, kMaxFrame));
 }
 
 NativeAudioFileInfo convertInfo(const ::polyrow::AudioFileInfo& info) {
@@ -64,8 +69,7 @@ std::shared_ptr<Promise<std::shared_ptr<ArrayBuffer>>> HybridSampleTools::readPe
     const std::string& path, double startFrame, double endFrame, double bucketCount) {
   return Promise<std::shared_ptr<ArrayBuffer>>::async([=, peakReader = peakReader_] {
     const auto peaks = peakReader->readPeaks(
-        path, static_cast<int64_t>(requireInRange("startFrame", startFrame, kMaxFrame)),
-        static_cast<int64_t>(requireInRange("endFrame", endFrame, kMaxFrame)),
+        path, convertFrame("startFrame", startFrame), convertFrame("endFrame", endFrame),
         static_cast<int>(requireInRange("bucketCount", bucketCount, kMaxResultCount)));
     return ArrayBuffer::copy(reinterpret_cast<const uint8_t*>(peaks.data()),
                              peaks.size() * sizeof(::polyrow::PeakRange));
@@ -73,12 +77,18 @@ std::shared_ptr<Promise<std::shared_ptr<ArrayBuffer>>> HybridSampleTools::readPe
 }
 
 std::shared_ptr<Promise<std::vector<double>>> HybridSampleTools::detectTransients(
-    const std::string& path, double sensitivity, double maxCount) {
+    const std::string& path, double sensitivity, double maxCount, double startFrame,
+    double endFrame) {
   return Promise<std::vector<double>>::async([=] {
+    ::polyrow::AudioReader reader(path);
+    reader.trimToRange(convertFrame("startFrame", startFrame), convertFrame("endFrame", endFrame));
     const auto frames = ::polyrow::detectTransientFrames(
-        path, requireInRange("sensitivity", sensitivity, 1),
+        reader, requireInRange("sensitivity", sensitivity, 1),
         static_cast<size_t>(requireInRange("maxCount", maxCount, kMaxResultCount)));
-    return std::vector<double>(frames.begin(), frames.end());
+    std::vector<double> fileFrames;
+    for (const int64_t frame : frames)
+      fileFrames.push_back(std::floor(startFrame) + static_cast<double>(frame));
+    return fileFrames;
   });
 }
 

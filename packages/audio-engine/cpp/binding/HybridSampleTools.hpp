@@ -24,7 +24,8 @@ class HybridSampleTools final : public HybridSampleToolsSpec {
                                                                    double bucketCount) override;
   std::shared_ptr<Promise<std::vector<double>>> detectTransients(const std::string& path,
                                                                  double sensitivity,
-                                                                 double maxCount) override;
+                                                                 double maxCount, double startFrame,
+                                                                 double endFrame) override;
   std::shared_ptr<Promise<NativeAudioFileInfo>> repairWav(const std::string& path) override;
 
  private:

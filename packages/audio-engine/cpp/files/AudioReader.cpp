@@ -47,13 +47,18 @@ AudioReader::AudioReader(const std::string& path) : file_(path), layout_(parseLa
   frameCount_ = std::min(countFrames(layout_.format, layout_.dataBytes), layout_.maxFrameCount);
 }
 
+void AudioReader::trimToRange(int64_t startFrame, int64_t endFrame) {
+  firstFrame_ += startFrame;
+  frameCount_ = std::max<int64_t>(std::min(endFrame, frameCount_) - startFrame, 0);
+}
+
 void AudioReader::readFrames(int64_t startFrame, int64_t endFrame,
                              const std::function<void(const AudioSegment&)>& visitSegment) {
   const AudioFormat& format = layout_.format;
   const int64_t framesPerPacket = countFrames(format, format.packetBytes);
   const int64_t maxPacketCount = kReadBytes / format.packetBytes + 1;
-  endFrame = std::min(endFrame, frameCount_);
-  for (int64_t frame = std::max<int64_t>(startFrame, 0); frame < endFrame;) {
+  endFrame = firstFrame_ + std::min(endFrame, frameCount_);
+  for (int64_t frame = firstFrame_ + std::max<int64_t>(startFrame, 0); frame < endFrame;) {
     const int64_t packetIndex = frame / framesPerPacket;
     const int64_t packetCount =
         std::min((endFrame - 1) / framesPerPacket - packetIndex + 1, maxPacketCount);
@@ -65,7 +70,7 @@ void AudioReader::readFrames(int64_t startFrame, int64_t endFrame,
     const int64_t frameCount =
         std::min(endFrame, (packetIndex + packetCount) * framesPerPacket) - frame;
     separateChannels(frame % framesPerPacket, frameCount);
-    visitSegment({frame, channels_[0], channels_[getChannelCount() - 1]});
+    visitSegment({frame - firstFrame_, channels_[0], channels_[getChannelCount() - 1]});
     frame += frameCount;
   }
 }

@@ -33,6 +33,9 @@ class AudioReader {
   int getChannelCount() const { return layout_.format.channelCount == 1 ? 1 : 2; }
   int64_t getFrameCount() const { return frameCount_; }
 
+  // Hides the frames outside the range; startFrame becomes frame 0.
+  void trimToRange(int64_t startFrame, int64_t endFrame);
+
   // Passes the part of the range that the file holds to visitSegment, in order.
   void readFrames(int64_t startFrame, int64_t endFrame,
                   const std::function<void(const AudioSegment&)>& visitSegment);
@@ -42,6 +45,7 @@ class AudioReader {
 
   InputFile file_;
   AudioLayout layout_;
+  int64_t firstFrame_ = 0;
   int64_t frameCount_ = 0;
   std::vector<float> interleaved_;
   std::array<std::vector<float>, 2> channels_;

@@ -38,6 +38,12 @@ export interface SampleTools extends HybridObject<{ ios: 'c++'; android: 'c++' }
     endFrame: number,
     bucketCount: number,
   ): Promise<ArrayBuffer>;
-  detectTransients(path: string, sensitivity: number, maxCount: number): Promise<number[]>;
+  detectTransients(
+    path: string,
+    sensitivity: number,
+    maxCount: number,
+    startFrame: number,
+    endFrame: number,
+  ): Promise<number[]>;
   repairWav(path: string): Promise<NativeAudioFileInfo>;
 }

@@ -144,18 +144,18 @@ export function moveSlice(
   state.slices[sliceIndex] = clampValue(Math.round(frame), minFrame, Math.max(minFrame, maxFrame));
 }
 
-/** Slices at the hits inside the trim. A sample without a hit becomes one slice. */
+/** A sample without a hit becomes one slice. */
 export function sliceAtTransients(
   project: Project,
   instrumentId: string,
   transientFrames: readonly number[],
 ): void {
-  const { zone, sample } = resolveSlicedZone(project, instrumentId);
-  const { startFrame, endFrame } = getZoneRange(zone, sample);
-  const frames = transientFrames
-    .filter((frame) => frame >= startFrame - SAME_HIT_SECONDS * sample.rate && frame < endFrame)
-    .map((frame) => Math.max(frame, startFrame));
-  setSlices(project, instrumentId, frames.length > 0 ? frames : [startFrame]);
+  const { zone } = resolveSlicedZone(project, instrumentId);
+  setSlices(
+    project,
+    instrumentId,
+    transientFrames.length > 0 ? transientFrames : [zone.startFrame],
+  );
 }
 
 export function sliceEvenly(project: Project, instrumentId: string, count: number): void {

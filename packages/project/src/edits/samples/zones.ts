@@ -15,7 +15,7 @@ import {
 export const ZONE_PARAMETERS = {
   gainDb: defineParameter('gainDb', 'Gain', [-48, 48], 0, 'db'),
   pan: defineParameter('pan', 'Pan', [-1, 1], 0, 'pan'),
-  tuneCents: defineParameter('tuneCents', 'Tune', [-2400, 2400], 0, 'cents', 'stepped'),
+  tuneCents: defineParameter('tuneCents', 'Tune', [-2450, 2450], 0, 'cents', 'stepped'),
 } as const;
 
 export type ZoneParameterId = keyof typeof ZONE_PARAMETERS;

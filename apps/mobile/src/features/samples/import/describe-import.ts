@@ -5,7 +5,7 @@ import type { BatchResult } from './import-audio-files';
 
 export const TRUNCATION_MESSAGE = `Import stopped at ${LIMITS.importSeconds / 60} minutes of audio.`;
 
-function formatCount(count: number, noun: string): string {
+export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 

@@ -1,13 +1,18 @@
 import { useState } from 'react';
 
+import SamplerEditorScreen from '@/features/sampler/screens/SamplerEditorScreen';
+import { selectCurrentInstrument } from '@/features/selection/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
 import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
+import { useAppSelector } from '@/store/hooks';
 import { EmptyView, ScreenLayout } from '@polyrow/ui';
 
 /** Shows the editor of the selected track's instrument. */
 export default function SoundScreen() {
   useNoteKeys();
+  const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
+  if (instrumentType === 'sampler') return <SamplerEditorScreen />;
   return <NoInstrumentView />;
 }
 

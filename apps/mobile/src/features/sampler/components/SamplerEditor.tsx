@@ -1,0 +1,209 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
+import { selectProject } from '@/features/project/selectors';
+import { useAppSelector } from '@/store/hooks';
+import {
+  clampValue,
+  findSliceIndex,
+  getById,
+  insertSlice,
+  type SamplerInstrument,
+  type Zone,
+} from '@polyrow/project';
+import { spacing } from '@polyrow/theme';
+import { PageTabs, ScreenLayout, useLayoutClass, type Option } from '@polyrow/ui';
+
+import { describeSampler } from '../format-labels';
+import { useAudition } from '../hooks/useAudition';
+import type { SamplerPage, SamplerView } from '../sampler-view';
+import { createOverlay } from '../waveform/waveform-overlay';
+import { CharacterSection } from './CharacterSection';
+import { FilterPage } from './FilterPage';
+import { KeyMapPage } from './KeyMapPage';
+import { LoopPage } from './LoopPage';
+import { ModulationPage } from './ModulationPage';
+import { SamplerHeader } from './SamplerHeader';
+import { SlicesPage } from './SlicesPage';
+import { WaveformEditor } from './WaveformEditor';
+
+const SAMPLE_PAGES: readonly Option<SamplerPage>[] = [
+  { value: 'slices', label: 'Slices' },
+  { value: 'keyMap', label: 'Key map' },
+  { value: 'loop', label: 'Loop' },
+];
+const SOUND_PAGES: readonly Option<SamplerPage>[] = [
+  { value: 'filter', label: 'Filter' },
+  { value: 'mod', label: 'Mod' },
+];
+/** Of the window's height. */
+const WAVEFORM_SHARE = 0.228;
+
+interface SamplerEditorProps {
+  trackId: string;
+  instrument: SamplerInstrument;
+  firstZone: Zone;
+  color: string;
+}
+
+export function SamplerEditor({ trackId, instrument, firstZone, color }: SamplerEditorProps) {
+  const { id: instrumentId, state } = instrument;
+  const layoutClass = useLayoutClass();
+  const { height: windowHeight } = useWindowDimensions();
+  const samples = useAppSelector((rootState) => selectProject(rootState).samples);
+  const { applyEdit } = useProjectEditor();
+  const { startAudition, releaseAudition, playheadFrame } = useAudition();
+  const [chosenPage, setChosenPage] = useState<SamplerPage>(
+    state.zones.length > 1 ? 'keyMap' : 'slices',
+  );
+  const [chosenZoneIndex, setChosenZoneIndex] = useState(0);
+  const [chosenSliceIndex, setChosenSliceIndex] = useState(0);
+
+  // A wide window shows the filter and the modulation all the time.
+  const pages = layoutClass === 'wide' ? SAMPLE_PAGES : [...SAMPLE_PAGES, ...SOUND_PAGES];
+  const page = pages.some(({ value }) => value === chosenPage) ? chosenPage : 'keyMap';
+  const sliceIndex = clampValue(state.slices.length - 1, 0, chosenSliceIndex);
+
+  function createView(zoneIndex: number): SamplerView {
+    const zone = state.zones[zoneIndex] ?? firstZone;
+    return {
+      trackId,
+      instrumentId,
+      state,
+      color,
+      zoneIndex,
+      zone,
+      sample: getById(samples, zone.sampleId),
+    };
+  }
+
+  const view = createView(
+    page === 'slices' ? 0 : Math.min(chosenZoneIndex, state.zones.length - 1),
+  );
+  const overlay = createOverlay(view, page, sliceIndex);
+
+  function playSlice(index: number) {
+    setChosenSliceIndex(index);
+    startAudition(view, index);
+  }
+
+  function playZone(index: number) {
+    setChosenZoneIndex(index);
+    startAudition(createView(index), null);
+  }
+
+  function playAtFrame(frame: number) {
+    if (overlay.slices.length > 0 || state.keyMode === 'slices')
+      playSlice(findSliceIndex(state.slices, frame));
+    else startAudition(view, null);
+    releaseAudition();
+  }
+
+  function addMarker(frame: number) {
+    if (!applyEdit('Add marker', (project) => insertSlice(project, instrumentId, frame))) return;
+    setChosenSliceIndex(
+      state.slices.length === 0 ? 1 : state.slices.filter((start) => start < frame).length,
+    );
+  }
+
+  const isSideBySide = layoutClass === 'short';
+  const waveform = (
+    <WaveformEditor
+      key={view.sample.id}
+      view={view}
+      overlay={overlay}
+      playheadFrame={playheadFrame}
+      onTap={playAtFrame}
+      onDoubleTap={page === 'slices' ? addMarker : undefined}
+      style={[
+        styles.waveform,
+        isSideBySide ? styles.sideWaveform : { height: Math.round(windowHeight * WAVEFORM_SHARE) },
+      ]}
+    />
+  );
+  const header = (
+    <SamplerHeader trackId={trackId} instrument={instrument} subtitle={describeSampler(view)} />
+  );
+  const pageColumn = (
+    <PageColumn
+      contentKey={page}
+      tabs={<PageTabs options={pages} value={page} onChange={setChosenPage} color={color} />}
+    >
+      {page === 'slices' && (
+        <SlicesPage
+          key={view.sample.id}
+          view={view}
+          sliceIndex={sliceIndex}
+          onPadPressIn={playSlice}
+          onPadPressOut={releaseAudition}
+        />
+      )}
+      {page === 'keyMap' && (
+        <KeyMapPage view={view} onPadPressIn={playZone} onPadPressOut={releaseAudition} />
+      )}
+      {(page === 'slices' || page === 'keyMap') && <CharacterSection view={view} />}
+      {page === 'loop' && <LoopPage view={view} />}
+      {page === 'filter' && <FilterPage view={view} />}
+      {page === 'mod' && <ModulationPage view={view} />}
+    </PageColumn>
+  );
+
+  if (isSideBySide) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          {header}
+          {waveform}
+        </View>
+        {pageColumn}
+      </View>
+    );
+  }
+  return (
+    <ScreenLayout isNested header={header}>
+      {waveform}
+      <View style={styles.columns}>
+        {pageColumn}
+        {layoutClass === 'wide' && (
+          <PageColumn contentKey="sound">
+            <FilterPage view={view} />
+            <ModulationPage view={view} />
+          </PageColumn>
+        )}
+      </View>
+    </ScreenLayout>
+  );
+}
+
+interface PageColumnProps {
+  /** A new key scrolls back to the top. */
+  contentKey: string;
+  tabs?: ReactNode;
+  children: ReactNode;
+}
+
+function PageColumn({ contentKey, tabs, children }: PageColumnProps) {
+  return (
+    <View style={styles.column}>
+      <View style={styles.tabs}>{tabs}</View>
+      <ScrollView key={contentKey} contentContainerStyle={styles.page}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  waveform: { marginHorizontal: spacing.md },
+  sideWaveform: { flex: 1, marginBottom: spacing.sm },
+  tabs: { paddingHorizontal: spacing.md },
+  page: {
+    gap: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});
