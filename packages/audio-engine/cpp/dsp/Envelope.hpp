@@ -43,11 +43,11 @@ class Envelope {
     while (stage_ != Stage::kSustain && stage_ != Stage::kFinished) {
       const float stageFrames = getStageFrames(settings);
       const float remainingFrames = remainingFraction_ * stageFrames;
-      if (frameCount < remainingFrames) {
+      if (frameCount + kRoundingFrames < remainingFrames) {
         remainingFraction_ -= frameCount / stageFrames;
         break;
       }
-      frameCount -= remainingFrames;
+      frameCount = std::max(frameCount - remainingFrames, 0.f);
       stage_ = static_cast<Stage>(static_cast<int>(stage_) + 1);
       remainingFraction_ = 1;
     }
@@ -63,11 +63,23 @@ class Envelope {
                                          remainingFraction_ * stageFrames >= frameCount);
   }
 
+  // Rounded up, and at most maximumFrames.
+  int getFramesToStageEnd(const EnvelopeSettings& settings, int maximumFrames) const {
+    const float remainingFrames = remainingFraction_ * getStageFrames(settings);
+    if (isSustaining() || isFinished() || remainingFrames >= static_cast<float>(maximumFrames)) {
+      return maximumFrames;
+    }
+    return static_cast<int>(remainingFrames) + 1;
+  }
+
   float getLevel() const { return level_; }
   bool isFinished() const { return stage_ == Stage::kFinished; }
   bool isSustaining() const { return stage_ == Stage::kSustain; }
 
  private:
+  // Absorbs the rounding of remainingFraction_, so that a stage does not end a frame late.
+  static constexpr float kRoundingFrames = 0.01f;
+
   enum class Stage : uint8_t { kAttack, kDecay, kSustain, kRelease, kFinished };
 
   float getStageFrames(const EnvelopeSettings& settings) const {

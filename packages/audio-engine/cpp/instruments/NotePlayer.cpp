@@ -145,7 +145,8 @@ void NotePlayer::renderGainCurve(const EnvelopeSettings& settings, MonoBlock& cu
   for (int frame = 0; frame < kBlockFrames;) {
     if (frame == releaseOffset) envelope_.startRelease();
     const int limit = frame < releaseOffset ? releaseOffset : kBlockFrames;
-    const int frameCount = std::min(kCurveSegmentFrames, limit - frame);
+    const int frameCount =
+        envelope_.getFramesToStageEnd(settings, std::min(kCurveSegmentFrames, limit - frame));
     const float startLevel = envelope_.getLevel();
     const auto duration = static_cast<float>(frameCount);
     const float slope = (envelope_.advanceFrames(settings, duration) - startLevel) / duration;

@@ -121,13 +121,15 @@ class SubPatch final : public Patch {
 
  private:
   void applyOscillatorParameters(std::span<const float> values) {
-    // The oscillators move apart from the note, unless only one of them sounds.
+    // The quieter oscillator takes most of the detuning, so that the mix stays in tune.
     const float detuneOctaves = values[kDetune] / 1200;
     const float mix = values[kOscMix];
+    const float osc2PowerShare = mix * mix / (mix * mix + (1 - mix) * (1 - mix));
     settings_.oscillators = {{
-        {readChoice<Waveform>(values[kOsc1Wave]), computeExp2(-mix * detuneOctaves), 1 - mix},
+        {readChoice<Waveform>(values[kOsc1Wave]), computeExp2(-osc2PowerShare * detuneOctaves),
+         1 - mix},
         {readChoice<Waveform>(values[kOsc2Wave]),
-         computeExp2(values[kOsc2Pitch] / 12 + (1 - mix) * detuneOctaves), mix},
+         computeExp2(values[kOsc2Pitch] / 12 + (1 - osc2PowerShare) * detuneOctaves), mix},
         {readChoice<bool>(values[kSubWave]) ? Waveform::kPulse : Waveform::kSine, 0.5f,
          values[kSubLevel]},
     }};
