@@ -1,0 +1,89 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { SYNTH_PARAMETERS } from '@polyrow/project';
+
+import {
+  buildProject,
+  buildStep,
+  buildSynth,
+  PATTERN_ID,
+} from '../../../../../../test/support/engine-projects';
+import { pressButton } from '../../../../../../test/support/library-screen';
+import {
+  adjustControl,
+  openProjectInApp,
+  pressControl,
+} from '../../../../../../test/support/project-screen';
+import { createTestServices } from '../../../../../../test/support/test-services';
+
+async function openTrackSettings(trackFields = {}, trackCount = 1) {
+  const tracks = Array.from({ length: trackCount }, () => ({
+    instrument: buildSynth(),
+    ...trackFields,
+  }));
+  const services = await openProjectInApp(buildProject({ tracks }), createTestServices());
+  act(() => services.hardwareKeys.sendKey('Enter', { hasCommand: true }));
+  await screen.findByText('Track settings');
+  return services;
+}
+
+async function assignCutoffMacro() {
+  await pressButton('Assign Macro 1');
+  await pressButton(/^Target/);
+  await pressButton(/^Cutoff, /);
+  await pressButton('Close sheet');
+}
+
+test('shortening the track says how many steps it hides', async () => {
+  await openTrackSettings({ steps: [buildStep(15)] });
+  await adjustControl('Track length', 'decrement');
+  expect(screen.getByText('1 later step is hidden')).toBeOnTheScreen();
+});
+
+test("an assigned macro shows its target's name and value", async () => {
+  await openTrackSettings({ instrument: buildSynth({ params: { cutoff: 2000 } }) });
+  await assignCutoffMacro();
+  expect(screen.getByRole('adjustable', { name: 'Cutoff' })).toHaveAccessibilityValue({
+    text: '2 kHz',
+  });
+});
+
+test('a knob move while recording writes a lane', async () => {
+  const { audioEngine } = await openTrackSettings();
+  await assignCutoffMacro();
+  await pressControl('switch', 'Record knob moves');
+  act(() => audioEngine.updateStatus({ isPlaying: true, patternId: PATTERN_ID, trackRows: [5] }));
+  await adjustControl('Cutoff', 'increment');
+  expect(screen.getByText('1 of 12 lanes')).toBeOnTheScreen();
+});
+
+test('a knob move while only playing writes no lane', async () => {
+  const { audioEngine } = await openTrackSettings();
+  await assignCutoffMacro();
+  act(() => audioEngine.updateStatus({ isPlaying: true, patternId: PATTERN_ID, trackRows: [5] }));
+  await adjustControl('Cutoff', 'increment');
+  expect(screen.getByText('0 of 12 lanes')).toBeOnTheScreen();
+});
+
+test('a 13th lane shows the limit', async () => {
+  const automation = SYNTH_PARAMETERS.sub
+    .slice(0, 12)
+    .map(({ id }) => ({ paramPath: `instrument.${id}`, points: [] }));
+  await openTrackSettings({ automation });
+  await pressButton('Add lane');
+  expect(await screen.findByText('A track holds up to 12 automation lanes.')).toBeOnTheScreen();
+});
+
+test('a built-in groove becomes the groove of the track', async () => {
+  await openTrackSettings();
+  await pressButton(/^Groove/);
+  await pressButton(/^Triplet shuffle/);
+  expect(screen.getByRole('radio', { name: 'Triplet shuffle' })).toBeChecked();
+});
+
+test('with 16 tracks, bouncing to a new track is disabled with a hint', async () => {
+  await openTrackSettings({}, 16);
+  await pressButton('Bounce in place');
+  expect(await screen.findByRole('radio', { name: /^Add a new track/ })).toBeDisabled();
+  expect(screen.getByText('A project holds up to 16 tracks.')).toBeOnTheScreen();
+});
