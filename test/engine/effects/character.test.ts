@@ -75,6 +75,18 @@ describe('saturation', () => {
       expect(Math.abs(measureResponseDb(left, hz))).toBeLessThan(0.3);
   });
 
+  it('keeps the channels independent when a mono input turns stereo', async () => {
+    const monoPart = createTone(330, 0.05, -6);
+    const leftInput = joinSignals(monoPart, createTone(500, 0.05, -6));
+    const rightInput = joinSignals(monoPart, createTone(700, 0.05, -6));
+
+    const stereo = await renderEffect('saturation', {}, leftInput, { rightInput });
+    const rightAlone = await renderEffect('saturation', {}, rightInput);
+
+    expect(measurePeak(stereo.right)).toBeGreaterThan(0.1);
+    expect(stereo.right).toEqual(rightAlone.left);
+  });
+
   it.each([0, 12, 36])('keeps a -12 dB tone within 3 dB at a drive of %d dB', async (drive) => {
     const { left } = await renderEffect('saturation', { drive }, createTone(200, 0.1, -12));
 

@@ -25,13 +25,18 @@ interface ParameterChange {
 
 export interface EffectRenderOptions {
   bpm?: number;
+  /** Makes the input stereo, with this as its right channel. */
+  rightInput?: Float32Array;
   /** Plays on a second track that is not heard. */
   sidechain?: Float32Array;
   /** An edit during playback. The output then keeps the effect's latency. */
   change?: ParameterChange;
 }
 
-function buildSignalTrack(signal: Float32Array, fields: Partial<TrackOptions>): TrackOptions {
+function buildSignalTrack(
+  signal: Float32Array | Float32Array[],
+  fields: Partial<TrackOptions>,
+): TrackOptions {
   return { instrument: buildSampler(createTestSample(signal)), steps: [buildStep(0)], ...fields };
 }
 
@@ -55,10 +60,10 @@ export async function renderEffect(
   type: BuiltInEffectType,
   params: ParameterValues,
   input: Float32Array,
-  { bpm = 120, sidechain, change }: EffectRenderOptions = {},
+  { bpm = 120, rightInput, sidechain, change }: EffectRenderOptions = {},
 ): Promise<StereoAudio> {
   const effect = buildEffect(type, params, { sidechainTrackId: sidechain ? 'track1' : null });
-  const tracks = [buildSignalTrack(input, { fx: [effect] })];
+  const tracks = [buildSignalTrack(rightInput ? [input, rightInput] : input, { fx: [effect] })];
   if (sidechain) tracks.push(buildSignalTrack(sidechain, { volumeDb: -60 }));
   const rows = Math.ceil((input.length / SAMPLE_RATE) * (bpm / 60) * ROWS_PER_BEAT) + 1;
   const project = buildProject({ tracks, rows, bpm });
