@@ -23,6 +23,7 @@ import {
 } from '@polyrow/project';
 
 import { createTestSample, findTestSample } from './engine-samples';
+import { createSine } from './signal-analysis';
 
 export const PATTERN_ID = 'pattern';
 export const SECTION_ID = 'section';
@@ -60,6 +61,18 @@ export function buildStep(
   return createStep({ row, notes: [MIDDLE_C_NOTE], velocity: 127, cmds, ...fields });
 }
 
+export function buildSteps(rows: number[], fields: Partial<Step> = {}): Step[] {
+  return rows.map((row) => buildStep(row, fields));
+}
+
+/** A step without notes. */
+export function buildCommandStep(
+  row: number,
+  commands: Partial<Record<CommandCode, number>>,
+): Step {
+  return buildStep(row, { notes: [] }, commands);
+}
+
 export function buildSynth(state: Partial<SynthState> = {}): SynthInstrument {
   return createSynthInstrument({ id: createItemId('synth'), name: 'Synth' }, state);
 }
@@ -87,6 +100,12 @@ export function buildImpulseSampler(amplitude = 0.5, sampleRate = 48000): Sample
 export function buildConstantSampler(value = 0.5): SamplerInstrument {
   const loop = { start: 0, end: 4800, xfadeMs: 0, pingPong: false };
   return buildSampler(createTestSample(new Float32Array(loop.end).fill(value)), { loop });
+}
+
+/** Loops a sine of hz, which must be a multiple of 10, at C-4. */
+export function buildSineSampler(hz: number): SamplerInstrument {
+  const loop = { start: 0, end: 4800, xfadeMs: 0, pingPong: false };
+  return buildSampler(createTestSample(createSine(hz, loop.end, 48000)), { loop });
 }
 
 export function buildEffect(

@@ -5,7 +5,12 @@ import path from 'node:path';
 import { produce } from 'immer';
 
 import { createAudioEngine, type NativeAudioEngine } from '@polyrow/audio-engine';
-import type { ExportRequest, PlayRequest, RenderResult } from '@polyrow/contracts';
+import type {
+  ExportRequest,
+  OperationOptions,
+  PlayRequest,
+  RenderResult,
+} from '@polyrow/contracts';
 import type { Project } from '@polyrow/project';
 import { createSequencer } from '@polyrow/sequencer';
 
@@ -36,7 +41,7 @@ export interface TestEngine extends NativeAudioEngine {
   playSong(request?: Partial<PlayRequest>): void;
   renderAudio(frameCount: number): StereoAudio;
   /** Exports the mix as 32-bit floats, unless request says otherwise. */
-  exportFiles(request?: Partial<ExportRequest>): Promise<RenderResult>;
+  exportFiles(request?: Partial<ExportRequest>, options?: OperationOptions): Promise<RenderResult>;
   /** Reads a 32-bit stereo file that the engine wrote. */
   readAudio(relativePath: string): StereoAudio;
 }
@@ -109,7 +114,8 @@ export async function runWithEngine<Result>(
           ...request,
         }),
       renderAudio: (frameCount) => splitChannels(engine.renderFrames(frameCount)),
-      exportFiles: (request) => engine.exportAudio({ ...MIX_REQUEST, sampleRate, ...request }),
+      exportFiles: (request, options) =>
+        engine.exportAudio({ ...MIX_REQUEST, sampleRate, ...request }, options),
       readAudio: (relativePath) => readFloatWav(path.join(rootDirectory, relativePath)),
     });
   } finally {
@@ -146,4 +152,25 @@ export function findOnsetFrames(signal: Float32Array, threshold = 1e-4): number[
     wasAbove = isAbove;
   }
   return onsetFrames;
+}
+
+/** The index of the first frame that differs, or -1. Far faster than toEqual on long signals. */
+export function findFirstDifference(first: Float32Array, second: Float32Array): number {
+  const frameCount = Math.max(first.length, second.length);
+  for (let frame = 0; frame < frameCount; frame++) {
+    if (first[frame] !== second[frame]) return frame;
+  }
+  return -1;
+}
+
+export function joinSignals(...signals: Float32Array[]): Float32Array {
+  const bytes = Buffer.concat(
+    signals.map((signal) => Buffer.from(signal.buffer, signal.byteOffset, signal.byteLength)),
+  );
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
+
+/** The value at the middle of each row. */
+export function sampleRowCentres(signal: Float32Array, rowCount: number): number[] {
+  return Array.from({ length: rowCount }, (_, row) => signal[(row + 0.5) * ROW_FRAMES]!);
 }

@@ -1,13 +1,12 @@
-import {
-  ServiceError,
-  type AudioEngine,
-  type ExportRequest,
-  type OperationOptions,
-  type RenderResult,
+import type {
+  AudioEngine,
+  ExportRequest,
+  OperationOptions,
+  RenderResult,
 } from '@polyrow/contracts';
 
-import { convertNativeError } from './convert-native-error';
 import { MASTER_KEY, NO_KEY, type KeyRegistry } from './key-registry';
+import { runNativeOperation } from './run-native-operation';
 import type { AudioEngine as AudioEngineSpec, NativeRenderResult } from './specs/AudioEngine.nitro';
 
 type RenderCommands = Pick<AudioEngine, 'exportAudio' | 'bounceTrack' | 'captureChannel'>;
@@ -15,15 +14,6 @@ type JobStarter = (
   jobId: number,
   onProgress: (fraction: number) => void,
 ) => Promise<NativeRenderResult>;
-
-async function waitForResult(start: () => Promise<NativeRenderResult>): Promise<RenderResult> {
-  try {
-    const { isStorageFull, ...result } = await start();
-    return { ...result, outcome: isStorageFull ? 'storageFull' : 'complete' };
-  } catch (error) {
-    throw convertNativeError(error);
-  }
-}
 
 function listExportFiles({ mixPath, stems }: ExportRequest, keys: KeyRegistry) {
   const files = [
@@ -44,16 +34,16 @@ export function createRenderCommands(
 ): RenderCommands {
   let latestJobId = 0;
 
-  async function runJob(startJob: JobStarter, { onProgress, signal }: OperationOptions = {}) {
-    if (signal?.aborted) throw new ServiceError('cancelled');
+  async function runJob(startJob: JobStarter, options?: OperationOptions): Promise<RenderResult> {
     const jobId = ++latestJobId;
-    const cancelJob = () => getNative().cancelJob(jobId);
-    signal?.addEventListener('abort', cancelJob);
-    try {
-      return await waitForResult(() => startJob(jobId, (fraction) => onProgress?.(fraction)));
-    } finally {
-      signal?.removeEventListener('abort', cancelJob);
-    }
+    const { isStorageFull, ...result } = await runNativeOperation(
+      {
+        start: (reportProgress) => startJob(jobId, reportProgress),
+        cancel: () => getNative().cancelJob(jobId),
+      },
+      options,
+    );
+    return { ...result, outcome: isStorageFull ? 'storageFull' : 'complete' };
   }
 
   return {
@@ -86,7 +76,7 @@ export function createRenderCommands(
       );
     },
     captureChannel: ({ channel, path, isBarAligned }) =>
-      waitForResult(() =>
+      runJob(() =>
         getNative().captureChannel(keys.getChannelKey(channel), resolvePath(path), isBarAligned),
       ),
   };

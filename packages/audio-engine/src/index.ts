@@ -4,4 +4,5 @@ export {
   type AudioEngineSpec,
   type NativeAudioEngine,
 } from './create-audio-engine';
+export { createExtractAudio, MAX_EXTRACTED_SECONDS } from './create-extract-audio';
 export { createSampleTools } from './create-sample-tools';

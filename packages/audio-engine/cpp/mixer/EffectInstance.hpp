@@ -39,7 +39,7 @@ class EffectInstance {
  private:
   void processWithFade(StereoBlock& audio, const StereoBlock* sidechain,
                        const BlockContext& context, RampSegment level);
-  void countSilence(bool isSilent);
+  void countSilence(bool isSilent, bool isRunning);
 
   std::unique_ptr<Effect> effect_;
   int latencyFrames_;

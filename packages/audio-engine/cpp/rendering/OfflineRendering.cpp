@@ -20,8 +20,7 @@ void advanceUntilComplete(const JobWriter& writer, const std::atomic<bool>& isCa
     if (isCancelled) throw CodedError("cancelled", "the render job was cancelled");
     advance();
     const double progress = writer.getProgress();
-    const bool hasJustFinished = progress == 1 && reportedProgress < 1;
-    if (progress < reportedProgress + kProgressStep && !hasJustFinished) continue;
+    if (progress < reportedProgress + kProgressStep) continue;
     reportedProgress = progress;
     reportProgress(progress);
   }
@@ -36,6 +35,7 @@ RenderResult renderFiles(const RenderJob& job, const Graph& graph,
   transport.setSong(job.project->song);
   PlayRequest request;
   request.randomSeed = job.randomSeed;
+  request.playsThroughTail = true;
   transport.startPlayback(request);
 
   JobWriter writer(job, graph);

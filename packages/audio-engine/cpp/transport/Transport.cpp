@@ -20,6 +20,7 @@ void Transport::startPlayback(const PlayRequest& request) {
   if (location_.pattern == nullptr) return;
   isRunning_ = true;
   randomSeed_ = request.randomSeed;
+  playsThroughTail_ = request.playsThroughTail;
   originFrame_ = std::max(frame_, scheduledFrame_);
   scheduledFrame_ = originFrame_;
   hasRowStarted_ = false;
@@ -152,7 +153,7 @@ void Transport::describePosition(TransportBlock& block) const {
   const double rowFraction =
       getRowFraction(isRunning_ ? lastFrame : std::min(lastFrame, endFrame_));
   const bool isCountingIn = !hasRowStarted_ && rowFraction < 0;
-  block.isRunning = isRunning_ || frame_ < endFrame_;
+  block.isRunning = isRunning_ || frame_ < endFrame_ || playsThroughTail_;
   block.playhead = {location_, std::clamp(rowFraction, isCountingIn ? -kNever : 0, 1.0),
                     rowFrames_};
   block.context.frame = frame_;

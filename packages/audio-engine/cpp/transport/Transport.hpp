@@ -53,6 +53,7 @@ class Transport {
   int64_t endFrame_ = 0;  // Where playback stopped.
   std::optional<int64_t> pendingStopFrame_;
   bool isRunning_ = false;
+  bool playsThroughTail_ = false;
 
   SongLocation location_;
   bool hasRowStarted_ = false;

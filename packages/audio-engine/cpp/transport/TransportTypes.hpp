@@ -34,6 +34,7 @@ struct PlayRequest {
   int startRow = 0;
   int countInBeats = 0;
   uint32_t randomSeed = 0;
+  bool playsThroughTail = false;  // After the song's end, effects still see a running transport.
 };
 
 // The pointers belong to the current Song; the keys find them again in the next one.
