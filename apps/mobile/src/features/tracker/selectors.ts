@@ -31,7 +31,8 @@ export interface SelectionBounds {
 export const selectEntryOptions = (state: RootState) => state.tracker.entry;
 export const selectHasClipboard = (state: RootState) => state.tracker.clipboard !== null;
 export const selectHasSelection = (state: RootState) => state.tracker.selection !== null;
-export const selectIsRollOpen = (state: RootState) => state.tracker.isRollOpen;
+export const selectPanelMode = (state: RootState) => state.tracker.panelMode;
+export const selectIsRollOpen = (state: RootState) => state.tracker.panelMode === 'roll';
 export const selectIsPanelCollapsed = (state: RootState) => state.tracker.isPanelCollapsed;
 export const selectOpenSheet = (state: RootState) => state.tracker.openSheet;
 export const selectCursorField = (state: RootState) => state.tracker.cursor.field;

@@ -56,8 +56,18 @@ export interface EntryOptions {
   lockedKey: MusicalKey | null;
 }
 
+/** Only the tablet shows macros; a phone shows the keys in their place. */
+type PanelMode = 'keys' | 'roll' | 'macros';
+
 export type TrackerSheet =
-  'tools' | 'fill' | 'entryOptions' | 'commands' | 'addTrack' | 'trackList' | 'instrumentPicker';
+  | 'tools'
+  | 'fill'
+  | 'entryOptions'
+  | 'commands'
+  | 'noteTables'
+  | 'addTrack'
+  | 'trackList'
+  | 'instrumentPicker';
 
 interface TrackerState {
   cursor: Cursor;
@@ -72,7 +82,7 @@ interface TrackerState {
   lastNote: number | null;
   lastVelocity: number;
   lastCommandValues: Partial<Record<CommandCode, number>>;
-  isRollOpen: boolean;
+  panelMode: PanelMode;
   isPanelCollapsed: boolean;
   openSheet: TrackerSheet | null;
 }
@@ -88,7 +98,7 @@ const initialState: TrackerState = {
   lastNote: null,
   lastVelocity: DEFAULT_VELOCITY,
   lastCommandValues: {},
-  isRollOpen: false,
+  panelMode: 'keys',
   isPanelCollapsed: false,
   openSheet: null,
 };
@@ -131,7 +141,11 @@ export const trackerSlice = createSlice({
       state.lastCommandValues[action.payload.code] = action.payload.value;
     },
     rollVisibilityChanged(state, action: PayloadAction<boolean>) {
-      state.isRollOpen = action.payload;
+      state.panelMode = action.payload ? 'roll' : 'keys';
+      state.isPanelCollapsed = false;
+    },
+    macrosOpened(state) {
+      state.panelMode = 'macros';
       state.isPanelCollapsed = false;
     },
     panelToggled(state) {
@@ -175,6 +189,7 @@ export const {
   velocityEntered,
   commandEntered,
   rollVisibilityChanged,
+  macrosOpened,
   panelToggled,
   sheetOpened,
   sheetClosed,

@@ -10,9 +10,9 @@ export function formatFieldValue(value: number, format: ValueFormat): string {
     .padStart(2, '0');
 }
 
-/** Formats a row, a track number or an instrument number, which are always decimal. */
-export function formatRow(value: number): string {
-  return String(value).padStart(2, '0');
+/** Rows are always decimal. */
+export function formatRow(row: number): string {
+  return String(row).padStart(2, '0');
 }
 
 export function formatCount(count: number, unit: string): string {

@@ -93,17 +93,17 @@ function createViewHandlers({ dispatch, getState }: AppStore): ShortcutHandlers 
 
 interface TrackerShortcutOptions {
   isFocused: boolean;
-  /** False while the piano roll covers the grid: keys must not edit at a hidden cursor. */
-  isGridShown: boolean;
+  /** False while the piano roll takes the cursor and editing keys. */
+  isGridActive: boolean;
   onOpenTrackSettings: () => void;
 }
 
 /** Letters and digits play notes on the note field, and type values on the others. */
 export function useTrackerShortcuts(options: TrackerShortcutOptions): void {
-  const { isFocused, isGridShown, onOpenTrackSettings } = options;
+  const { isFocused, isGridActive, onOpenTrackSettings } = options;
   const store = useAppStore();
   const isOnNote = useAppSelector((state) => selectCursorField(state) === 'note');
-  const isEditing = isFocused && isGridShown;
+  const isEditing = isFocused && isGridActive;
 
   useShortcutHandlers(
     { ...createViewHandlers(store), openTrackSettings: onOpenTrackSettings },
@@ -114,7 +114,7 @@ export function useTrackerShortcuts(options: TrackerShortcutOptions): void {
     { enterNoteOff: () => store.dispatch(enterNoteOff()) },
     isEditing && isOnNote,
   );
-  useNoteKeys({ isEnabled: isFocused && (isOnNote || !isGridShown), canWrite: true });
+  useNoteKeys({ isEnabled: isFocused && (isOnNote || !isGridActive), canWrite: true });
   useHardwareKeys((event) => {
     const isTyped = event.isDown && !event.isRepeat && !event.hasAlt && !event.hasCommand;
     if (isTyped && isEditing && !isOnNote && !hasOpenSheet()) store.dispatch(typeIntoField(event));

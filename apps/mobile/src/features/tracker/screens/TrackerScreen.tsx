@@ -1,16 +1,20 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppDispatch } from '@/store/hooks';
+import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
+import { selectHasNoteSelection } from '@/features/piano-roll/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { colors, gridSizes, sizes, spacing } from '@polyrow/theme';
 import { IconButton, useLayoutClass } from '@polyrow/ui';
 
 import { TrackerGrid } from '../components/grid/TrackerGrid';
 import { DockedPanel } from '../components/panel/DockedPanel';
 import { KeypadPanel } from '../components/panel/KeypadPanel';
+import { ModeSwitch } from '../components/panel/ModeSwitch';
 import { TrackerSheets } from '../components/sheets/TrackerSheets';
 import { useFollowedPattern } from '../hooks/useFollowedPattern';
 import { useTrackerShortcuts } from '../hooks/useTrackerShortcuts';
+import { selectIsRollOpen } from '../selectors';
 import { sheetOpened } from '../tracker-slice';
 
 const SIDE_KEYPAD_WIDTH = 360;
@@ -19,21 +23,32 @@ export default function TrackerScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const layoutClass = useLayoutClass();
+  const isRollOpen = useAppSelector(selectIsRollOpen);
+  const hasNoteSelection = useAppSelector(selectHasNoteSelection);
   const isWide = layoutClass === 'wide';
   const isShort = layoutClass === 'short';
   const openTrackSettings = () => navigation.navigate('TrackSettings');
   useFollowedPattern();
   useTrackerShortcuts({
     isFocused: useIsFocused(),
-    isGridShown: true,
+    isGridActive: !isRollOpen || (isWide && !hasNoteSelection),
     onOpenTrackSettings: openTrackSettings,
   });
 
-  return (
-    <View style={[styles.screen, isShort && styles.sideBySide]}>
-      <View style={styles.grid}>
-        <TrackerGrid isWide={isWide} onOpenTrackSettings={openTrackSettings} />
-        {!isWide && (
+  function renderEditor() {
+    if (isWide) {
+      return (
+        <>
+          <TrackerGrid isWide onOpenTrackSettings={openTrackSettings} />
+          <DockedPanel />
+        </>
+      );
+    }
+    if (isRollOpen) return <PianoRollPanel modeSwitch={<ModeSwitch />} isDocked={false} />;
+    return (
+      <View style={[styles.fill, isShort && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <TrackerGrid isWide={false} onOpenTrackSettings={openTrackSettings} />
           <IconButton
             icon="color-wand-outline"
             label="Edit tools"
@@ -43,23 +58,24 @@ export default function TrackerScreen() {
             onPress={() => dispatch(sheetOpened('tools'))}
             style={styles.toolsButton}
           />
-        )}
-      </View>
-      {isWide ? (
-        <DockedPanel />
-      ) : (
+        </View>
         <KeypadPanel style={isShort ? styles.sideKeypad : styles.bottomKeypad} />
-      )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      {renderEditor()}
       <TrackerSheets />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  grid: { flex: 1 },
-  // The grid keeps a narrow column at its right edge, so the button covers no field of the cursor.
+  // The grid keeps a neighbour at its right edge, so the button covers no field of the cursor.
   toolsButton: { position: 'absolute', right: 3, bottom: spacing.xxs },
   bottomKeypad: { height: gridSizes.keypadHeight, borderTopWidth: 1 },
   sideKeypad: { width: SIDE_KEYPAD_WIDTH, borderLeftWidth: 1 },

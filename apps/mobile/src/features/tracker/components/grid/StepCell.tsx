@@ -5,6 +5,7 @@ import { useAppDispatch } from '@/store/hooks';
 import {
   COMMAND_DEFINITIONS,
   findCommandProblem,
+  formatListNumber,
   formatNote,
   type Instrument,
   type Step,
@@ -15,7 +16,7 @@ import { colors, gridSizes, textStyles, withOpacity } from '@polyrow/theme';
 import { NOTE_FIELD, tapCell } from '../../commands/pointer-commands';
 import { COMMAND_VALUE_OFFSET } from '../../grid-layout';
 import { getGridTrackColor } from '../../track-color';
-import { formatFieldValue, formatRow, type ValueFormat } from '../../value-format';
+import { formatFieldValue, type ValueFormat } from '../../value-format';
 
 const { rowHeight, fieldOffsets, chordBadge } = gridSizes;
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
@@ -103,7 +104,7 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       {step && hasFields && rootNote !== undefined && (
         <>
           <FieldText style={[styles.instrument, track.muted && styles.dimmed]}>
-            {instrumentIndex < 0 ? '--' : formatRow(instrumentIndex + 1)}
+            {instrumentIndex < 0 ? '--' : formatListNumber(instrumentIndex)}
           </FieldText>
           <FieldText style={[styles.volume, track.muted && styles.dimmed]}>
             {formatFieldValue(step.velocity, valueFormat)}

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import {
   COMMAND_DEFINITIONS,
   describeCommand,
   findCommandProblem,
   type FxCmd,
 } from '@polyrow/project';
-import { colors, sizes, spacing } from '@polyrow/theme';
-import { AppText, Card, IconButton } from '@polyrow/ui';
+import { colors, spacing } from '@polyrow/theme';
+import { AppText, Card } from '@polyrow/ui';
 
-import { removeCommand } from '../../commands/field-commands';
 import { selectCommandContext, selectValueFormat } from '../../selectors';
 import { formatFieldValue } from '../../value-format';
+import { CommandActions } from './CommandActions';
 import { CommandSlider } from './CommandSlider';
 
 interface CommandCardProps {
@@ -21,7 +21,6 @@ interface CommandCardProps {
 }
 
 export function CommandCard({ command, commandIndex }: CommandCardProps) {
-  const dispatch = useAppDispatch();
   const context = useAppSelector(selectCommandContext);
   const valueFormat = useAppSelector(selectValueFormat);
   const { name } = COMMAND_DEFINITIONS[command.code];
@@ -45,13 +44,7 @@ export function CommandCard({ command, commandIndex }: CommandCardProps) {
       <View style={styles.slider}>
         <CommandSlider command={command} commandIndex={commandIndex} />
       </View>
-      <IconButton
-        icon="close"
-        label={`Remove ${name}`}
-        iconSize={sizes.iconSmall}
-        color={colors.foregroundSubtle}
-        onPress={() => dispatch(removeCommand(commandIndex))}
-      />
+      <CommandActions code={command.code} commandIndex={commandIndex} />
     </Card>
   );
 }
@@ -65,5 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMedium,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  slider: { width: '43%' },
+  slider: { flex: 0.9 },
 });

@@ -7,14 +7,16 @@ import {
   findCommandProblem,
   LIMITS,
   type CommandCode,
+  type FxCmd,
   type Instrument,
 } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
-import { AppText, Icon, IconButton } from '@polyrow/ui';
+import { AppText, Icon } from '@polyrow/ui';
 
-import { enterCommand, removeCommand } from '../../commands/field-commands';
+import { enterCommand } from '../../commands/field-commands';
 import { selectCommandContext, selectCursor, selectCursorCommand } from '../../selectors';
 import { sheetOpened } from '../../tracker-slice';
+import { CommandActions } from './CommandActions';
 import { CommandSlider } from './CommandSlider';
 import { KeypadButton } from './KeypadButton';
 import { MeaningLine } from './MeaningLine';
@@ -75,8 +77,12 @@ function CommandChoices() {
   );
 }
 
+/** A note table's name needs the room, and its number is in the slot above. */
+function formatCommandDetail({ code, value }: FxCmd): string {
+  return code === 'NTBL' ? '' : `${value} of ${LIMITS.maxCommandValue}`;
+}
+
 export function CommandEditor() {
-  const dispatch = useAppDispatch();
   const command = useAppSelector(selectCursorCommand);
   const { commandIndex } = useAppSelector(selectCursor);
   const context = useAppSelector(selectCommandContext);
@@ -88,16 +94,10 @@ export function CommandEditor() {
         <>
           <MeaningLine
             meaning={describeCommand(command, context)}
-            detail={problem ?? `${command.value} of ${LIMITS.maxCommandValue}`}
+            detail={problem ?? formatCommandDetail(command)}
             isWarning={Boolean(problem)}
           >
-            <IconButton
-              icon="trash-outline"
-              label="Remove command"
-              iconSize={sizes.iconSmall}
-              color={colors.foregroundMuted}
-              onPress={() => dispatch(removeCommand(commandIndex))}
-            />
+            <CommandActions code={command.code} commandIndex={commandIndex} />
           </MeaningLine>
           <CommandSlider command={command} commandIndex={commandIndex} hasButtons />
         </>

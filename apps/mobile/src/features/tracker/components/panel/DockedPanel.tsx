@@ -1,8 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
+import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
 import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { clampValue } from '@polyrow/project';
+import { clampValue, formatListNumber } from '@polyrow/project';
 import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
 import { AppText, IconButton, LabelButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
 
@@ -11,10 +13,15 @@ import {
   selectCurrentTrackLength,
   selectHasSelection,
   selectIsPanelCollapsed,
-  selectIsRollOpen,
+  selectPanelMode,
 } from '../../selectors';
-import { panelToggled, rollVisibilityChanged, sheetOpened } from '../../tracker-slice';
-import { formatCount, formatRow } from '../../value-format';
+import {
+  macrosOpened,
+  panelToggled,
+  rollVisibilityChanged,
+  sheetOpened,
+} from '../../tracker-slice';
+import { formatCount } from '../../value-format';
 import { EntryControls } from './EntryControls';
 import { NoteKeypad } from './NoteKeypad';
 import { SelectionToolbar } from './SelectionToolbar';
@@ -23,6 +30,7 @@ import { StepInspector } from './StepInspector';
 const MODES = [
   { value: 'keys', label: 'Keys' },
   { value: 'roll', label: 'Piano roll' },
+  { value: 'macros', label: 'Macros' },
 ] as const;
 const HEADER_HEIGHT = 48;
 const HEIGHT_SHARE = 0.32;
@@ -33,15 +41,17 @@ const REGULAR_MIN_WINDOW_WIDTH = 1100;
 
 function DockModeSwitch() {
   const dispatch = useAppDispatch();
-  const isRollOpen = useAppSelector(selectIsRollOpen);
+  const mode = useAppSelector(selectPanelMode);
   const isCollapsed = useAppSelector(selectIsPanelCollapsed);
   return (
     <View style={styles.modeSwitch}>
       <SegmentedControl
         label="Panel"
         options={MODES}
-        value={isRollOpen ? 'roll' : 'keys'}
-        onChange={(mode) => dispatch(rollVisibilityChanged(mode === 'roll'))}
+        value={mode}
+        onChange={(value) =>
+          dispatch(value === 'macros' ? macrosOpened() : rollVisibilityChanged(value === 'roll'))
+        }
       />
       <IconButton
         icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
@@ -60,7 +70,7 @@ function DockHeader() {
   const length = formatCount(useAppSelector(selectCurrentTrackLength), 'row');
   return (
     <View style={styles.header}>
-      <NumberBadge text={formatRow(trackIndex + 1)} color={getTrackColor(track.colorIndex)} />
+      <NumberBadge text={formatListNumber(trackIndex)} color={getTrackColor(track.colorIndex)} />
       <AppText variant="bodyStrong" isDense style={styles.name}>
         {track.name}
       </AppText>
@@ -98,9 +108,18 @@ function DockedKeys() {
   );
 }
 
-/** The tablet's keys or piano roll under the grid, with the step inspector beside them. */
+function DockedMacros() {
+  return (
+    <ScrollView contentContainerStyle={styles.macros}>
+      <MacroKnobs />
+    </ScrollView>
+  );
+}
+
+/** The tablet's keys, piano roll or macros under the grid, with the step inspector beside them. */
 export function DockedPanel() {
   const { width, height } = useWindowDimensions();
+  const mode = useAppSelector(selectPanelMode);
   const isCollapsed = useAppSelector(selectIsPanelCollapsed);
   if (isCollapsed) {
     return (
@@ -117,8 +136,13 @@ export function DockedPanel() {
       style={[styles.dock, { height: clampValue(height * HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT) }]}
     >
       <View style={styles.editor}>
-        <DockHeader />
-        <DockedKeys />
+        {mode === 'roll' ? (
+          <PianoRollPanel modeSwitch={<DockModeSwitch />} isDocked />
+        ) : (
+          <DockHeader />
+        )}
+        {mode === 'keys' && <DockedKeys />}
+        {mode === 'macros' && <DockedMacros />}
       </View>
       <StepInspector style={{ width: isRegular ? sizes.inspector : NARROW_INSPECTOR_WIDTH }} />
     </View>
@@ -145,6 +169,7 @@ const styles = StyleSheet.create({
   detail: { flex: 1 },
   modeSwitch: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   keys: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  macros: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
   entryControls: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

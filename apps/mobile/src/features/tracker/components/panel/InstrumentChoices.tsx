@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { selectInstruments } from '@/features/project/selectors';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { formatListNumber } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
 import { AppText, Icon } from '@polyrow/ui';
 
 import { enterInstrument } from '../../commands/field-commands';
 import { selectCursorInstrument } from '../../selectors';
 import { sheetOpened } from '../../tracker-slice';
-import { formatRow } from '../../value-format';
 import { KeypadButton } from './KeypadButton';
 
 /** Chooses the instrument of the step at the cursor. */
@@ -38,7 +38,7 @@ export function InstrumentChoices() {
               isDense
               style={styles.number}
             >
-              {formatRow(index + 1)}
+              {formatListNumber(index)}
             </AppText>
             <AppText
               variant="label"

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { selectInstruments } from '@/features/project/selectors';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { formatNote, LIMITS } from '@polyrow/project';
+import { formatListNumber, formatNote, LIMITS } from '@polyrow/project';
 import { colors, getTrackColor, radii, spacing } from '@polyrow/theme';
 import { AppText, LabelButton } from '@polyrow/ui';
 
@@ -71,7 +71,7 @@ function FieldCards() {
       <FieldCard
         field="instrument"
         label="Instrument"
-        valueText={hasNotes && instrumentIndex >= 0 ? formatRow(instrumentIndex + 1) : null}
+        valueText={hasNotes && instrumentIndex >= 0 ? formatListNumber(instrumentIndex) : null}
         color={colors.fieldInstrument}
       />
       <FieldCard

@@ -1,4 +1,8 @@
 import { CommandReferenceSheet } from '@/features/shortcuts/components/CommandReferenceSheet';
+import { NoteTablesSheet } from '@/features/tables/components/NoteTablesSheet';
+import { AddTrackSheet } from '@/features/tracks/components/AddTrackSheet';
+import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
+import { TrackListSheet } from '@/features/tracks/components/TrackListSheet';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { enterCommand } from '../../commands/field-commands';
@@ -12,6 +16,10 @@ export function TrackerSheets() {
   const dispatch = useAppDispatch();
   const commandContext = useAppSelector(selectCommandContext);
   const commandSheet = useTrackerSheet('commands');
+  const noteTablesSheet = useTrackerSheet('noteTables');
+  const addTrackSheet = useTrackerSheet('addTrack');
+  const trackListSheet = useTrackerSheet('trackList');
+  const instrumentSheet = useTrackerSheet('instrumentPicker');
   return (
     <>
       <EditToolsSheet />
@@ -22,6 +30,10 @@ export function TrackerSheets() {
         context={commandContext}
         onSelect={(code) => dispatch(enterCommand(code))}
       />
+      <NoteTablesSheet {...noteTablesSheet} />
+      <AddTrackSheet {...addTrackSheet} />
+      <TrackListSheet {...trackListSheet} />
+      <TrackInstrumentSheet {...instrumentSheet} />
     </>
   );
 }
