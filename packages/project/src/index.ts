@@ -1,3 +1,4 @@
 export * from './edits';
 export * from './model';
 export * from './parameters';
+export * from './presets/synths';

@@ -9,4 +9,5 @@ export * from './project-settings';
 export * from './samples';
 export * from './steps';
 export * from './structure';
+export * from './synths';
 export * from './tracks';

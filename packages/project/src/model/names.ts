@@ -13,3 +13,8 @@ export function createUniqueName(name: string, items: readonly { name: string }[
 export function formatListNumber(index: number): string {
   return String(index + 1).padStart(2, '0');
 }
+
+/** True for a name that the app gave to a new track or instrument. */
+export function isDefaultName(name: string): boolean {
+  return /^(Track|Synth|Sampler|Instrument)( \d+)?$/.test(name);
+}

@@ -11,7 +11,7 @@ import { constrainParameterValue, getParameterValue, type ParameterDefinition } 
 import { EFFECT_CATALOG } from './effects';
 import { MACRO_PARAMETER, MIXER_PARAMETERS, type MixerParameterId } from './mixer';
 import { SAMPLER_PARAMETERS } from './sampler';
-import { SYNTH_PARAMETERS } from './synths';
+import { listSynthParameters } from './synths';
 
 export type ParameterOwner =
   | { kind: 'instrument'; instrument: Instrument }
@@ -44,7 +44,7 @@ export function getMacroParameterPath(macroIndex: number): string {
 
 export function listInstrumentParameters(instrument: Instrument): readonly ParameterDefinition[] {
   if (instrument.type === 'sampler') return SAMPLER_PARAMETERS;
-  if (instrument.type === 'synth') return SYNTH_PARAMETERS[instrument.state.engine] ?? [];
+  if (instrument.type === 'synth') return listSynthParameters(instrument.state);
   return [];
 }
 

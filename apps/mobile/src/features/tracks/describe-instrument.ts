@@ -15,8 +15,12 @@ const SYNTH_DESCRIPTIONS: Record<SynthEngine, string> = {
   grain: 'Grain synth',
 };
 
+export function describeSynthEngine(engine: SynthEngine): string {
+  return SYNTH_DESCRIPTIONS[engine];
+}
+
 export function describeInstrument(instrument: Instrument): string {
-  if (instrument.type === 'synth') return SYNTH_DESCRIPTIONS[instrument.state.engine];
+  if (instrument.type === 'synth') return describeSynthEngine(instrument.state.engine);
   if (instrument.type === 'plugin') return 'Plug-in';
   return `Sampler · ${formatCount(instrument.state.zones.length, 'sample')}`;
 }

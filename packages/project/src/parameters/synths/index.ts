@@ -1,4 +1,4 @@
-import type { SynthEngine } from '../../model';
+import type { SynthEngine, SynthState } from '../../model';
 import type { ParameterDefinition } from '../definition';
 import { SUB_PARAMETERS } from './sub';
 
@@ -6,3 +6,7 @@ import { SUB_PARAMETERS } from './sub';
 export const SYNTH_PARAMETERS: Partial<Record<SynthEngine, readonly ParameterDefinition[]>> = {
   sub: SUB_PARAMETERS,
 };
+
+export function listSynthParameters(state: SynthState): readonly ParameterDefinition[] {
+  return SYNTH_PARAMETERS[state.engine] ?? [];
+}

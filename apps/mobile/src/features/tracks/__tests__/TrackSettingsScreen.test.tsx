@@ -30,7 +30,7 @@ async function openTrackSettings(trackFields = {}, trackCount = 1) {
 async function assignCutoffMacro() {
   await pressButton('Assign Macro 1');
   await pressButton(/^Target/);
-  await pressButton(/^Cutoff, /);
+  await pressButton(/^Cutoff [0-9]/);
   await pressButton('Close sheet');
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import SamplerEditorScreen from '@/features/sampler/screens/SamplerEditorScreen';
 import { selectCurrentInstrument } from '@/features/selection/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import SynthEditorScreen from '@/features/synth/screens/SynthEditorScreen';
 import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
 import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
 import { useAppSelector } from '@/store/hooks';
@@ -13,6 +14,7 @@ export default function SoundScreen() {
   useNoteKeys();
   const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
   if (instrumentType === 'sampler') return <SamplerEditorScreen />;
+  if (instrumentType === 'synth') return <SynthEditorScreen />;
   return <NoInstrumentView />;
 }
 

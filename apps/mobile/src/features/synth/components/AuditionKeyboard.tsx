@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { formatNote } from '@polyrow/project';
+import { colors, spacing } from '@polyrow/theme';
+import { IconButton, PianoKeyboard, useLayoutClass } from '@polyrow/ui';
+
+import { selectCurrentTrackColor } from '../selectors';
+
+const SHAPES = {
+  compact: { octaveCount: 1, height: 88, firstOctave: 3 },
+  short: { octaveCount: 2, height: 64, firstOctave: 3 },
+  wide: { octaveCount: 4, height: 132, firstOctave: 2 },
+};
+const OCTAVE_COUNT = 9;
+
+/** Keys that sound the selected track and write nothing. */
+export function AuditionKeyboard() {
+  const dispatch = useAppDispatch();
+  const color = useAppSelector(selectCurrentTrackColor);
+  const { octaveCount, height, firstOctave } = SHAPES[useLayoutClass()];
+  const [requestedOctave, setRequestedOctave] = useState(firstOctave);
+  const maxOctave = OCTAVE_COUNT - octaveCount;
+  const octave = Math.min(requestedOctave, maxOctave);
+  return (
+    <View style={styles.panel}>
+      <IconButton
+        icon="chevron-back"
+        label="Lower octave"
+        isDisabled={octave === 0}
+        onPress={() => setRequestedOctave(octave - 1)}
+      />
+      <PianoKeyboard
+        firstNote={12 * (octave + 1)}
+        octaveCount={octaveCount}
+        formatNote={formatNote}
+        color={color}
+        onNoteOn={(note) => dispatch(pressNote({ note, status: null }))}
+        onNoteOff={(note) => dispatch(releaseNote(note))}
+        style={{ flex: 1, height }}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label="Higher octave"
+        isDisabled={octave === maxOctave}
+        onPress={() => setRequestedOctave(octave + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surfaceLow,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
+});

@@ -1,0 +1,110 @@
+import { SUB_FILTER_MODELS } from '@polyrow/project';
+
+import {
+  ControlRow,
+  SynthChoices,
+  SynthEnvelope,
+  SynthEnvelopeGraph,
+  SynthFilterGraph,
+  SynthKnobs,
+} from '../components/SynthControls';
+import { describeParameter } from '../describe-parameter';
+import type { EngineEditor } from '../engine-editor';
+
+function MainPage() {
+  return (
+    <>
+      <ControlRow>
+        <SynthFilterGraph models={SUB_FILTER_MODELS} />
+        <SynthEnvelopeGraph idPrefix="amp" name="Amp" />
+      </ControlRow>
+      <SynthKnobs
+        controls={[
+          'oscMix',
+          'detune',
+          'subLevel',
+          'glide',
+          'cutoff',
+          'resonance',
+          'drive',
+          'lfoDepth',
+        ]}
+      />
+    </>
+  );
+}
+
+function OscillatorsPage() {
+  return (
+    <>
+      <SynthChoices controls={['osc1Wave', 'osc2Wave', 'subWave']} />
+      <SynthKnobs
+        controls={[
+          'oscMix',
+          'osc2Pitch',
+          'detune',
+          'pulseWidth',
+          'subLevel',
+          'noiseLevel',
+          'pitchEnvAmount',
+          'level',
+        ]}
+      />
+    </>
+  );
+}
+
+function FilterPage() {
+  return (
+    <>
+      <ControlRow>
+        <SynthFilterGraph models={SUB_FILTER_MODELS} />
+        <SynthEnvelopeGraph idPrefix="filter" name="Filter" />
+      </ControlRow>
+      <SynthChoices controls={['filterType']} />
+      <SynthKnobs
+        controls={[
+          'cutoff',
+          'resonance',
+          'drive',
+          'filterEnvAmount',
+          'keyTracking',
+          'velocityToCutoff',
+        ]}
+      />
+    </>
+  );
+}
+
+function EnvelopePage() {
+  return (
+    <>
+      <SynthEnvelope idPrefix="amp" name="Amp" />
+      <SynthEnvelope idPrefix="filter" name="Filter" />
+    </>
+  );
+}
+
+function ModulationPage() {
+  return (
+    <>
+      <SynthChoices controls={['lfoShape', 'lfoTarget']} />
+      <SynthChoices controls={['lfoSync', 'voiceMode']} />
+      <SynthKnobs controls={['lfoRate', 'lfoDepth', 'glide']} />
+    </>
+  );
+}
+
+export const SUB_EDITOR: EngineEditor = {
+  label: 'Sub',
+  glyph: 'lowPass',
+  describeSource: (state) =>
+    `${describeParameter(state, 'osc1Wave')} + ${describeParameter(state, 'osc2Wave')}`,
+  pages: [
+    { label: 'Main', Content: MainPage },
+    { label: 'Oscillators', Content: OscillatorsPage },
+    { label: 'Filter', Content: FilterPage },
+    { label: 'Envelope', Content: EnvelopePage },
+    { label: 'Mod', Content: ModulationPage },
+  ],
+};
