@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, withOpacity } from '@polyrow/theme';
@@ -25,11 +25,14 @@ export interface SheetAction extends AvailabilityProps {
 
 export interface ActionListSheetProps extends SheetProps {
   actions: readonly SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
-export function ActionListSheet({ actions, ...sheetProps }: ActionListSheetProps) {
+export function ActionListSheet({ actions, children, ...sheetProps }: ActionListSheetProps) {
   return (
     <ModalSheet {...sheetProps}>
+      {children}
       <ActionList actions={actions} onClose={sheetProps.onClose} />
     </ModalSheet>
   );

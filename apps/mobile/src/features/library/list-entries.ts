@@ -6,13 +6,14 @@ type CompareEntries = (first: LibraryEntry, second: LibraryEntry) => number;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
+const getLastEditMs = (entry: LibraryEntry) => entry.unsavedEditAtMs ?? entry.updatedAtMs;
 const getDurationSeconds = (entry: LibraryEntry) =>
   entry.status === 'ready' ? entry.summary.durationSeconds : 0;
 const getBpm = (entry: LibraryEntry) =>
   entry.status === 'ready' ? entry.summary.bpm : Number.MAX_SAFE_INTEGER;
 
 const COMPARATORS: Record<ProjectSortOrder, CompareEntries> = {
-  lastEdited: (first, second) => second.updatedAtMs - first.updatedAtMs,
+  lastEdited: (first, second) => getLastEditMs(second) - getLastEditMs(first),
   name: (first, second) => nameCollator.compare(first.name, second.name),
   duration: (first, second) => getDurationSeconds(second) - getDurationSeconds(first),
   tempo: (first, second) => getBpm(first) - getBpm(second),

@@ -11,23 +11,29 @@ import {
   PREVIEW_CELLS,
 } from '../pattern-preview';
 
-const ROW_COUNT = 10;
 const MAX_COLUMN_COUNT = 7;
 /** Each track's playhead is drawn on its last note up to this row. */
 const PLAYHEAD_ROW = 6;
 
 interface DemoNoteGridProps {
   project: Project;
+  rowCount: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The first rows of the project's fullest pattern, as the tracker shows them. */
-export function DemoNoteGrid({ project, style }: DemoNoteGridProps) {
+export function DemoNoteGrid({ project, rowCount, style }: DemoNoteGridProps) {
   const pattern = findFullestPattern(project);
   return (
     <View aria-hidden style={[styles.grid, style]}>
       {listPreviewTracks(project, pattern, MAX_COLUMN_COUNT).map((track) => (
-        <NoteColumn key={track.id} project={project} pattern={pattern} track={track} />
+        <NoteColumn
+          key={track.id}
+          project={project}
+          pattern={pattern}
+          track={track}
+          rowCount={rowCount}
+        />
       ))}
     </View>
   );
@@ -37,9 +43,10 @@ interface NoteColumnProps {
   project: Project;
   pattern: Pattern;
   track: Track;
+  rowCount: number;
 }
 
-function NoteColumn({ project, pattern, track }: NoteColumnProps) {
+function NoteColumn({ project, pattern, track, rowCount }: NoteColumnProps) {
   const color = getTrackColor(track.colorIndex);
   const steps = getSteps(pattern, track.id).filter((step) => step.notes.length > 0);
   const playheadRow = steps.findLast((step) => step.row <= PLAYHEAD_ROW)?.row;
@@ -55,7 +62,7 @@ function NoteColumn({ project, pattern, track }: NoteColumnProps) {
       <AppText variant="smallStrong" color={color} isDense style={styles.trackName}>
         {track.name}
       </AppText>
-      {Array.from(describeTrackRows(project, pattern, track, ROW_COUNT), (cell, row) => {
+      {Array.from(describeTrackRows(project, pattern, track, rowCount), (cell, row) => {
         const note = steps.find((step) => step.row === row)?.notes[0];
         return (
           <View key={row} style={[styles.cell, { backgroundColor: getCellColor(cell, row) }]}>

@@ -8,7 +8,7 @@ import { formatBpm, formatEditDate, formatSummary } from '../format-labels';
 import type { LibraryEntry } from '../library-entry';
 import { PatternThumbnail } from './PatternThumbnail';
 
-const PICTURE_HEIGHT = 102;
+const PICTURE_ASPECT_RATIO = 1.7;
 const PROBLEM_LABELS = { damaged: 'Damaged', newerVersion: 'Needs an app update' };
 
 interface ProjectCardProps {
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   picture: {
-    height: PICTURE_HEIGHT,
+    aspectRatio: PICTURE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,

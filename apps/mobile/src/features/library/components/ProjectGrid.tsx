@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
-import { EmptyView, SectionLabel } from '@polyrow/ui';
+import { EmptyView, SectionLabel, useLayoutClass } from '@polyrow/ui';
 
 import type { LibraryEntry } from '../library-entry';
 import { listEntries } from '../list-entries';
 import { openProject } from '../open-commands';
 import { selectLibraryEntries, selectOpeningTarget } from '../selectors';
-import { DemoCard, FirstRunDemoCard } from './DemoCard';
+import { DemoCard } from './DemoCard';
 import { NoProjectsCard } from './NoProjectsCard';
 import { ProjectCard } from './ProjectCard';
 import { ProjectListControls } from './ProjectListControls';
@@ -18,7 +18,7 @@ import { ProjectMenu } from './ProjectMenu';
 import { RecoveryBanners } from './RecoveryBanners';
 
 const CARD_GAP = 10;
-const MIN_CARD_WIDTH = 184;
+const MIN_CARD_WIDTHS = { compact: 168, short: 168, wide: 220 };
 const MIN_COLUMN_COUNT = 2;
 
 interface ProjectGridProps {
@@ -30,11 +30,9 @@ interface ProjectGridProps {
 function useGridLayout() {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const minCardWidth = MIN_CARD_WIDTHS[useLayoutClass()];
   const rowWidth = width - insets.left - insets.right - 2 * spacing.lg + CARD_GAP;
-  const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
-    Math.floor(rowWidth / (MIN_CARD_WIDTH + CARD_GAP)),
-  );
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(rowWidth / (minCardWidth + CARD_GAP)));
   return { columnCount, cardWidth: rowWidth / columnCount - CARD_GAP };
 }
 
@@ -58,7 +56,7 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
       {!isSearching && (
         <View style={styles.highlights}>
           <RecoveryBanners />
-          {entries.length === 0 ? <FirstRunDemoCard /> : <DemoCard />}
+          <DemoCard isFirstRun={entries.length === 0} />
         </View>
       )}
       {entries.length > 0 ? (

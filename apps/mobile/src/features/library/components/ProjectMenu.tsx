@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { shareStoredProject } from '@/features/archive/share-commands';
 import { useAppDispatch } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
-import { ActionListSheet, TextPromptSheet, type SheetAction } from '@polyrow/ui';
+import { ActionListSheet, NoticeBanner, TextPromptSheet, type SheetAction } from '@polyrow/ui';
 
 import { formatByteCount, formatSummary } from '../format-labels';
 import { useProjectByteCount } from '../hooks/useProjectByteCount';
@@ -76,7 +76,7 @@ function ProjectActions({ entry, onClose, onRename }: ProjectActionsProps) {
       : [
           {
             label: 'Share its files',
-            detail: `${entry.problem} Polyrow leaves the files as they are.`,
+            detail: 'Samples included, exactly as they are',
             icon: 'share-outline',
             onPress: shareProject,
           },
@@ -93,7 +93,7 @@ function ProjectActions({ entry, onClose, onRename }: ProjectActionsProps) {
     onPress: () => dispatch(deleteProject(entry.id)),
   };
   const facts = [
-    entry.status === 'ready' ? formatSummary(entry.summary) : 'Can’t be opened',
+    ...(entry.status === 'ready' ? [formatSummary(entry.summary)] : []),
     ...(byteCount === null ? [] : [formatByteCount(byteCount)]),
   ];
 
@@ -104,6 +104,10 @@ function ProjectActions({ entry, onClose, onRename }: ProjectActionsProps) {
       detail={facts.join(' · ')}
       actions={[...actions, deleteAction]}
       onClose={onClose}
-    />
+    >
+      {entry.status !== 'ready' && (
+        <NoticeBanner title="This project can’t be opened" detail={entry.problem} />
+      )}
+    </ActionListSheet>
   );
 }

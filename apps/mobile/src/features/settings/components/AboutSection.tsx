@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AppLogo } from '@/features/library/components/AppLogo';
 import { ListCard, ListItem, ModalSheet } from '@polyrow/ui';
 
-import appPackage from '../../../../package.json';
+import appConfig from '../../../../app.json';
 import { SettingsSection } from './SettingsSection';
 
 const ACKNOWLEDGEMENTS = [
@@ -24,7 +24,7 @@ export function AboutSection() {
         <ListItem
           leading={<AppLogo size={40} />}
           title="Polyrow"
-          subtitle={`Version ${appPackage.version}`}
+          subtitle={`Version ${appConfig.expo.version}`}
         />
         <ListItem
           icon="lock-closed-outline"

@@ -43,6 +43,7 @@ function SwitchItem({ settingKey, ...itemProps }: SwitchItemProps) {
 export function PreferenceSections() {
   const dispatch = useAppDispatch();
   const valueFormat = useAppSelector((state) => state.settings.valueFormat);
+  const hasDismissedHints = useAppSelector((state) => state.settings.dismissedHintIds.length > 0);
 
   function resetHints() {
     dispatch(settingsChanged({ dismissedHintIds: [] }));
@@ -86,12 +87,14 @@ export function PreferenceSections() {
           title="Haptics"
           subtitle="Feel keys, pads and buttons"
         />
-        <ListItem
-          icon="bulb-outline"
-          title="Show tips again"
-          subtitle="Bring back the tips that you closed"
-          onPress={resetHints}
-        />
+        {hasDismissedHints && (
+          <ListItem
+            icon="bulb-outline"
+            title="Show tips again"
+            subtitle="Bring back the tips that you closed"
+            onPress={resetHints}
+          />
+        )}
       </SettingsSection>
     </>
   );
