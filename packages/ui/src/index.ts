@@ -35,6 +35,7 @@ export * from './foundation/use-measured-size';
 export * from './graphs/breakpoint-graph';
 export * from './graphs/envelope-graph';
 export * from './graphs/graph-card';
+export { AxisLabel, FilledCurve, GraphCanvas } from './graphs/graph-parts';
 export * from './graphs/oscilloscope';
 export * from './graphs/point';
 export * from './graphs/response-graph';

@@ -113,7 +113,7 @@ interface AxisLabelProps {
   position: Point;
 }
 
-const AXIS_LABEL_WIDTH = 40;
+const AXIS_LABEL_WIDTH = 56;
 
 export function AxisLabel({ text, position }: AxisLabelProps) {
   return (

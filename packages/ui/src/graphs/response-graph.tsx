@@ -42,8 +42,8 @@ export interface ResponseGraphProps extends ChangeBoundaryProps {
   variant: 'filter' | 'equalizer';
   /** The magnitude curve, sampled from 20 Hz to 20 kHz. */
   getGainDb: (frequencyHz: number) => number;
-  handles: readonly ResponseHandle[];
-  onHandleChange: (index: number, point: ResponsePoint) => void;
+  handles?: readonly ResponseHandle[];
+  onHandleChange?: (index: number, point: ResponsePoint) => void;
   selectedIndex?: number;
   onSelect?: (index: number) => void;
   minDb?: number;
@@ -55,7 +55,7 @@ export interface ResponseGraphProps extends ChangeBoundaryProps {
 }
 
 export function ResponseGraph(props: ResponseGraphProps) {
-  const { variant, getGainDb, handles, onHandleChange, selectedIndex, spectrumDb } = props;
+  const { variant, getGainDb, handles = [], onHandleChange, selectedIndex, spectrumDb } = props;
   const isEqualizer = variant === 'equalizer';
   const { minDb = isEqualizer ? -15 : -36, maxDb = isEqualizer ? 15 : 24 } = props;
   const { color = colors.primary, height = isEqualizer ? 240 : 80 } = props;
@@ -88,7 +88,7 @@ export function ResponseGraph(props: ResponseGraphProps) {
     onChangeStart: props.onChangeStart,
     onChangeEnd: props.onChangeEnd,
     onDrag: (index, { x, y }) =>
-      onHandleChange(index, {
+      onHandleChange?.(index, {
         frequencyHz: getFrequencyAt(clamp(x / plot.width, 0, 1)),
         gainDb: maxDb - clamp(y / plot.height, 0, 1) * (maxDb - minDb),
       }),
@@ -103,7 +103,7 @@ export function ResponseGraph(props: ResponseGraphProps) {
     const point = isEqualizer
       ? { frequencyHz, gainDb: clamp(gainDb + direction, minDb, maxDb) }
       : { frequencyHz: clamp(frequencyHz * 2 ** (direction / 3), MIN_HZ, MAX_HZ), gainDb };
-    commitChange(props, () => onHandleChange(index, point));
+    commitChange(props, () => onHandleChange?.(index, point));
   }
 
   return (

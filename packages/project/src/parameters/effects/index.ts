@@ -1,5 +1,6 @@
 export * from '../../presets/effects';
 export * from './catalog';
+export * from './coloring-responses';
 export {
   EFFECT_CATEGORIES,
   getSyncIndex,

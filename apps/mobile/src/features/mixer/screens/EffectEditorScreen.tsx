@@ -1,3 +1,98 @@
-export default function EffectEditorScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
+import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import type { WorkspaceRoutes } from '@/navigation/routes';
+import { useAppDispatch } from '@/store/hooks';
+import { spacing } from '@polyrow/theme';
+import { EmptyView, PageHeader, ScreenLayout, Switch } from '@polyrow/ui';
+
+import { EffectActionsSheet } from '../components/chain/EffectActionsSheet';
+import { EffectTiles } from '../components/chain/EffectTiles';
+import { BuiltInEffectEditor } from '../components/editor/BuiltInEffectEditor';
+import { toggleSlotBypass } from '../effect-commands';
+import { getEffectName } from '../effect-labels';
+import { useChannel } from '../hooks/useChannel';
+
+type EffectEditorScreenProps = NativeStackScreenProps<WorkspaceRoutes, 'EffectEditor'>;
+
+export default function EffectEditorScreen({ route, navigation }: EffectEditorScreenProps) {
+  const { channel, slotId } = route.params;
+  const dispatch = useAppDispatch();
+  const { name, badgeText, color, slots } = useChannel(channel);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useChannelProbe(channel);
+  useNoteKeys({ isEnabled: useIsFocused() });
+
+  // After its slot is removed, the page shows another of the chain; an undo brings it back.
+  const slot = slots.find(({ id }) => id === slotId) ?? slots[0];
+  const headerProps = { badge: { text: badgeText, color }, onClose: () => navigation.goBack() };
+  if (slot === undefined) {
+    return (
+      <ScreenLayout isNested header={<PageHeader {...headerProps} title={name} />}>
+        <EmptyView
+          icon="options-outline"
+          title="No effects here"
+          detail="Add one from the mixer."
+          action={{ label: 'Back to the mixer', onPress: headerProps.onClose }}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  const effectName = getEffectName(slot);
+  const chain = (
+    <EffectTiles
+      channel={channel}
+      selectedSlotId={slot.id}
+      onOpen={(openedId) => navigation.setParams({ slotId: openedId })}
+    />
+  );
+  return (
+    <ScreenLayout isNested>
+      <PageHeader
+        {...headerProps}
+        title={effectName}
+        subtitle={`${name} · ${slot.bypass ? 'bypassed' : `effect ${slots.indexOf(slot) + 1} of ${slots.length}`}`}
+        titleAccessibilityLabel={`Options for ${effectName}`}
+        onTitlePress={() => setIsMenuOpen(true)}
+        actions={
+          <Switch
+            label={`${effectName} on`}
+            value={!slot.bypass}
+            onChange={() => dispatch(toggleSlotBypass(channel, slot))}
+          />
+        }
+      />
+      {slot.type === 'plugin' ? (
+        <View style={styles.plugin}>
+          {chain}
+          <EmptyView
+            icon="cube-outline"
+            title={effectName}
+            detail="This plug-in’s settings are kept in the project. You can bypass, move or remove it."
+          />
+        </View>
+      ) : (
+        <BuiltInEffectEditor
+          channel={channel}
+          slot={slot}
+          type={slot.type}
+          color={color}
+          chain={chain}
+        />
+      )}
+      <EffectActionsSheet
+        channel={channel}
+        slot={slot}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({ plugin: { flex: 1, paddingHorizontal: spacing.md } });

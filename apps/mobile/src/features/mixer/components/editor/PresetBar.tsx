@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PresetSheet } from '@/features/presets/components/PresetSheet';
+import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
+import { selectTracks } from '@/features/project/selectors';
+import { trackSelected } from '@/features/selection/selection-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  addAutomationLane,
+  EFFECT_CATALOG,
+  findAutomationLane,
+  getEffectParameterPath,
+  loadEffectPreset,
+} from '@polyrow/project';
+import { spacing } from '@polyrow/theme';
+import { FieldButton, LabelButton, OptionSheet, type SheetProps } from '@polyrow/ui';
+
+import { editChannel } from '../../effect-commands';
+import { findPresetName, listFactoryPresets } from '../../effect-presets';
+import type { EffectProps } from './effect-props';
+
+function AutomateSheet(props: EffectProps & Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const { trackId, slotId, type, isOpen, onClose } = props;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const track = useAppSelector((state) => selectTracks(state).find(({ id }) => id === trackId));
+  const options = EFFECT_CATALOG[type].parameters.map(({ id, label }) => {
+    const path = getEffectParameterPath(slotId, id);
+    const hasLane = track !== undefined && findAutomationLane(track, path) !== undefined;
+    return { value: path, label, detail: hasLane ? 'Automated' : undefined };
+  });
+
+  function showLane(paramPath: string) {
+    const hasLane = dispatch(
+      editChannel('Add automation lane', { kind: 'track', trackId }, (project) =>
+        addAutomationLane(project, trackId, paramPath),
+      ),
+    );
+    if (!hasLane) return;
+    dispatch(trackSelected(trackId));
+    navigation.navigate('TrackSettings', { paramPath });
+  }
+
+  return (
+    <OptionSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Automate"
+      detail={track && `Lane on ${track.name}`}
+      options={options}
+      value={null}
+      onChange={showLane}
+    />
+  );
+}
+
+export function PresetBar(props: EffectProps) {
+  const { channel, slotId, type, params } = props;
+  const dispatch = useAppDispatch();
+  const userPresets = useAppSelector((state) => state.presets.userPresets);
+  const [openSheet, setOpenSheet] = useState<'presets' | 'automate' | 'save' | null>(null);
+  const factoryPresets = listFactoryPresets(type);
+  const presets = [...userPresets.filter((preset) => preset.kind === 'fx'), ...factoryPresets];
+  const presetName = findPresetName(presets, { type, params }, channel);
+  const getSheetProps = (sheet: typeof openSheet) => ({
+    isOpen: openSheet === sheet,
+    onClose: () => setOpenSheet(null),
+  });
+
+  return (
+    <View style={styles.bar}>
+      <FieldButton
+        label="Preset"
+        valueText={presetName ?? 'Custom'}
+        onPress={() => setOpenSheet('presets')}
+        style={styles.field}
+      />
+      <LabelButton
+        label="Automate"
+        icon="analytics-outline"
+        variant="secondary"
+        onPress={() => setOpenSheet('automate')}
+      />
+      <LabelButton
+        label="Save"
+        accessibilityLabel="Save preset"
+        variant="tonal"
+        onPress={() => setOpenSheet('save')}
+      />
+      <PresetSheet
+        {...getSheetProps('presets')}
+        title="Presets"
+        detail={EFFECT_CATALOG[type].name}
+        kind="fx"
+        factoryPresets={factoryPresets}
+        isCompatible={(state) => state.type === type}
+        selectedName={presetName}
+        onSelect={({ name, state }, gestureId) =>
+          dispatch(
+            editChannel(
+              `Load ${name}`,
+              channel,
+              (project) => loadEffectPreset(project, { channel, slotId }, state.params),
+              gestureId,
+            ),
+          )
+        }
+      />
+      <SavePresetSheet
+        {...getSheetProps('save')}
+        kind="fx"
+        state={{ type, params }}
+        suggestedName={`My ${EFFECT_CATALOG[type].name}`}
+      />
+      <AutomateSheet {...props} {...getSheetProps('automate')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
+  field: { flex: 1 },
+});
