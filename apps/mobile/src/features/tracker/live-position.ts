@@ -57,7 +57,7 @@ export function findLivePosition(
   isQuantized: boolean,
 ): LivePosition | null {
   const position = status.sectionRowPosition;
-  if (status.isCountingIn && position < -0.5) return null;
+  if (status.rowsPerSecond <= 0 || (status.isCountingIn && position < -0.5)) return null;
   const getOnset = (row: number) => getRowOnset(project, track, row);
   const sectionRow = findSectionRow(position, getOnset, isQuantized);
   const address = findAddress(project, track, status, sectionRow);

@@ -57,7 +57,7 @@ export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewp
   useEffect(() => isFollowSuspended.set(false), [isPlaying, isFollowing, isFollowSuspended]);
 
   // The view turns by pages: rows that scroll continuously cannot be read or tapped.
-  const visibleRows = Math.floor(viewport.height / rowHeight);
+  const visibleRows = Math.round(viewport.height / rowHeight);
   const pageRows = Math.max(1, visibleRows - (visibleRows % PAGE_ALIGNMENT_ROWS));
   useAnimatedReaction(
     () => playheadRow.get(),

@@ -13,23 +13,23 @@ const { rowHeight, gutterWidth } = gridSizes;
 
 interface RowGutterProps {
   rowWindow: RowWindow;
+  rowCount: number;
   rowsPerBeat: number;
 }
 
 /** Row numbers, and the playhead of the selected track. */
-export function RowGutter({ rowWindow, rowsPerBeat }: RowGutterProps) {
+export function RowGutter({ rowWindow, rowCount, rowsPerBeat }: RowGutterProps) {
   const playheadRow = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));
   const playheadStyle = usePlayheadStyle(playheadRow);
-  const { startRow } = rowWindow;
-  const rows = listRows(rowWindow);
+  const allNumbers = listRows({ startRow: 0, endRow: rowCount }).map(formatRow).join('\n');
   // The playhead is a window onto a dark copy of the numbers, so its text needs no render.
   const numbersStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (startRow - playheadRow.get()) * rowHeight }],
+    transform: [{ translateY: -playheadRow.get() * rowHeight }],
   }));
 
   return (
     <View aria-hidden style={styles.gutter}>
-      {rows.map((row) => (
+      {listRows(rowWindow).map((row) => (
         <Text
           key={row}
           allowFontScaling={false}
@@ -41,9 +41,9 @@ export function RowGutter({ rowWindow, rowsPerBeat }: RowGutterProps) {
       <Animated.View style={[styles.playhead, playheadStyle]}>
         <Animated.Text
           allowFontScaling={false}
-          style={[styles.number, styles.playing, { height: rows.length * rowHeight }, numbersStyle]}
+          style={[styles.number, styles.playing, { height: rowCount * rowHeight }, numbersStyle]}
         >
-          {rows.map(formatRow).join('\n')}
+          {allNumbers}
         </Animated.Text>
       </Animated.View>
     </View>

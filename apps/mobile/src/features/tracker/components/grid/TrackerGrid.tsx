@@ -74,7 +74,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
         showsVerticalScrollIndicator={false}
       >
         <BeatStripes rowWindow={rowWindow} rowsPerBeat={rowsPerBeat} />
-        <RowGutter rowWindow={rowWindow} rowsPerBeat={rowsPerBeat} />
+        <RowGutter rowWindow={rowWindow} rowCount={rowCount} rowsPerBeat={rowsPerBeat} />
         <Animated.ScrollView
           ref={horizontalRef}
           horizontal

@@ -14,8 +14,9 @@ import { getTrackColor } from '@polyrow/theme';
 import { FilterChip, ModalSheet, NumberStepper, SegmentedControl, SheetButtons } from '@polyrow/ui';
 
 import { createSeed, fillSelection, selectBlockRange } from '../../commands/block-commands';
+import { findUsualRhythm } from '../../fill-presets';
 import { useTrackerSheet } from '../../hooks/useTrackerSheet';
-import { isKit, PADS_PER_BANK } from '../../pads';
+import { isKit, PADS_PER_BANK, type Pad } from '../../pads';
 import { selectCursorStep, selectOctaveStartNote, selectPads } from '../../selectors';
 import { formatCount } from '../../value-format';
 import { FillPreview } from './FillPreview';
@@ -56,10 +57,16 @@ function FillForm({ onClose }: { onClose: () => void }) {
   const pads = useAppSelector(selectPads);
   const rowCount = useAppSelector(selectFillRowCount);
   const [note, setNote] = useState(useAppSelector(selectSuggestedNote));
-  const [rhythm, setRhythm] = useState(createRhythm('interval', rowsPerBeat));
-
-  const hits = listFillHits(rhythm, rowCount);
   const noteName = pads?.find((pad) => pad.note === note)?.name ?? formatNote(note);
+  const [rhythm, setRhythm] = useState(
+    findUsualRhythm(noteName, rowsPerBeat) ?? createRhythm('interval', rowsPerBeat),
+  );
+  const hits = listFillHits(rhythm, rowCount);
+
+  function selectPad(pad: Pad) {
+    setNote(pad.note);
+    if (rhythm.kind === 'interval') setRhythm(findUsualRhythm(pad.name, rowsPerBeat) ?? rhythm);
+  }
 
   function applyFill() {
     if (!dispatch(fillSelection({ rhythm, note, velocity, isLayered }))) return;
@@ -81,7 +88,7 @@ function FillForm({ onClose }: { onClose: () => void }) {
               key={pad.note}
               label={pad.name}
               isSelected={pad.note === note}
-              onPress={() => setNote(pad.note)}
+              onPress={() => selectPad(pad)}
             />
           ))}
         </ScrollView>

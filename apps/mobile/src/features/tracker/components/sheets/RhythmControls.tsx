@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS, type FillRhythm } from '@polyrow/project';
@@ -5,6 +6,7 @@ import { spacing } from '@polyrow/theme';
 import { FilterChip, LabelButton, NumberStepper } from '@polyrow/ui';
 
 import { createSeed } from '../../commands/block-commands';
+import { listFillPresets } from '../../fill-presets';
 
 const MAX_CYCLE_ROWS = 32;
 
@@ -13,27 +15,17 @@ interface RhythmControlsProps<Kind extends FillRhythm['kind'] = FillRhythm['kind
   onChange: (rhythm: FillRhythm) => void;
 }
 
-function listIntervalPresets(beatRows: number) {
-  const halfBeatRows = Math.ceil(beatRows / 2);
-  return [
-    { name: 'Beats', intervalRows: beatRows, offsetRows: 0 },
-    { name: 'Backbeat', intervalRows: 2 * beatRows, offsetRows: beatRows },
-    { name: 'Eighths', intervalRows: halfBeatRows, offsetRows: 0 },
-    { name: 'Offbeats', intervalRows: beatRows, offsetRows: halfBeatRows % beatRows },
-  ];
-}
-
 function IntervalControls(props: RhythmControlsProps<'interval'> & { rowsPerBeat: number }) {
   const { rhythm, rowsPerBeat, onChange } = props;
   return (
     <>
       <View style={styles.presets}>
-        {listIntervalPresets(rowsPerBeat).map(({ name, intervalRows, offsetRows }) => (
+        {listFillPresets(rowsPerBeat).map((preset) => (
           <FilterChip
-            key={name}
-            label={name}
-            isSelected={intervalRows === rhythm.intervalRows && offsetRows === rhythm.offsetRows}
-            onPress={() => onChange({ kind: 'interval', intervalRows, offsetRows })}
+            key={preset.name}
+            label={preset.name}
+            isSelected={dequal(preset.rhythm, rhythm)}
+            onPress={() => onChange(preset.rhythm)}
           />
         ))}
       </View>
