@@ -3,6 +3,8 @@ const expoPreset = require('jest-expo/ios/jest-preset');
 const [transformAllowList, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' };
 const audioAssetTransform = { '\\.wav$': '<rootDir>/test/support/asset-path-transformer.js' };
+// A global lookup is slow in Jest's sandbox, which shows in loops over audio samples.
+const sandboxInjectedGlobals = ['Math'];
 
 module.exports = {
   testTimeout: 60000,
@@ -13,6 +15,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper,
+      sandboxInjectedGlobals,
       transform: { ...audioAssetTransform, '\\.[jt]sx?$': 'babel-jest' },
     },
     // *.test.tsx: the React Native test environment.
@@ -21,6 +24,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       moduleNameMapper,
+      sandboxInjectedGlobals,
       transform: audioAssetTransform,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],

@@ -1,4 +1,4 @@
-import { MAX_EXTRACTED_SECONDS } from '@polyrow/audio-engine/src/create-extract-audio';
+import { MAX_EXTRACTED_SECONDS } from '@polyrow/audio-engine';
 import { ServiceError, type ExtractAudio, type FileStorage } from '@polyrow/contracts';
 
 import { PREVIEW_SAMPLE_RATE } from '../rpc/protocol';

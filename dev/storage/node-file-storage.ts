@@ -25,7 +25,7 @@ function describeEntry(absolutePath: string): FileEntry {
     name: path.basename(absolutePath),
     isDirectory: stats.isDirectory(),
     byteCount: stats.isDirectory() ? 0 : stats.size,
-    modifiedAtMs: stats.mtimeMs,
+    modifiedAtMs: stats.isDirectory() ? 0 : stats.mtimeMs,
   };
 }
 

@@ -1,9 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import {
-  createExtractAudio,
-  MAX_EXTRACTED_SECONDS,
-} from '@polyrow/audio-engine/src/create-extract-audio';
+import { createExtractAudio, MAX_EXTRACTED_SECONDS } from '@polyrow/audio-engine';
 import { LIMITS } from '@polyrow/project';
 
 import { loadHybridObject } from '../../dev/node-host';

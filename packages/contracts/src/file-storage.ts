@@ -1,7 +1,9 @@
 export interface FileEntry {
   name: string;
   isDirectory: boolean;
+  /** 0 for a directory. */
   byteCount: number;
+  /** 0 for a directory. */
   modifiedAtMs: number;
 }
 

@@ -1,7 +1,6 @@
 import { NitroModules } from 'react-native-nitro-modules';
 
-import { createAudioEngine, createSampleTools } from '@polyrow/audio-engine';
-import { createExtractAudio } from '@polyrow/audio-engine/src/create-extract-audio';
+import { createAudioEngine, createExtractAudio, createSampleTools } from '@polyrow/audio-engine';
 import type { Services } from '@polyrow/contracts';
 
 import { deviceFilePicker } from './device-file-picker';

@@ -6,6 +6,8 @@ import { ServiceError, type FileEntry, type FileStorage } from '@polyrow/contrac
 import { getStorageUri } from './storage-locations';
 import { runWrite } from './write-errors';
 
+const EMPTY_INFO = { size: 0, modificationTime: 0 };
+
 function findEntry(path: string): File | Directory | null {
   const uri = getStorageUri(path);
   const { exists, isDirectory } = Paths.info(uri);
@@ -20,12 +22,13 @@ function requireFile(path: string): File {
 }
 
 function describeEntry(entry: File | Directory): FileEntry {
-  const { size, modificationTime } = entry.info();
   const isDirectory = entry instanceof Directory;
+  // Directory.info would walk the whole directory to add up its size.
+  const { size, modificationTime } = isDirectory ? EMPTY_INFO : entry.info();
   return {
     name: entry.name,
     isDirectory,
-    byteCount: isDirectory ? 0 : (size ?? 0),
+    byteCount: size ?? 0,
     modifiedAtMs: modificationTime ?? 0,
   };
 }
