@@ -26,7 +26,7 @@ constexpr double kLowBandWeight = 12;
 // A clap or a pedalled hi-hat starts softly before its main attack. The slice includes that start.
 constexpr double kMinPrecursorSeconds = 0.003;
 constexpr double kMaxPrecursorSeconds = 0.018;
-constexpr double kMinPrecursorRise = 4;
+constexpr double kMinPrecursorRise = 8;
 constexpr double kMinLowBandPrecursorRise = 6;
 constexpr double kMinPrecursorShare = 0.01;
 
@@ -168,6 +168,7 @@ int64_t locateAttack(AudioReader& reader, int64_t earliestFrame, int64_t latestF
     scores[index] += kLowBandWeight * lowBandScores[index / factor];
   }
   const auto best = std::max_element(scores.begin() + contextFrames, scores.end() - contextFrames);
+  if (*best <= 0) return (earliestFrame + latestFrame) / 2;
   const auto index = static_cast<int>(best - scores.begin());
   const int precursorFrames =
       std::max(measurePrecursor(energies, index, sampleRate, kMinPrecursorRise),

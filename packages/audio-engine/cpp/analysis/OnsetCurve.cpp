@@ -46,23 +46,25 @@ const BandRiseSettings kBassSettings{.windowHops = 4,
                                      .maskDb = -30};
 constexpr float kBassNoveltyPerDb = 0.5f;
 
-// Narrow bands fluctuate, so only a rise well above those around it counts.
+// Cymbals and narrow bands fluctuate, so only a rise well above those around it counts.
 constexpr std::ptrdiff_t kBackgroundRadiusHops = 30;
 constexpr double kBackgroundQuantile = 0.7;
-constexpr float kBackgroundFactor = 2.5;
+constexpr float kAttackBackgroundFactor = 2;
+constexpr float kBodyBackgroundFactor = 2.5f;
 
-void addBodyNovelty(const std::vector<float>& bodyRisesDb, OnsetCurve& curve) {
+void addNovelty(const std::vector<float>& risesDb, float backgroundFactor, float noveltyPerDb,
+                OnsetCurve& curve) {
   std::vector<float> neighbors;
-  for (std::ptrdiff_t index = 0; index < std::ssize(bodyRisesDb); index++) {
+  for (std::ptrdiff_t index = 0; index < std::ssize(risesDb); index++) {
     neighbors.assign(
-        bodyRisesDb.begin() + std::max<std::ptrdiff_t>(index - kBackgroundRadiusHops, 0),
-        bodyRisesDb.begin() + std::min(index + kBackgroundRadiusHops + 1, std::ssize(bodyRisesDb)));
+        risesDb.begin() + std::max<std::ptrdiff_t>(index - kBackgroundRadiusHops, 0),
+        risesDb.begin() + std::min(index + kBackgroundRadiusHops + 1, std::ssize(risesDb)));
     const auto background =
         neighbors.begin() +
         static_cast<std::ptrdiff_t>(kBackgroundQuantile * static_cast<double>(neighbors.size()));
     std::nth_element(neighbors.begin(), background, neighbors.end());
-    const float excessDb = bodyRisesDb[index] - kBackgroundFactor * *background;
-    curve.points[index].novelty += kBodyNoveltyPerDb * std::max(excessDb, 0.0f);
+    curve.points[index].novelty +=
+        noveltyPerDb * std::max(risesDb[index] - backgroundFactor * *background, 0.0f);
   }
 }
 
@@ -76,6 +78,7 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
   BandRiseMeter bassMeter(kBassSettings, hopFrames, sampleRate);
   BandRiseMeter bodyMeter(kBodySettings, hopFrames, sampleRate);
   OnsetCurve curve{hopFrames, {}};
+  std::vector<float> attackRisesDb;
   std::vector<float> bodyRisesDb;
 
   // Silence surrounds the file, so that a hit on its first frame is a rise.
@@ -90,9 +93,9 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
     for (; center + marginFrames <= std::ssize(left); center += hopFrames) {
       const BandRise attack = attackMeter.measureRise(&left[center], &right[center]);
       const BandRise bass = bassMeter.measureRise(&left[center], &right[center]);
-      const float novelty = kAttackNoveltyPerDb * attack.riseDb + kBassNoveltyPerDb * bass.riseDb;
-      curve.points.push_back(
-          {novelty, attack.addedPower, attack.totalPower, attack.highestBandPower});
+      attackRisesDb.push_back(attack.riseDb);
+      curve.points.push_back({kBassNoveltyPerDb * bass.riseDb, attack.addedPower, attack.totalPower,
+                              attack.highestBandPower});
       bodyRisesDb.push_back(bodyMeter.measureRise(&left[center], &right[center]).riseDb);
     }
     left.erase(left.begin(), left.begin() + center - marginFrames);
@@ -100,7 +103,8 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
   };
   reader.readFrames(0, reader.getFrameCount(), analyzeSegment);
   analyzeSegment({reader.getFrameCount(), silence, silence});
-  addBodyNovelty(bodyRisesDb, curve);
+  addNovelty(attackRisesDb, kAttackBackgroundFactor, kAttackNoveltyPerDb, curve);
+  addNovelty(bodyRisesDb, kBodyBackgroundFactor, kBodyNoveltyPerDb, curve);
   return curve;
 }
 

@@ -20,8 +20,6 @@ import {
   type ZoneAddress,
 } from '@polyrow/project';
 
-export const DEFAULT_SENSITIVITY = 0.5;
-
 interface ZoneAnalysis<Result> {
   label: string;
   analyzeFile: (sampleTools: SampleTools, path: string, trim: FrameRange) => Promise<Result>;

@@ -9,6 +9,8 @@ import {
   type ZoneAddress,
 } from '@polyrow/project';
 
+export const DEFAULT_SENSITIVITY = 0.5;
+
 export type SamplerPage = 'slices' | 'keyMap' | 'loop' | 'filter' | 'mod';
 
 /** The sampler that the editor shows, and the zone in its waveform. */

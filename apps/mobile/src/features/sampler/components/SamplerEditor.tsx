@@ -38,7 +38,7 @@ const SOUND_PAGES: readonly Option<SamplerPage>[] = [
   { value: 'mod', label: 'Mod' },
 ];
 /** Of the window's height. */
-const WAVEFORM_SHARE = 0.228;
+const WAVEFORM_SHARE = 0.24;
 
 interface SamplerEditorProps {
   trackId: string;

@@ -7,8 +7,8 @@ import { insertSlice, LIMITS, removeSlice, sliceEvenly, type FrameRange } from '
 import { sizes, spacing } from '@polyrow/theme';
 import { AppText, LabelButton, SegmentedControl, Select, Slider } from '@polyrow/ui';
 
-import { DEFAULT_SENSITIVITY, sliceByTransients } from '../sampler-commands';
-import type { SamplerView } from '../sampler-view';
+import { sliceByTransients } from '../sampler-commands';
+import { DEFAULT_SENSITIVITY, type SamplerView } from '../sampler-view';
 import { ControlRow } from './ControlRow';
 import { LoopLengthStepper } from './LoopLengthStepper';
 
@@ -80,7 +80,7 @@ export function SlicingControls(props: SlicingControlsProps) {
 
   const sensitivityText = `${Math.round(sensitivity * 100)}%`;
   return (
-    <View>
+    <View style={method === 'grid' && styles.spaced}>
       <View style={styles.row}>
         <SegmentedControl
           label="Slicing method"
@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  spaced: { gap: spacing.xs },
   inset: { paddingHorizontal: spacing.xxs },
   flexible: { flex: 1 },
   action: { minWidth: 110 },

@@ -88,7 +88,7 @@ export function WaveformEditor(props: WaveformEditorProps) {
 
   if (isMissing || peaks.status === 'failed')
     return <MissingSampleView sample={sample} style={style} />;
-  const isZoomed = countFrames(viewport) < sample.frames - 1;
+  const isZoomed = countFrames(viewport) < sample.frames;
   return (
     <Card variant="inset" style={[styles.card, style]}>
       <GestureDetector gesture={gesture} touchAction="none">
@@ -208,7 +208,7 @@ const styles = StyleSheet.create({
     marginLeft: -sizes.touchTarget / 2,
   },
   footer: {
-    height: sizes.control,
+    height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

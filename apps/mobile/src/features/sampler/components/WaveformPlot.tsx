@@ -37,7 +37,7 @@ export function WaveformPlot({ peaks, scale, height, gainDb, overlay, color }: W
   const isPartSelected =
     selection.startFrame > trim.startFrame || selection.endFrame < trim.endFrame;
   const visibleMarkers = markers.filter(
-    ({ frame }) => frame >= scale.startFrame && frame <= scale.endFrame,
+    ({ frame }) => frame >= scale.startFrame && frame <= Math.ceil(scale.endFrame),
   );
   const fadeStartX = getX(selection.endFrame - crossfadeFrames);
   const fadeEndX = getX(selection.endFrame);

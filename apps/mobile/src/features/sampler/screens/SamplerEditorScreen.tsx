@@ -19,7 +19,7 @@ export default function SamplerEditorScreen() {
     return (
       <ScreenLayout
         isNested
-        header={<SamplerHeader trackId={trackId} instrument={instrument} subtitle="Sampler" />}
+        header={<SamplerHeader trackId={trackId} instrument={instrument} subtitle="No samples" />}
       >
         <EmptySampler trackId={trackId} color={color} />
       </ScreenLayout>

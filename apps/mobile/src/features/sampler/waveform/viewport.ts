@@ -41,10 +41,9 @@ export function zoomViewport(
   anchor: { frame: number; fraction: number },
   frameCount: number,
 ): FrameRange {
-  const visibleFrames = Math.min(
-    Math.max(countFrames(viewport) / factor, MIN_VISIBLE_FRAMES),
-    frameCount,
-  );
+  const zoomedFrames = Math.max(countFrames(viewport) / factor, MIN_VISIBLE_FRAMES);
+  // A fraction of a frame short of the whole sample is the whole sample.
+  const visibleFrames = zoomedFrames > frameCount - 1 ? frameCount : zoomedFrames;
   const startFrame = anchor.frame - anchor.fraction * visibleFrames;
   return scrollViewport({ startFrame: 0, endFrame: visibleFrames }, startFrame, frameCount);
 }
