@@ -10,15 +10,15 @@ namespace {
 
 constexpr double kMinHopSeconds = 0.004;
 
-// Wide bands in a short window find the noise of an attack.
+// Wide bands in a short window find the noise of an attack. Above them, cymbals rattle.
 const BandRiseSettings kAttackSettings{.windowHops = 2,
                                        .lowestHz = 0,
-                                       .highestHz = 20000,
-                                       .bandRatio = 3,
+                                       .highestHz = 13000,
+                                       .bandRatio = 1.5,
                                        .referenceHops = 4,
                                        .isReferencePeak = true,
-                                       .marginDb = 2,
-                                       .noiseMarginDb = 2,
+                                       .marginDb = 1.2f,
+                                       .noiseMarginDb = 3,
                                        .maskDb = -50};
 constexpr float kAttackNoveltyPerDb = 1.4f;
 
@@ -49,11 +49,9 @@ constexpr float kBassNoveltyPerDb = 0.5f;
 // Cymbals and narrow bands fluctuate, so only a rise well above those around it counts.
 constexpr std::ptrdiff_t kBackgroundRadiusHops = 30;
 constexpr double kBackgroundQuantile = 0.7;
-constexpr float kAttackBackgroundFactor = 2;
-constexpr float kBodyBackgroundFactor = 2.5f;
+constexpr float kBackgroundFactor = 2.5f;
 
-void addNovelty(const std::vector<float>& risesDb, float backgroundFactor, float noveltyPerDb,
-                OnsetCurve& curve) {
+void addNovelty(const std::vector<float>& risesDb, float noveltyPerDb, OnsetCurve& curve) {
   std::vector<float> neighbors;
   for (std::ptrdiff_t index = 0; index < std::ssize(risesDb); index++) {
     neighbors.assign(
@@ -64,7 +62,7 @@ void addNovelty(const std::vector<float>& risesDb, float backgroundFactor, float
         static_cast<std::ptrdiff_t>(kBackgroundQuantile * static_cast<double>(neighbors.size()));
     std::nth_element(neighbors.begin(), background, neighbors.end());
     curve.points[index].novelty +=
-        noveltyPerDb * std::max(risesDb[index] - backgroundFactor * *background, 0.0f);
+        noveltyPerDb * std::max(risesDb[index] - kBackgroundFactor * *background, 0.0f);
   }
 }
 
@@ -103,8 +101,8 @@ OnsetCurve computeOnsetCurve(AudioReader& reader) {
   };
   reader.readFrames(0, reader.getFrameCount(), analyzeSegment);
   analyzeSegment({reader.getFrameCount(), silence, silence});
-  addNovelty(attackRisesDb, kAttackBackgroundFactor, kAttackNoveltyPerDb, curve);
-  addNovelty(bodyRisesDb, kBodyBackgroundFactor, kBodyNoveltyPerDb, curve);
+  addNovelty(attackRisesDb, kAttackNoveltyPerDb, curve);
+  addNovelty(bodyRisesDb, kBodyNoveltyPerDb, curve);
   return curve;
 }
 

@@ -4,6 +4,7 @@ import {
   createZone,
   findInstrument,
   getById,
+  isDefaultName,
   LIMITS,
   MIDDLE_C_NOTE,
   type IdGenerator,
@@ -23,8 +24,6 @@ import { clearSlicedSample, createDisabledLoop } from './zones';
 export const FIRST_KIT_NOTE = 48;
 export const ZONE_COUNT_LIMIT = LIMITS.maxNote + 1;
 export const ZONE_LIMIT_HINT = `A sampler holds up to ${ZONE_COUNT_LIMIT} samples.`;
-
-const DEFAULT_NAME_PATTERN = /^(Track|Synth|Sampler|Instrument)( \d+)?$/;
 
 /** A sample whose file is in the project, with what its source said about playing it. */
 export interface SampleSource {
@@ -110,7 +109,7 @@ function applyAutomaticName(
     { item: sampler, siblings: project.instruments },
   ];
   for (const { item, siblings } of targets) {
-    if (!DEFAULT_NAME_PATTERN.test(item.name) && item.name !== replacedName) continue;
+    if (!isDefaultName(item.name) && item.name !== replacedName) continue;
     const otherItems = siblings.filter(({ id }) => id !== item.id);
     item.name = createUniqueName(name.slice(0, LIMITS.nameLength), otherItems);
   }

@@ -19,12 +19,17 @@ const DELAY_STEPS_PER_ROW = 256;
 /** A hit this close to a row, in rows, lands on it. */
 const SNAP_ROWS = 1 / 32;
 const WHOLE_BEAT_TOLERANCE = 0.02;
+const MAX_ODD_METER_BEATS = 7;
 
-/** A whole number of beats when the loop already fits the tempo; otherwise a power of two. */
+/** The loop's own length when it already fills bars at bpm; otherwise a power of two. */
 export function estimateLoopBeats(seconds: number, bpm: number): number {
   const beats = Math.max(1, (seconds * bpm) / 60);
-  const isWhole = Math.abs(beats - Math.round(beats)) <= WHOLE_BEAT_TOLERANCE;
-  return isWhole ? Math.round(beats) : 2 ** Math.round(Math.log2(beats));
+  const wholeBeats = Math.round(beats);
+  const fillsBars =
+    wholeBeats <= MAX_ODD_METER_BEATS || wholeBeats % 3 === 0 || wholeBeats % 4 === 0;
+  return fillsBars && Math.abs(beats - wholeBeats) <= WHOLE_BEAT_TOLERANCE
+    ? wholeBeats
+    : 2 ** Math.round(Math.log2(beats));
 }
 
 interface SlicePlacement {

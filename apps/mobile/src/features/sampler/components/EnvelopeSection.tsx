@@ -1,17 +1,10 @@
 import { useState } from 'react';
 
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
+import { ParameterEnvelopeCard } from '@/features/parameters/components/ParameterEnvelopeCard';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
-import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { denormalizeParameterValue, getInstrumentParameterPath } from '@polyrow/project';
-import {
-  EnvelopeGraph,
-  GraphCard,
-  SegmentedControl,
-  type EnvelopeShape,
-  type EnvelopeStage,
-} from '@polyrow/ui';
+import { getInstrumentParameterPath } from '@polyrow/project';
+import { SegmentedControl } from '@polyrow/ui';
 
 import type { SamplerView } from '../sampler-view';
 
@@ -19,12 +12,7 @@ const ENVELOPE_OPTIONS = [
   { value: 'amp', label: 'Amp envelope' },
   { value: 'mod', label: 'Mod envelope' },
 ] as const;
-const STAGES = [
-  { stage: 'attack', label: 'Attack' },
-  { stage: 'decay', label: 'Decay' },
-  { stage: 'sustain', label: 'Sustain' },
-  { stage: 'release', label: 'Release' },
-] as const;
+const STAGE_LABELS = ['Attack', 'Decay', 'Sustain', 'Release'];
 
 interface EnvelopeSectionProps {
   view: SamplerView;
@@ -32,35 +20,6 @@ interface EnvelopeSectionProps {
 
 export function EnvelopeSection({ view: { trackId, color } }: EnvelopeSectionProps) {
   const [envelope, setEnvelope] = useState<'amp' | 'mod'>('amp');
-  const { gestureProps, getGestureId } = useProjectEditor();
-  const getPath = (stageLabel: string) => getInstrumentParameterPath(envelope + stageLabel);
-  const controls = {
-    attack: useParameterControl(trackId, getPath('Attack')),
-    decay: useParameterControl(trackId, getPath('Decay')),
-    sustain: useParameterControl(trackId, getPath('Sustain')),
-    release: useParameterControl(trackId, getPath('Release')),
-  };
-
-  function mapStages<Value>(
-    getValue: (stage: EnvelopeStage) => Value,
-  ): Record<EnvelopeStage, Value> {
-    return {
-      attack: getValue('attack'),
-      decay: getValue('decay'),
-      sustain: getValue('sustain'),
-      release: getValue('release'),
-    };
-  }
-
-  function changeShape(changes: Partial<EnvelopeShape>) {
-    for (const { stage } of STAGES) {
-      const control = controls[stage];
-      const position = changes[stage];
-      if (control === null || position === undefined) continue;
-      control.setValue(denormalizeParameterValue(control.definition, position), getGestureId());
-    }
-  }
-
   return (
     <>
       <SegmentedControl
@@ -69,22 +28,18 @@ export function EnvelopeSection({ view: { trackId, color } }: EnvelopeSectionPro
         value={envelope}
         onChange={setEnvelope}
       />
-      <GraphCard>
-        <EnvelopeGraph
-          {...gestureProps}
-          label={envelope === 'amp' ? 'Amp envelope' : 'Mod envelope'}
-          color={color}
-          value={mapStages((stage) => controls[stage]?.controlProps.value ?? 0)}
-          valueTexts={mapStages((stage) => controls[stage]?.controlProps.valueText ?? '')}
-          onChange={changeShape}
-        />
-      </GraphCard>
+      <ParameterEnvelopeCard
+        trackId={trackId}
+        idPrefix={envelope}
+        name={envelope === 'amp' ? 'Amp' : 'Mod'}
+        color={color}
+      />
       <KnobGrid>
-        {STAGES.map(({ label }) => (
+        {STAGE_LABELS.map((label) => (
           <ParameterKnob
             key={label}
             trackId={trackId}
-            path={getPath(label)}
+            path={getInstrumentParameterPath(envelope + label)}
             label={label}
             color={color}
           />

@@ -1,17 +1,14 @@
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
+import { ParameterFilterCard } from '@/features/parameters/components/ParameterFilterCard';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
-import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import {
-  clampValue,
-  computeFilterGainDb,
   FILTER_MODELS,
   getInstrumentParameterPath,
   setSamplerFilterModel,
   type SamplerFilterModel,
 } from '@polyrow/project';
-import { colors } from '@polyrow/theme';
-import { GraphCard, ResponseGraph, Select, type ResponsePoint } from '@polyrow/ui';
+import { Select } from '@polyrow/ui';
 
 import type { SamplerView } from '../sampler-view';
 
@@ -34,39 +31,15 @@ const MODEL_TEXTS: Record<
 };
 const MODEL_OPTIONS = FILTER_MODELS.map((model) => ({ value: model, ...MODEL_TEXTS[model] }));
 
-/** The heights of the graph's handle without resonance and with full resonance. */
-const HANDLE_RANGE_DB = { min: -3, max: 21 };
-const HANDLE_SPAN_DB = HANDLE_RANGE_DB.max - HANDLE_RANGE_DB.min;
-
 interface FilterPageProps {
   view: SamplerView;
 }
 
 export function FilterPage({ view }: FilterPageProps) {
   const { trackId, instrumentId, state, color } = view;
-  const { applyEdit, gestureProps, getGestureId } = useProjectEditor();
-  const cutoff = useParameterControl(trackId, getInstrumentParameterPath('cutoff'));
-  const resonance = useParameterControl(trackId, getInstrumentParameterPath('res'));
-  const morph = useParameterControl(trackId, getInstrumentParameterPath('morph'));
-  if (cutoff === null || resonance === null || morph === null) return null;
-
-  const { model } = state.filter;
+  const { applyEdit } = useProjectEditor();
+  const { model, morph } = state.filter;
   const { detail, morphLabel } = MODEL_TEXTS[model];
-  const filter = { model, cutoff: cutoff.value, res: resonance.value, morph: morph.value };
-  const handle = {
-    label: 'Filter',
-    valueText: cutoff.controlProps.valueText,
-    frequencyHz: filter.cutoff,
-    gainDb: HANDLE_RANGE_DB.min + filter.res * HANDLE_SPAN_DB,
-  };
-
-  function moveHandle(_index: number, { frequencyHz, gainDb }: ResponsePoint) {
-    cutoff?.setValue(frequencyHz, getGestureId());
-    resonance?.setValue(
-      clampValue((gainDb - HANDLE_RANGE_DB.min) / HANDLE_SPAN_DB, 0, 1),
-      getGestureId(),
-    );
-  }
 
   const renderKnob = (parameterId: string, label?: string) => (
     <ParameterKnob
@@ -88,17 +61,14 @@ export function FilterPage({ view }: FilterPageProps) {
           )
         }
       />
-      <GraphCard title="Response" detail={detail}>
-        <ResponseGraph
-          {...gestureProps}
-          variant="filter"
-          height={112}
-          color={model === 'off' ? colors.foregroundSubtle : color}
-          getGainDb={(hz) => computeFilterGainDb(filter, hz)}
-          handles={model === 'off' ? [] : [handle]}
-          onHandleChange={moveHandle}
-        />
-      </GraphCard>
+      <ParameterFilterCard
+        trackId={trackId}
+        model={model}
+        morph={morph}
+        resonanceId="res"
+        detail={detail}
+        color={color}
+      />
       {model !== 'off' && (
         <KnobGrid columnCount={morphLabel ? 3 : 2}>
           {renderKnob('cutoff')}

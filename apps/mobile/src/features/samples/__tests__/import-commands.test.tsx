@@ -27,7 +27,10 @@ async function openProject() {
     listZones() {
       const instrument = selectCurrentInstrument(app.getState());
       const zones = instrument?.type === 'sampler' ? instrument.state.zones : [];
-      return zones.map(({ note, sampleId }) => [note, getById(getProject().samples, sampleId).name]);
+      return zones.map(({ note, sampleId }) => [
+        note,
+        getById(getProject().samples, sampleId).name,
+      ]);
     },
   };
 }
@@ -35,7 +38,12 @@ async function openProject() {
 async function loadKit() {
   const app = await openProject();
   app.filePicker.queueSelection(
-    [createWavFile('Tom 10.wav'), createOtherFile('notes.txt'), { name: 'tom 2.aif', bytes: buildAiff() }, createWavFile('Kick.wav')],
+    [
+      createWavFile('Tom 10.wav'),
+      createOtherFile('notes.txt'),
+      { name: 'tom 2.aif', bytes: buildAiff() },
+      createWavFile('Kick.wav'),
+    ],
     'Studio kit',
   );
   await app.dispatch(loadDirectoryIntoTrack(app.trackId));
@@ -44,12 +52,20 @@ async function loadKit() {
 
 describe('a directory', () => {
   test('lands on consecutive notes in natural order', async () => {
-    expect((await loadKit()).listZones()).toEqual([[48, 'Kick'], [49, 'tom 2'], [50, 'Tom 10']]);
+    expect((await loadKit()).listZones()).toEqual([
+      [48, 'Kick'],
+      [49, 'tom 2'],
+      [50, 'Tom 10'],
+    ]);
   });
 
   test('has its bad files counted', async () => {
     expect((await loadKit()).notices).toEqual([
-      { tone: 'warning', title: 'Loaded 3 samples', detail: 'Skipped 1 file that could not be read.' },
+      {
+        tone: 'warning',
+        title: 'Loaded 3 samples',
+        detail: 'Skipped 1 file that could not be read.',
+      },
     ]);
   });
 
@@ -67,7 +83,9 @@ describe('a directory', () => {
 
 test('a compressed file goes through the system decoder', async () => {
   const app = await openProject();
-  app.extractAudio.mockImplementation(async () => (await storeTemporaryFile(app.fileStorage, 'decoded.wav', buildWav())).path);
+  app.extractAudio.mockImplementation(
+    async () => (await storeTemporaryFile(app.fileStorage, 'decoded.wav', buildWav())).path,
+  );
   app.filePicker.queueSelection([createOtherFile('Voice.m4a')]);
   await app.dispatch(loadFilesIntoTrack(app.trackId));
   expect(app.listZones()).toEqual([[60, 'Voice']]);
@@ -77,7 +95,9 @@ test('a corrupt file is reported and leaves no sample', async () => {
   const app = await openProject();
   app.filePicker.queueSelection([{ name: 'Broken.wav', bytes: buildWav().subarray(0, 24) }]);
   await app.dispatch(loadFilesIntoTrack(app.trackId));
-  expect(app.notices).toEqual([{ tone: 'error', title: 'Could not read audio', detail: 'Broken.wav' }]);
+  expect(app.notices).toEqual([
+    { tone: 'error', title: 'Could not read audio', detail: 'Broken.wav' },
+  ]);
   expect(await app.listSampleFiles()).toEqual([]);
 });
 
@@ -99,7 +119,9 @@ test('a file longer than 10 minutes loads with a warning', async () => {
 
 test('files past the limit of a sampler are not kept', async () => {
   const app = await openProject();
-  app.filePicker.queueSelection(Array.from({ length: 130 }, (_, index) => createWavFile(`${index}.wav`)));
+  app.filePicker.queueSelection(
+    Array.from({ length: 130 }, (_, index) => createWavFile(`${index}.wav`)),
+  );
   await app.dispatch(loadFilesIntoTrack(app.trackId));
   expect(app.notices).toMatchObject([{ detail: 'A sampler holds up to 128 samples.' }]);
   expect(await app.listSampleFiles()).toHaveLength(128);
