@@ -17,7 +17,7 @@ class OctaveCopies {
   static constexpr double kBandwidth = 0.476;
   static constexpr double kMaximumLevelSpeed = 1.25;
 
-  // Takes about 30 ms per million frames and channel.
+  // Takes about 60 ms per million frames and channel.
   explicit OctaveCopies(const SampleTimeline& timeline);
 
   const SampleTimeline& getTimeline() const { return timeline_; }
@@ -38,7 +38,7 @@ class OctaveCopies {
   // From settledFrame_ on, no copy holds a trace of the intro.
   double settledFrame_;
   double endFrame_;
-  const float* kernel_;  // Four weights per phase.
+  const int16_t* kernel_;  // Four weights per phase.
   std::array<std::array<Copy, kLevelCount>, 2> copies_;
 };
 
