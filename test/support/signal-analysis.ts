@@ -118,7 +118,10 @@ export function findSpectralPeak(
   }
   const [below, centre, above] = [getDb(peakBin - 1), getDb(peakBin), getDb(peakBin + 1)];
   const isLocalMaximum = centre > below && centre > above;
-  const offset = isLocalMaximum ? (0.5 * (below - above)) / (below - 2 * centre + above) : 0;
+  // A parabola through a bin that removeTones cleared would overshoot.
+  const hasNeighbours = amplitudes[peakBin - 1] !== 0 && amplitudes[peakBin + 1] !== 0;
+  const offset =
+    isLocalMaximum && hasNeighbours ? (0.5 * (below - above)) / (below - 2 * centre + above) : 0;
   return { hz: (peakBin + offset) * binHz, levelDb: centre - 0.25 * (below - above) * offset };
 }
 

@@ -58,7 +58,8 @@ inline Int4 multiplyAndAddPairs(Short8 first, Short8 second) {
   return __builtin_ia32_pmaddwd128(first, second);
 #else
   using Int8 = int32_t __attribute__((vector_size(32)));
-  const Int8 products = __builtin_convertvector(first, Int8) * __builtin_convertvector(second, Int8);
+  const Int8 products =
+      __builtin_convertvector(first, Int8) * __builtin_convertvector(second, Int8);
   return __builtin_shufflevector(products, products, 0, 2, 4, 6) +
          __builtin_shufflevector(products, products, 1, 3, 5, 7);
 #endif

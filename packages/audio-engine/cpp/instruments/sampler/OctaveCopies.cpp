@@ -116,8 +116,10 @@ void interpolateBlock(const int16_t* frames, const int16_t* kernel, uint32_t pos
   // Returns two partial sums each for the output frames at first and at the position after it.
   const auto multiplyTaps = [=](uint32_t first) {
     const uint32_t second = first + step;
-    const Short8 taps = loadTapPair(frames + (first >> kFractionBits), frames + (second >> kFractionBits));
-    const Short8 weights = loadTapPair(kernel + kTapCount * getPhase(first), kernel + kTapCount * getPhase(second));
+    const Short8 taps =
+        loadTapPair(frames + (first >> kFractionBits), frames + (second >> kFractionBits));
+    const Short8 weights =
+        loadTapPair(kernel + kTapCount * getPhase(first), kernel + kTapCount * getPhase(second));
     return convertToFloat(multiplyAndAddPairs(taps, weights));
   };
 #pragma GCC unroll 4
@@ -141,8 +143,7 @@ OctaveCopies::OctaveCopies(const SampleTimeline& timeline)
   kernel_ = kKernel.data();
 
   // The margins let the filters settle, and let a block that starts before endFrame_ run on.
-  const int frameCount =
-      static_cast<int>(endFrame_) + 2 * kSpreadFrames + kMaximumBlockSpan;
+  const int frameCount = static_cast<int>(endFrame_) + 2 * kSpreadFrames + kMaximumBlockSpan;
   for (int channel = 0; channel < timeline.getChannelCount(); ++channel) {
     std::vector<float> frames(frameCount);
     timeline.readFrames(channel, -kSpreadFrames, frameCount, frames.data());
