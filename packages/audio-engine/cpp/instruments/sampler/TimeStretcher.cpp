@@ -95,7 +95,7 @@ void TimeStretcher::spliceToPlayhead(const SampleTimeline& timeline, double temp
 
 void TimeStretcher::startGrain(double position, int fadeBlockCount) {
   const float fadeStep = 1.f / static_cast<float>(fadeBlockCount);
-  std::ranges::rotate(grains_, grains_.end() - 1);
+  std::rotate(grains_.begin(), grains_.end() - 1, grains_.end());
   for (Grain& grain : grains_) grain.gainStep = -grain.gain * fadeStep;
   grains_.front().gain = 0;
   grains_.front().gainStep = fadeStep;
