@@ -184,6 +184,24 @@ test('1 and 4 threads write identical bytes', () => {
   });
 });
 
+test('a mix of tracks without effects is the same on 1 and 2 threads', async () => {
+  const busyProject = buildBusyProject();
+  const tracks = busyProject.tracks.map((track, index) => ({
+    ...track,
+    fx: [],
+    sendA: index === 1 ? 0.5 : 0,
+    sendB: 0,
+  }));
+  const project = { ...busyProject, tracks };
+
+  const { left } = await renderProject(project, { threadCount: 1 });
+
+  expect(measurePeak(left)).toBeGreaterThan(0.1);
+  expect(findFirstDifference((await renderProject(project, { threadCount: 2 })).left, left)).toBe(
+    -1,
+  );
+});
+
 describe('the job', () => {
   const tracks = [{ instrument: buildConstantSampler(1), steps: [buildStep(0)], volumeDb: 6 }];
   const project = buildProject({ tracks });

@@ -86,6 +86,19 @@ describe('under a 50 Hz sine', () => {
     expect(measurePeak(subtractSignals(edited, unedited))).toBeGreaterThan(0.01);
     expect(measureLargestStep(edited)).toBeLessThan(2.5 * LARGEST_SINE_STEP);
   });
+
+  test("adding and removing a project's only effect does not click", async () => {
+    const tracks = [0, 1].map(() => ({ instrument: buildSineSampler(50), steps: [buildStep(0)] }));
+    const edits: Edit[] = [
+      (project) => void getTrack(project).fx.push(buildEffect('limiter', { ceiling: -12 })),
+      (project) => void getTrack(project).fx.pop(),
+    ];
+
+    const edited = await renderWithEdits(buildProject({ tracks }), edits, EDIT_FRAME);
+
+    expect(measurePeak(edited.subarray(1.5 * EDIT_FRAME, 2 * EDIT_FRAME))).toBeCloseTo(0.75, 1);
+    expect(measureLargestStep(edited)).toBeLessThan(3 * LARGEST_SINE_STEP);
+  });
 });
 
 test('edits to other steps and tracks never move or drop a note', async () => {

@@ -65,9 +65,24 @@ void submitVoices(const TrackNode& track, const BlockContext& context, VoiceMixe
   }
 }
 
+// True when nothing before the fader reads or changes the track's samples.
+bool canDeferVoices(const Graph& graph, const TrackNode& track, const RenderBlock& block) {
+  if (!block.allowsDeferral || graph.trackLatencyFrames > 0) return false;
+  const ChannelState& channel = *track.channel.state;
+  const TrackState& state = *track.state;
+  return track.isAudible && !track.isSidechainSource && block.probedKey != track.settings->key &&
+         channel.chain.isEmpty() && !channel.delay.isDelaying() && !state.voices.isIdle() &&
+         state.directVoices.isIdle() && state.directDelay.isIdle();
+}
+
 void collectVoices(const TrackNode& track, TrackBlock& output) {
   TrackState& state = *track.state;
   output.isIdle = state.voices.isIdle() && state.directVoices.isIdle();
+  if (output.isDeferred) {
+    output.signal.isSilent = false;
+    output.directSignal.isSilent = true;
+    return;
+  }
   const bool isFinite = state.voices.takeBlock(output.signal);
   const bool isDirectFinite = state.directVoices.takeBlock(output.directSignal);
   if (!isFinite || !isDirectFinite) silenceInstruments(track);
@@ -93,18 +108,32 @@ void mixBus(const Graph& graph, int busKey, int alignedLatencyFrames, Signal& de
   ChannelBlock& bus = block.buses[busKey];
   block.isIdle &= processEffects(channel, alignedLatencyFrames, block, bus.signal);
   if (block.probedKey == busKey) block.probe.copyFrom(bus.signal);
+  channel.state->fader.applyParameters();
   bus.peak = channel.state->fader.mixSignal(bus.signal, true, destination);
 }
 
-void mixTracks(const Graph& graph, Signal& destination, RenderBlock& block) {
+StereoPeak mixTrack(const TrackNode& track, TrackBlock& output, RenderBlock& block) {
+  Fader& fader = track.channel.state->fader;
+  VoiceBus& voices = track.state->voices;
+  Signal& masterInput = block.buses[kMasterKey].signal;
+  fader.applyParameters();
+  if (output.isDeferred && fader.hasSteadyGains()) {
+    const std::optional<StereoPeak> peak = fader.mixVoices(voices, masterInput);
+    if (!peak) silenceInstruments(track);
+    return peak.value_or(StereoPeak{});
+  }
+  if (output.isDeferred && !voices.takeBlock(output.signal)) silenceInstruments(track);
   const std::array returnInputs{&block.buses[0].signal, &block.buses[1].signal};
+  return fader.mixSignal(output.signal, track.isAudible, masterInput, returnInputs);
+}
+
+void mixTracks(const Graph& graph, RenderBlock& block) {
   for (size_t index = 0; index < graph.tracks.size(); ++index) {
     const TrackNode& track = graph.tracks[index];
     TrackBlock& output = block.tracks[index];
     applyControls(track.mixBindings, output.controlValues);
     if (block.probedKey == track.settings->key) block.probe.copyFrom(output.signal);
-    Fader& fader = track.channel.state->fader;
-    output.peak = fader.mixSignal(output.signal, track.isAudible, destination, returnInputs);
+    output.peak = mixTrack(track, output, block);
     block.isIdle &= output.isIdle;
     if (track.isRetired && output.signal.isSilent && !track.state->isFinished) {
       silenceInstruments(track);
@@ -154,6 +183,7 @@ void renderInstruments(const Graph& graph, TrackGroup group, const HeldControls&
   }
   voiceMixer.finishBlock();
   for (size_t index = group.firstIndex; index < graph.tracks.size(); index += group.stride) {
+    block.tracks[index].isDeferred = canDeferVoices(graph, graph.tracks[index], block);
     collectVoices(graph.tracks[index], block.tracks[index]);
   }
 }
@@ -176,7 +206,7 @@ void mixChannels(const Graph& graph, RenderBlock& block) {
   block.isIdle = true;
 
   Signal& masterInput = block.buses[kMasterKey].signal;
-  mixTracks(graph, masterInput, block);
+  mixTracks(graph, block);
   graph.dryDelay->delaySignal(masterInput, graph.returnLatencyFrames);
   for (int key = 0; key < kReturnCount; ++key) {
     mixBus(graph, key, graph.returnLatencyFrames, masterInput, block);

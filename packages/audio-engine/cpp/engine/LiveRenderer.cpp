@@ -53,6 +53,7 @@ void LiveRenderer::renderBlock() {
 
   RenderBlock& block = *block_;
   block.probedKey = probedKey_;
+  block.allowsDeferral = !capture_ || capture_->isFinished();
   transport_.advanceBlock(block.transport);
   renderAllStages(*graph_, heldControls_, voiceMixer_, block);
   isSounding_ = !block.isIdle;

@@ -14,6 +14,7 @@ struct ChannelBlock {
 
 struct TrackBlock : ChannelBlock {
   bool isIdle = true;
+  bool isDeferred = false;  // signal's samples are still in the track's VoiceBus.
   ControlValues controlValues;
   Signal directSignal;  // Bypasses the track's effects.
   Signal sidechain;     // The instruments' output, if an effect listens to it.
@@ -34,6 +35,9 @@ struct RenderBlock {
   std::vector<TrackBlock> tracks;
   std::array<ChannelBlock, kBusCount> buses;
   Signal output;
+  // Lets a track without effects go from its voices straight into the mix. It requires that one
+  // thread runs all stages, and that nothing reads the tracks' signals afterwards.
+  bool allowsDeferral = false;
   int probedKey = kNoKey;  // The channel to copy to probe, after its effects and before its fader.
   Signal probe;
   bool isIdle = true;  // No voice sounds and no effect holds sound.

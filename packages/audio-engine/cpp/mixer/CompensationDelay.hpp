@@ -11,10 +11,15 @@ class CompensationDelay {
  public:
   // A change of delayFrames is crossfaded. Delays beyond about 8,000 frames are clamped.
   void delaySignal(Signal& signal, int delayFrames) {
-    if (!signal.isSilent || hadInput_ || !isIdle()) processSignal(signal, delayFrames);
+    if (delayFrames == 0 && !isDelaying()) {
+      hadInput_ = !signal.isSilent;
+    } else if (!signal.isSilent || hadInput_ || !isIdle()) {
+      processSignal(signal, delayFrames);
+    }
   }
 
   bool isIdle() const { return pendingFrames_ <= 0; }
+  bool isDelaying() const { return !isIdle() || delayFrames_ > 0 || fadeBlocksLeft_ > 0; }
   void resetState();
 
  private:

@@ -34,6 +34,7 @@ class EffectChain {
     isIdle_ = isIdle;
   }
 
+  bool isEmpty() const { return running_.getCount() == 0 && target_.getCount() == 0; }
   bool isIdle() const { return isIdle_; }
   void resetState();
 

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <array>
 
 #include "dsp/Block.hpp"
@@ -40,6 +41,10 @@ struct StereoPeak {
   float left = 0;
   float right = 0;
 };
+
+inline float findLargestLane(Float4 value) {
+  return std::max({value[0], value[1], value[2], value[3]});
+}
 
 // Tells silence and non-finite values apart in one pass: the sum is not finite if any value is not.
 inline float sumMagnitudes(const StereoBlock& block) {

@@ -27,6 +27,7 @@ class Capture {
   // A bar-aligned capture goes on to the next bar line.
   void requestStop() { isStopRequested_ = true; }
   void finishNow() { isFinished_ = true; }
+  bool isFinished() const { return isFinished_; }
 
  private:
   // About 20 seconds, which outlasts any stall of the disk.

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <cstdint>
 #include <memory>
 #include <vector>
@@ -14,6 +15,8 @@ namespace polyrow {
 inline RenderBlock createJobBlock(const RenderJob& job, const Graph& graph) {
   RenderBlock block(graph);
   if (job.isPreFader) block.probedKey = job.files.front().channelKey;
+  const auto isBus = [](const RenderFile& file) { return file.channelKey < kBusCount; };
+  block.allowsDeferral = job.threadCount == 1 && std::ranges::all_of(job.files, isBus);
   return block;
 }
 
