@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { settingsChanged } from '@/features/settings/settings-slice';
 import { TRACK_LIMIT_HINT } from '@polyrow/project';
@@ -149,6 +151,18 @@ describe('keypad', () => {
     activateElement('E-4');
     expect(screen.getByLabelText('track0 row 5: E-4')).toBeOnTheScreen();
   });
+});
+
+test('a long press and drag selects a block across tracks', async () => {
+  await renderTracks([], []);
+  act(() =>
+    fireGestureHandler(getByGestureTestId('grid-long-press'), [
+      { state: State.ACTIVE, x: 20, y: 2 * 24 },
+      { state: State.ACTIVE, x: 230, y: 6 * 24 },
+    ]),
+  );
+  expect(screen.getByText('5 rows')).toBeOnTheScreen();
+  expect(screen.getByText('2 tracks')).toBeOnTheScreen();
 });
 
 test('a 17th track shows a hint', async () => {

@@ -9,7 +9,13 @@ import {
   createTrackerProject,
   openTrackerSession,
 } from '../../../../../../test/support/tracker-session';
-import { clearSelection, copySelection, pasteClipboard } from '../commands/block-commands';
+import {
+  clearSelection,
+  copySelection,
+  fillSelection,
+  openFillSheet,
+  pasteClipboard,
+} from '../commands/block-commands';
 import { extendSelection, moveCursorByTracks, moveCursorToRow } from '../commands/cursor-commands';
 import {
   clearCursorField,
@@ -19,6 +25,7 @@ import {
   moveToFreeCommandSlot,
 } from '../commands/field-commands';
 import { pressNote, releaseNote } from '../commands/note-input';
+import { startSelection } from '../commands/pointer-commands';
 import { selectCursorRow, selectEntryOptions } from '../selectors';
 import { entryOptionsChanged } from '../tracker-slice';
 
@@ -148,6 +155,16 @@ test('a paste that is wider than the remaining tracks says so', () => {
   dispatch(moveCursorToRow(0));
   dispatch(pasteClipboard('replace'));
   expect(notices).toContain('1 track did not fit past the last track.');
+});
+
+test('a fill stays inside a selection that was made on another track', () => {
+  const { dispatch, getSteps } = openSession({ tracks: [[], []] });
+  const rhythm = { kind: 'interval', intervalRows: 1, offsetRows: 0 } as const;
+  dispatch(startSelection({ trackIndex: 1, row: 4 }));
+  dispatch(openFillSheet());
+  dispatch(fillSelection({ rhythm, note: 60, velocity: 100, isLayered: false }));
+  expect(getSteps('track0')).toEqual([]);
+  expect(getSteps('track1')).toMatchObject([{ row: 4 }]);
 });
 
 describe('undo', () => {

@@ -1,6 +1,7 @@
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { selectProject, selectTracks } from '@/features/project/selectors';
+import { trackSelected } from '@/features/selection/selection-slice';
 import type { AppThunk, RootState } from '@/store/types';
 import {
   clearBlock,
@@ -30,7 +31,7 @@ import {
   selectHasSelection,
   selectSelectionBounds,
 } from '../selectors';
-import { blockCopied, selectionChanged } from '../tracker-slice';
+import { blockCopied, selectionChanged, sheetOpened } from '../tracker-slice';
 import { formatCount } from '../value-format';
 import { moveCursorByRows } from './cursor-commands';
 import { clearCursorField } from './field-commands';
@@ -183,6 +184,16 @@ export function humanizeSelection(target: HumanizeTarget): AppThunk<boolean> {
   return editBlock(`Humanize ${target}`, 'track', (project, range) =>
     humanizeBlock(project, range, target, createSeed()),
   );
+}
+
+/** Fill writes into the selected track, so that track must be one of the selection's. */
+export function openFillSheet(): AppThunk {
+  return (dispatch, getState) => {
+    const range = selectBlockRange(getState(), 'track');
+    if (!range.trackIds.includes(selectCursorAddress(getState()).trackId))
+      dispatch(trackSelected(getRangeOrigin(range).trackId));
+    dispatch(sheetOpened('fill'));
+  };
 }
 
 /** A note belongs to one instrument, so only the selected track's part of a selection is filled. */

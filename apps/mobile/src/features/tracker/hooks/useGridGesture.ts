@@ -41,7 +41,6 @@ export function useGridGesture(columns: ColumnLayout[], rowCount: number) {
   }
 
   const tap = Gesture.Tap()
-    .withTestId('grid-tap')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .onStart(({ x, y, pointerType }) => {

@@ -71,7 +71,7 @@ function createEditHandlers({ dispatch }: AppStore): ShortcutHandlers {
     humanizeVolume: () => dispatch(blocks.humanizeSelection('volume')),
     humanizeTiming: () => dispatch(blocks.humanizeSelection('timing')),
     reverse: () => dispatch(blocks.reverseSelection()),
-    openFill: () => dispatch(sheetOpened('fill')),
+    openFill: () => dispatch(blocks.openFillSheet()),
     openEditTools: () => dispatch(sheetOpened('tools')),
   };
 }

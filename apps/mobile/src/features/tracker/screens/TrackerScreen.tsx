@@ -9,6 +9,7 @@ import { IconButton, useLayoutClass } from '@polyrow/ui';
 
 import { TrackerGrid } from '../components/grid/TrackerGrid';
 import { DockedPanel } from '../components/panel/DockedPanel';
+import { FloatingSelectionBar } from '../components/panel/FloatingSelectionBar';
 import { KeypadPanel } from '../components/panel/KeypadPanel';
 import { ModeSwitch } from '../components/panel/ModeSwitch';
 import { TrackerSheets } from '../components/sheets/TrackerSheets';
@@ -39,7 +40,10 @@ export default function TrackerScreen() {
     if (isWide) {
       return (
         <>
-          <TrackerGrid isWide onOpenTrackSettings={openTrackSettings} />
+          <View style={styles.fill}>
+            <TrackerGrid isWide onOpenTrackSettings={openTrackSettings} />
+            <FloatingSelectionBar />
+          </View>
           <DockedPanel />
         </>
       );

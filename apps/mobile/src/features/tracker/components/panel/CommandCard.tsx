@@ -10,7 +10,7 @@ import {
 import { colors, spacing } from '@polyrow/theme';
 import { AppText, Card } from '@polyrow/ui';
 
-import { selectCommandContext, selectValueFormat } from '../../selectors';
+import { selectCommandContext, selectCursor, selectValueFormat } from '../../selectors';
 import { formatFieldValue } from '../../value-format';
 import { CommandActions } from './CommandActions';
 import { CommandSlider } from './CommandSlider';
@@ -23,10 +23,14 @@ interface CommandCardProps {
 export function CommandCard({ command, commandIndex }: CommandCardProps) {
   const context = useAppSelector(selectCommandContext);
   const valueFormat = useAppSelector(selectValueFormat);
+  const isAtCursor = useAppSelector((state) => {
+    const cursor = selectCursor(state);
+    return cursor.field === 'command' && cursor.commandIndex === commandIndex;
+  });
   const { name } = COMMAND_DEFINITIONS[command.code];
   const problem = findCommandProblem(command.code, context);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isAtCursor && styles.currentCard]}>
       <View style={styles.texts}>
         <AppText variant="label" isDense>
           {name}{' '}
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     backgroundColor: colors.surfaceMedium,
   },
+  currentCard: { borderColor: colors.foregroundSubtle },
   texts: { flex: 1, gap: spacing.xxs },
   slider: { flex: 0.9 },
 });

@@ -6,25 +6,19 @@ import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selectio
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { clampValue, formatListNumber } from '@polyrow/project';
 import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
-import { AppText, IconButton, LabelButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
+import { AppText, IconButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
 
 import {
   selectCurrentTrackIndex,
   selectCurrentTrackLength,
-  selectHasSelection,
   selectIsPanelCollapsed,
   selectPanelMode,
 } from '../../selectors';
-import {
-  macrosOpened,
-  panelToggled,
-  rollVisibilityChanged,
-  sheetOpened,
-} from '../../tracker-slice';
+import { macrosOpened, panelToggled, rollVisibilityChanged } from '../../tracker-slice';
 import { formatCount } from '../../value-format';
+import { EditToolsButton } from './EditToolsButton';
 import { EntryControls } from './EntryControls';
 import { NoteKeypad } from './NoteKeypad';
-import { SelectionToolbar } from './SelectionToolbar';
 import { StepInspector } from './StepInspector';
 
 const MODES = [
@@ -83,25 +77,13 @@ function DockHeader() {
 }
 
 function DockedKeys() {
-  const dispatch = useAppDispatch();
-  const hasSelection = useAppSelector(selectHasSelection);
   return (
     <View style={styles.keys}>
       <View style={styles.toolbar}>
-        {hasSelection ? (
-          <SelectionToolbar />
-        ) : (
-          <View style={styles.entryControls}>
-            <EntryControls />
-          </View>
-        )}
-        <LabelButton
-          icon="color-wand-outline"
-          label="Edit"
-          accessibilityLabel="Edit tools"
-          variant="secondary"
-          onPress={() => dispatch(sheetOpened('tools'))}
-        />
+        <View style={styles.entryControls}>
+          <EntryControls />
+        </View>
+        <EditToolsButton />
       </View>
       <NoteKeypad />
     </View>

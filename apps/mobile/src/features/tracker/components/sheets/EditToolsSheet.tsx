@@ -23,6 +23,7 @@ import {
   humanizeSelection,
   insertSelectedRows,
   interpolateSelection,
+  openFillSheet,
   pasteClipboard,
   reverseSelection,
 } from '../../commands/block-commands';
@@ -44,7 +45,7 @@ const TRACK_TOOLS: EditTool[] = [
   {
     label: 'Fill',
     icon: 'color-fill-outline',
-    command: (dispatch) => dispatch(sheetOpened('fill')),
+    command: openFillSheet(),
   },
   { label: 'Interpolate', icon: 'trending-up', command: interpolateSelection() },
   { label: 'Reverse', icon: 'swap-vertical', command: reverseSelection() },
