@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import WebCaptureScreen from '@/features/crate/screens/WebCaptureScreen';
+import MidiSettingsScreen from '@/features/midi/screens/MidiSettingsScreen';
 import EffectEditorScreen from '@/features/mixer/screens/EffectEditorScreen';
+import PluginBrowserScreen from '@/features/plugins/screens/PluginBrowserScreen';
 import RecorderScreen from '@/features/recorder/screens/RecorderScreen';
 import TrackSettingsScreen from '@/features/tracks/screens/TrackSettingsScreen';
 import { WorkspaceShell } from '@/features/workspace/components/WorkspaceShell';
@@ -23,7 +25,7 @@ export function WorkspaceNavigator() {
       layout={({ state, navigation, children }) => (
         <WorkspaceShell
           isPageOpen={state.index > 0}
-          onClosePages={() => navigation.navigate('Tabs', undefined, { pop: true })}
+          onShowPage={(name) => navigation.navigate(name, undefined, { pop: true })}
         >
           {children}
         </WorkspaceShell>
@@ -34,6 +36,8 @@ export function WorkspaceNavigator() {
       <Stack.Screen name="EffectEditor" component={EffectEditorScreen} />
       <Stack.Screen name="Recorder" component={RecorderScreen} />
       <Stack.Screen name="WebCapture" component={WebCaptureScreen} />
+      <Stack.Screen name="MidiSettings" component={MidiSettingsScreen} />
+      <Stack.Screen name="PluginBrowser" component={PluginBrowserScreen} />
     </Stack.Navigator>
   );
 }

@@ -18,6 +18,9 @@ export type WorkspaceRoutes = {
   /** With a trackId, the recording is also loaded into that track. */
   Recorder: { trackId: string } | undefined;
   WebCapture: undefined;
+  MidiSettings: undefined;
+  /** Inserts an effect into channel, or else an instrument into the selected track. */
+  PluginBrowser: { channel: ChannelRef } | undefined;
 };
 
 declare global {

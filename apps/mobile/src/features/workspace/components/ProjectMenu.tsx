@@ -19,10 +19,16 @@ interface ProjectMenuProps {
   openSheet: ProjectSheetName | null;
   onOpenSheetChange: (sheet: ProjectSheetName | null) => void;
   onSave: () => void;
+  onShowMidi: () => void;
 }
 
 /** The project's menu and the sheets that it leads to. */
-export function ProjectMenu({ openSheet, onOpenSheetChange, onSave }: ProjectMenuProps) {
+export function ProjectMenu({
+  openSheet,
+  onOpenSheetChange,
+  onSave,
+  onShowMidi,
+}: ProjectMenuProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { applyEdit } = useProjectEditor();
@@ -48,6 +54,7 @@ export function ProjectMenu({ openSheet, onOpenSheetChange, onSave }: ProjectMen
       icon: 'share-outline',
       onPress: () => void dispatch(shareOpenProject()),
     },
+    { label: 'MIDI', icon: 'git-network-outline', onPress: onShowMidi },
     { label: 'Save', icon: 'save-outline', onPress: onSave },
     { label: 'Rename', icon: 'pencil-outline', onPress: () => onOpenSheetChange('rename') },
     {

@@ -24,11 +24,11 @@ import { ProjectSubtitle, WideHeaderContent } from './WideHeaderContent';
 interface WorkspaceShellProps {
   /** True while a page, such as Track Settings, covers the selected tab. */
   isPageOpen: boolean;
-  onClosePages: () => void;
+  onShowPage: (name: 'Tabs' | 'MidiSettings') => void;
   children: ReactNode;
 }
 
-export function WorkspaceShell({ isPageOpen, onClosePages, children }: WorkspaceShellProps) {
+export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceShellProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const layoutClass = useLayoutClass();
@@ -38,7 +38,7 @@ export function WorkspaceShell({ isPageOpen, onClosePages, children }: Workspace
 
   function showTab(tab: WorkspaceTab) {
     dispatch(tabSelected(tab));
-    if (isPageOpen) onClosePages();
+    if (isPageOpen) onShowPage('Tabs');
   }
   useWorkspaceShortcuts(showTab, {
     save: requestSave,
@@ -73,18 +73,30 @@ export function WorkspaceShell({ isPageOpen, onClosePages, children }: Workspace
             selectedTab={selectedTab}
             onSelectTab={showTab}
             footer={
-              <NavigationItem
-                label="Export"
-                icon="share-outline"
-                onPress={() => setOpenSheet('export')}
-              />
+              <>
+                <NavigationItem
+                  label="MIDI"
+                  icon="git-network-outline"
+                  onPress={() => onShowPage('MidiSettings')}
+                />
+                <NavigationItem
+                  label="Export"
+                  icon="share-outline"
+                  onPress={() => setOpenSheet('export')}
+                />
+              </>
             }
           />
         )}
         <View style={styles.page}>{children}</View>
       </View>
       {isCompact && <ProjectTabBar selectedTab={selectedTab} onSelectTab={showTab} />}
-      <ProjectMenu openSheet={openSheet} onOpenSheetChange={setOpenSheet} onSave={requestSave} />
+      <ProjectMenu
+        openSheet={openSheet}
+        onOpenSheetChange={setOpenSheet}
+        onSave={requestSave}
+        onShowMidi={() => onShowPage('MidiSettings')}
+      />
       <PlaybackKeepAwake />
       {prompts}
     </View>
