@@ -156,7 +156,7 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
           {header}
           {waveform}
         </View>
-        {pageColumn}
+        <View style={styles.sidePages}>{pageColumn}</View>
       </View>
     );
   }
@@ -199,6 +199,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   waveform: { marginHorizontal: spacing.md },
   sideWaveform: { flex: 1, marginBottom: spacing.sm },
+  sidePages: { width: '50%', minWidth: 366 },
   tabs: { paddingHorizontal: spacing.md },
   page: {
     gap: spacing.xs + spacing.xxs,

@@ -5,7 +5,7 @@ import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { getZoneRange, LIMITS, listSliceRanges, setSlices } from '@polyrow/project';
-import { AppText, Card, LabelButton, SectionLabel } from '@polyrow/ui';
+import { AppText, Card, LabelButton, SectionLabel, useLayoutClass } from '@polyrow/ui';
 
 import { getLoopBeats, type SamplerView } from '../sampler-view';
 import { describeSliceKey } from '../waveform/waveform-overlay';
@@ -14,7 +14,7 @@ import { PadGrid } from './PadGrid';
 import { SlicesToPatternSheet } from './SlicesToPatternSheet';
 import { SlicingControls } from './SlicingControls';
 
-const MIN_PAD_WIDTH = 57;
+const MIN_PAD_WIDTHS = { compact: 57, short: 57, wide: 72 };
 
 interface SlicesPageProps {
   view: SamplerView;
@@ -26,6 +26,7 @@ interface SlicesPageProps {
 export function SlicesPage({ view, sliceIndex, onPadPressIn, onPadPressOut }: SlicesPageProps) {
   const { instrumentId, state, zone, sample, color } = view;
   const { applyEdit } = useProjectEditor();
+  const layoutClass = useLayoutClass();
   const bpm = useAppSelector((rootState) => selectProject(rootState).bpm);
   const [chosenLoopBeats, setChosenLoopBeats] = useState<number | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -63,7 +64,7 @@ export function SlicesPage({ view, sliceIndex, onPadPressIn, onPadPressOut }: Sl
         <>
           <PadGrid
             pads={pads}
-            minPadWidth={MIN_PAD_WIDTH}
+            minPadWidth={MIN_PAD_WIDTHS[layoutClass]}
             color={color}
             selectedIndex={sliceIndex}
             onPressIn={onPadPressIn}
