@@ -5,6 +5,10 @@
 
 #include "instruments/Instrument.hpp"
 #include "instruments/PolyphonicInstrument.hpp"
+#include "instruments/grain/GrainSynth.hpp"
+#include "instruments/pd/PhaseDistortionSynth.hpp"
+#include "instruments/poly2/PolySynth.hpp"
+#include "instruments/resonator/ResonatorSynth.hpp"
 #include "instruments/sampler/Sampler.hpp"
 #include "instruments/sub/SubSynth.hpp"
 
@@ -12,8 +16,8 @@ namespace polyrow {
 namespace {
 
 constexpr std::array kInstrumentTypes{
-    &kSamplerType,
-    &kSubSynthType,
+    &kSamplerType,  &kPolySynthType,      &kPhaseDistortionSynthType,
+    &kSubSynthType, &kResonatorSynthType, &kGrainSynthType,
 };
 
 const InstrumentType& getInstrumentType(std::string_view name) {

@@ -1,0 +1,43 @@
+import {
+  SYNTH_PARAMETERS,
+  type ParameterDefinition,
+  type ParameterValues,
+  type SynthEngine,
+} from '@polyrow/project';
+
+import { buildStep, buildSynth } from '../../support/engine-projects';
+import { SAMPLE_RATE } from '../../support/engine-rendering';
+import { renderInstrument } from '../../support/instrument-rendering';
+
+export interface SynthCase {
+  engine: SynthEngine;
+  parameters: readonly ParameterDefinition[];
+}
+
+export const SYNTH_CASES = Object.entries(SYNTH_PARAMETERS).map(
+  ([engine, parameters]) => ({ engine, parameters }) as SynthCase,
+);
+
+/** Turns off what detunes an engine's default sound on purpose. */
+const STEADY_PARAMS: Partial<Record<SynthEngine, ParameterValues>> = {
+  poly2: { detune: 0 },
+  pd: { detune: 0 },
+  sub: { detune: 0 },
+  grain: { detune: 0, spread: 0 },
+};
+
+export function buildSteadySynth(engine: SynthEngine, params: ParameterValues = {}) {
+  return buildSynth({ engine, params: { ...STEADY_PARAMS[engine], ...params } });
+}
+
+export function renderSynthNote(
+  engine: SynthEngine,
+  params: ParameterValues,
+  { note = 57, rows = 4, sampleRate = SAMPLE_RATE } = {},
+): Promise<Float32Array> {
+  return renderInstrument(buildSteadySynth(engine, params), {
+    steps: [buildStep(0, { notes: [note] })],
+    rows,
+    sampleRate,
+  });
+}
