@@ -1,16 +1,22 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { noticeRaised } from '@/features/notices/notice-actions';
+import { changeParameter } from '@/features/parameters/parameter-commands';
 import { editProject } from '@/features/project/edit-project';
 import { selectTracks } from '@/features/project/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 import {
   applySynthPreset,
   DEFAULT_VELOCITY,
+  getInstrumentParameterPath,
   setSynthEngine,
+  type ParameterValues,
   type Project,
   type SynthEngine,
   type SynthState,
 } from '@polyrow/project';
 
+import { getSynthValue } from './describe-parameter';
 import { selectCurrentSynth, selectCurrentTrackId } from './selectors';
 
 const AUDITION_MS = 450;
@@ -81,5 +87,20 @@ export function loadSynthPreset(
       ),
     );
     void dispatch(auditionSynth(preset.category === 'Bass' ? BASS_AUDITION_NOTE : AUDITION_NOTE));
+  };
+}
+
+/** Changes several parameters in one undo step. */
+export function changeSynthParameters(values: ParameterValues, gestureId = nanoid()): AppThunk {
+  return (dispatch, getState) => {
+    const synth = selectCurrentSynth(getState());
+    if (synth === null) return;
+    const trackId = selectCurrentTrackId(getState());
+    for (const [id, value] of Object.entries(values)) {
+      if (value === getSynthValue(synth.state, id)) continue;
+      dispatch(
+        changeParameter({ trackId, path: getInstrumentParameterPath(id) }, value, gestureId),
+      );
+    }
   };
 }

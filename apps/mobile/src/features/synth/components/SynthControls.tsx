@@ -6,12 +6,12 @@ import { ParameterEnvelopeCard } from '@/features/parameters/components/Paramete
 import { ParameterFilterCard } from '@/features/parameters/components/ParameterFilterCard';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
 import { ParameterSelect } from '@/features/parameters/components/ParameterSelect';
-import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
 import { useAppSelector } from '@/store/hooks';
 import { getInstrumentParameterPath, type VoiceFilter } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import { useLayoutClass } from '@polyrow/ui';
 
+import { useSynthControl } from '../hooks/useSynthControl';
 import { selectCurrentTrackColor, selectCurrentTrackId } from '../selectors';
 
 // The building blocks of an engine's pages. Each edits the selected track's synth.
@@ -52,12 +52,17 @@ export function SynthKnobs({ controls }: ControlListProps) {
   );
 }
 
-export function SynthChoices({ controls }: ControlListProps) {
+/** Goes in a ControlRow. */
+export function SynthSelect({ control }: { control: ControlReference }) {
   const trackId = useAppSelector(selectCurrentTrackId);
+  return <ParameterSelect {...resolveControl(control)} trackId={trackId} style={styles.fill} />;
+}
+
+export function SynthChoices({ controls }: ControlListProps) {
   return (
     <ControlRow>
-      {controls.map(resolveControl).map((control) => (
-        <ParameterSelect key={control.path} {...control} trackId={trackId} style={styles.fill} />
+      {controls.map((control) => (
+        <SynthSelect key={resolveControl(control).path} control={control} />
       ))}
     </ControlRow>
   );
@@ -108,7 +113,7 @@ interface SynthFilterGraphProps {
 export function SynthFilterGraph({ models }: SynthFilterGraphProps) {
   const trackId = useAppSelector(selectCurrentTrackId);
   const color = useAppSelector(selectCurrentTrackColor);
-  const filterType = useParameterControl(trackId, getInstrumentParameterPath('filterType'));
+  const filterType = useSynthControl('filterType');
   return (
     <ParameterFilterCard
       trackId={trackId}

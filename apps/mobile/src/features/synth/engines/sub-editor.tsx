@@ -1,9 +1,9 @@
 import { SUB_FILTER_MODELS } from '@polyrow/project';
 
+import { EnvelopePage, FilterPage } from '../components/SharedPages';
 import {
   ControlRow,
   SynthChoices,
-  SynthEnvelope,
   SynthEnvelopeGraph,
   SynthFilterGraph,
   SynthKnobs,
@@ -50,37 +50,6 @@ function OscillatorsPage() {
           'level',
         ]}
       />
-    </>
-  );
-}
-
-function FilterPage() {
-  return (
-    <>
-      <ControlRow>
-        <SynthFilterGraph models={SUB_FILTER_MODELS} />
-        <SynthEnvelopeGraph idPrefix="filter" name="Filter" />
-      </ControlRow>
-      <SynthChoices controls={['filterType']} />
-      <SynthKnobs
-        controls={[
-          'cutoff',
-          'resonance',
-          'drive',
-          'filterEnvAmount',
-          'keyTracking',
-          'velocityToCutoff',
-        ]}
-      />
-    </>
-  );
-}
-
-function EnvelopePage() {
-  return (
-    <>
-      <SynthEnvelope idPrefix="amp" name="Amp" />
-      <SynthEnvelope idPrefix="filter" name="Filter" />
     </>
   );
 }
