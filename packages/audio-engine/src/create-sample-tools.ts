@@ -1,7 +1,8 @@
-import { type AudioFileInfo, type SampleTools, ServiceError } from '@polyrow/contracts';
+import type { AudioFileInfo, SampleTools } from '@polyrow/contracts';
 import { LIMITS } from '@polyrow/project';
 
 import { convertNativeError } from './convert-native-error';
+import { runNativeOperation } from './run-native-operation';
 import type {
   NativeAudioFileInfo,
   SampleTools as NativeSampleTools,
@@ -24,28 +25,22 @@ export function createSampleTools(
   let conversionCount = 0;
 
   return {
-    async convertAudio(sourcePath, destinationPath, { onProgress, signal } = {}) {
-      if (signal?.aborted) throw new ServiceError('cancelled');
+    async convertAudio(sourcePath, destinationPath, options) {
       const conversionId = conversionCount++;
-      const cancelConversion = () => hybridObject.cancelConversion(conversionId);
-      // Queued progress calls can arrive after the promise has settled.
-      let isSettled = false;
-      signal?.addEventListener('abort', cancelConversion);
-      const { info, isTruncated, rootNote, loop, cueFrames } = await hybridObject
-        .convertAudio(
-          conversionId,
-          resolvePath(sourcePath),
-          resolvePath(destinationPath),
-          LIMITS.importSeconds,
-          (fraction) => {
-            if (!isSettled) onProgress?.(fraction);
-          },
-        )
-        .catch(throwServiceError)
-        .finally(() => {
-          isSettled = true;
-          signal?.removeEventListener('abort', cancelConversion);
-        });
+      const { info, isTruncated, rootNote, loop, cueFrames } = await runNativeOperation(
+        {
+          start: (reportProgress) =>
+            hybridObject.convertAudio(
+              conversionId,
+              resolvePath(sourcePath),
+              resolvePath(destinationPath),
+              LIMITS.importSeconds,
+              reportProgress,
+            ),
+          cancel: () => hybridObject.cancelConversion(conversionId),
+        },
+        options,
+      );
       return {
         ...convertInfo(info),
         isTruncated,
