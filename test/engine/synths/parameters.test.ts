@@ -12,7 +12,7 @@ import {
 import { buildStep, buildSynth } from '../../support/engine-projects';
 import { renderInstrument, renderTrack } from '../../support/instrument-rendering';
 import { measureDifferenceDb, measureMean, measurePeak } from '../../support/signal-analysis';
-import { SYNTH_CASES } from './synth-cases';
+import { SINGLE_MODEL_CASES, SYNTH_CASES } from './synth-cases';
 
 const LFO_SOURCES = [MATRIX_SOURCES.indexOf('LFO 1'), MATRIX_SOURCES.indexOf('LFO 2')];
 const EIGHT_SHORT_STAGES = {
@@ -55,7 +55,7 @@ const PHRASE = {
   ],
 };
 
-describe.each(SYNTH_CASES)('$engine', ({ engine, parameters }) => {
+describe.each(SINGLE_MODEL_CASES)('$engine', ({ engine, parameters }) => {
   test.each(parameters)('$id changes the sound', async (parameter) => {
     const renderAt = (position: number) => {
       const params = {
@@ -66,7 +66,9 @@ describe.each(SYNTH_CASES)('$engine', ({ engine, parameters }) => {
     };
     expect(measureDifferenceDb(await renderAt(0.1), await renderAt(0.7))).toBeGreaterThan(-45);
   });
+});
 
+describe.each(SYNTH_CASES)('$engine', ({ engine, parameters }) => {
   test('random parameters give finite, bounded output without DC', async () => {
     const paramsArbitrary = fc.record(
       Object.fromEntries(

@@ -18,6 +18,9 @@ export const SYNTH_CASES = Object.entries(SYNTH_PARAMETERS).map(
   ([engine, parameters]) => ({ engine, parameters }) as SynthCase,
 );
 
+/** The macro synth's pitch and controls differ by engineIndex, so it has its own tests of them. */
+export const SINGLE_MODEL_CASES = SYNTH_CASES.filter(({ engine }) => engine !== 'macro');
+
 /** Turns off what detunes an engine's default sound on purpose. */
 const STEADY_PARAMS: Partial<Record<SynthEngine, ParameterValues>> = {
   poly2: { detune: 0 },

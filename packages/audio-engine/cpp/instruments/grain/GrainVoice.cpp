@@ -15,22 +15,6 @@ constexpr float kSprayIntervalRange = 0.9f;
 // Reflects at both ends, so that spray keeps its range there. position is from -1 to 2.
 float foldPosition(float position) { return 1 - std::abs(1 - std::abs(position)); }
 
-Float4 readTable(const WavetableBanks::Table& table, Uint4 phases) {
-  using Float2 = float __attribute__((vector_size(8)));
-  const Uint4 indices = phases >> (32 - WavetableBanks::kSizeBits);
-  const auto loadPairs = [&table](uint32_t first, uint32_t second) {
-    return __builtin_shufflevector(loadVector<Float2>(&table[first]),
-                                   loadVector<Float2>(&table[second]), 0, 1, 2, 3);
-  };
-  const Float4 firstPairs = loadPairs(indices[0], indices[1]);
-  const Float4 lastPairs = loadPairs(indices[2], indices[3]);
-  const Float4 lower = __builtin_shufflevector(firstPairs, lastPairs, 0, 2, 4, 6);
-  const Float4 upper = __builtin_shufflevector(firstPairs, lastPairs, 1, 3, 5, 7);
-  const Float4 fractions =
-      convertToFloat((Int4)(phases << WavetableBanks::kSizeBits >> 1)) * 0x1p-31f;
-  return lower + fractions * (upper - lower);
-}
-
 }  // namespace
 
 void GrainVoice::startNote(const NoteEvent& event) {

@@ -64,7 +64,7 @@ void Waveguide::processBlock(const Resonance& resonance, MonoBlock& block) {
 
   // The treble loses the same amount per second at every pitch, as far as three taps allow.
   const float loopGain = computeExp(-resonance.decayPerFrame * period);
-  const float trebleLoss = std::min(0.25f, period * computeExp2(-7.5f - 5 * resonance.brightness));
+  const float trebleLoss = std::min(0.25f, period * computeExp2(-7 - 8 * resonance.brightness));
   const float outerTap = loopGain * trebleLoss;
   const float centreTap = loopGain - 2 * outerTap;
   const float integratorFeedback = 1 - radians / 2;

@@ -52,7 +52,7 @@ function computeStringRatio(structure: number, number: number): number {
 function computeStringPartial(shape: ResonatorShape, number: number): ResonatorPartial {
   const frequencyRatio = computeStringRatio(shape.structure, number);
   const periodFrames = SAMPLE_RATE / FUNDAMENTAL_HZ;
-  const trebleLoss = Math.min(0.25, periodFrames * 2 ** (-7.5 - 5 * shape.brightness));
+  const trebleLoss = Math.min(0.25, periodFrames * 2 ** (-7 - 8 * shape.brightness));
   const loopGain = 1 - 4 * trebleLoss * Math.sin((Math.PI * frequencyRatio) / periodFrames) ** 2;
   const nepersPerSecond =
     NEPERS_PER_60_DB / computeResonatorDecaySeconds(shape.damping) -

@@ -164,8 +164,8 @@ export const GRAIN_PRESETS: readonly SynthPreset[] = [
   }),
   definePreset('Rain on Wires', 'Texture', {
     bank: BANK.comb,
-    size: 18,
-    density: 38,
+    size: 24,
+    density: 42,
     spray: 1,
     spread: 1,
     detune: 30,

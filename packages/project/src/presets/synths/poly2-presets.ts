@@ -146,8 +146,8 @@ export const POLY2_PRESETS: readonly SynthPreset[] = [
     ...createEnvelope('amp', 0, 420, 0, 260),
     ...createRoutes(
       ['Random', 'Cutoff', 0.22],
-      ['Random', 'Pan', 0.6],
-      ['Random', 'Pulse width', 0.6],
+      ['Random', 'Pan', 0.4],
+      ['Random', 'Pulse width', 0.3],
     ),
     level: -4.5,
   }),
