@@ -6,6 +6,7 @@
 #include "instruments/Instrument.hpp"
 #include "instruments/PolyphonicInstrument.hpp"
 #include "instruments/grain/GrainSynth.hpp"
+#include "instruments/macro/MacroSynth.hpp"
 #include "instruments/pd/PhaseDistortionSynth.hpp"
 #include "instruments/poly2/PolySynth.hpp"
 #include "instruments/resonator/ResonatorSynth.hpp"
@@ -16,7 +17,7 @@ namespace polyrow {
 namespace {
 
 constexpr std::array kInstrumentTypes{
-    &kSamplerType,  &kPolySynthType,      &kPhaseDistortionSynthType,
+    &kSamplerType,  &kMacroSynthType,     &kPolySynthType,  &kPhaseDistortionSynthType,
     &kSubSynthType, &kResonatorSynthType, &kGrainSynthType,
 };
 

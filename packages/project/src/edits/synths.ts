@@ -7,6 +7,7 @@ import {
   type SynthInstrument,
   type SynthState,
 } from '../model';
+import { MACRO_CONTROL_IDS } from '../parameters';
 import { removeDanglingTargets } from './automation';
 import { cloneData } from './list-edits';
 
@@ -47,4 +48,12 @@ export function applySynthPreset(
 export function setSynthEngine(project: Project, instrumentId: string, engine: SynthEngine): void {
   if (getSynth(project, instrumentId).state.engine === engine) return;
   applySynthPreset(project, instrumentId, null, { engine, engineIndex: 0, params: {} });
+}
+
+/** The three controls return to the new engine's defaults; the envelope and the gate stay. */
+export function setMacroEngine(project: Project, instrumentId: string, engineIndex: number): void {
+  const { state } = getSynth(project, instrumentId);
+  if (state.engineIndex === engineIndex) return;
+  state.engineIndex = engineIndex;
+  for (const id of MACRO_CONTROL_IDS) delete state.params[id];
 }

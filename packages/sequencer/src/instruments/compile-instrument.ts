@@ -2,7 +2,6 @@ import type { CompiledInstrument } from '@polyrow/contracts';
 import {
   getInstrumentParameterValue,
   listInstrumentParameters,
-  SYNTH_PARAMETERS,
   type Instrument,
   type Project,
 } from '@polyrow/project';
@@ -27,7 +26,7 @@ export function compileInstrument(
       ...compileSamplerStructure(instrument.state, project.samples),
     };
   }
-  if (instrument.type === 'plugin' || !(instrument.state.engine in SYNTH_PARAMETERS)) return null;
+  if (instrument.type === 'plugin') return null;
   const { engine, engineIndex } = instrument.state;
   return {
     type: engine,
