@@ -8,7 +8,7 @@ import {
   type PresetState,
 } from '@polyrow/project';
 
-interface NamedPreset {
+export interface NamedPreset {
   name: string;
   state: PresetState<'fx'>;
 }

@@ -2,7 +2,7 @@ import { clampValue, LIMITS, type NotePosition } from '@polyrow/project';
 import type { Point, Size } from '@polyrow/ui';
 
 const ROW_WIDTH = 25;
-const LANE_HEIGHTS = { regular: 21, docked: 16, min: 14, max: 32, pad: 30, maxPad: 44 };
+const LANE_HEIGHTS = { regular: 21, narrow: 16, min: 14, max: 32, pad: 30, maxPad: 44 };
 /** Room after the track's end for its length label. */
 const END_MARGIN = 50;
 /** How far outside a note a finger may land and still take it. */
@@ -30,20 +30,20 @@ export interface RollGeometry extends NoteRange, Size {
 interface GeometryOptions {
   lengthRows: number;
   zoom: number;
-  isDocked: boolean;
+  hasNarrowLanes: boolean;
   viewport: Size;
   /** The notes that a kit needs lanes for. Null shows every note. */
   padRange: NoteRange | null;
 }
 
-function layOutLanes({ zoom, isDocked, viewport, padRange }: GeometryOptions) {
+function layOutLanes({ zoom, hasNarrowLanes, viewport, padRange }: GeometryOptions) {
   if (padRange === null) {
-    const height = (isDocked ? LANE_HEIGHTS.docked : LANE_HEIGHTS.regular) * Math.sqrt(zoom);
+    const height = (hasNarrowLanes ? LANE_HEIGHTS.narrow : LANE_HEIGHTS.regular) * Math.sqrt(zoom);
     const laneHeight = clampValue(Math.round(height), LANE_HEIGHTS.min, LANE_HEIGHTS.max);
     return { laneHeight, lowestNote: 0, highestNote: LIMITS.maxNote };
   }
   const padCount = padRange.highestNote - padRange.lowestNote + 1;
-  const minHeight = isDocked ? LANE_HEIGHTS.regular : LANE_HEIGHTS.pad;
+  const minHeight = hasNarrowLanes ? LANE_HEIGHTS.regular : LANE_HEIGHTS.pad;
   const laneHeight = clampValue(viewport.height / padCount, minHeight, LANE_HEIGHTS.maxPad);
   // A small kit gets empty lanes above it, so that the lanes fill the viewport.
   const laneCount = Math.max(padCount, Math.round(viewport.height / laneHeight));

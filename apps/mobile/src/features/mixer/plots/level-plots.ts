@@ -9,12 +9,13 @@ import {
 import { createAxis, createTimeAxis, traceFunction } from './plot';
 import type { EffectPlot, PlotInput } from './plot';
 
+const HEADROOM_DB = 9;
 const SAMPLE_AXIS = createAxis(-1, 1, [-0.5, 0, 0.5]);
 
 function plotLevelCurve(curve: LevelCurve, minDb: number, kneeDb: number, detail: string) {
   const tickValues = [0.75, 0.5, 0.25].map((fraction) => fraction * minDb);
-  const xAxis = createAxis(minDb, 0, tickValues, ' dB');
-  const yAxis = createAxis(minDb, -minDb / 10, [...tickValues, 0]);
+  const xAxis = createAxis(minDb, HEADROOM_DB, [...tickValues, 0], ' dB');
+  const yAxis = createAxis(minDb, HEADROOM_DB, [...tickValues, 0]);
   const kneeLine = [yAxis.min, yAxis.max].map((y) => ({ x: kneeDb, y }));
   return {
     title: 'Level in and out',
@@ -42,7 +43,7 @@ export function plotGate({ params, getValue, formatValue }: PlotInput): EffectPl
 export function plotLimiter({ params, getValue, formatValue }: PlotInput): EffectPlot {
   const kneeDb = getValue('ceiling') - getValue('gain');
   const detail = `Peaks stop at ${formatValue('ceiling')}`;
-  return plotLevelCurve(createLimiterCurve(params), -48, kneeDb, detail);
+  return plotLevelCurve(createLimiterCurve(params), -36, kneeDb, detail);
 }
 
 export function plotSaturation({ params, formatValue }: PlotInput): EffectPlot {

@@ -2,8 +2,8 @@ import { createAxis, createTimeAxis, formatSeconds, getPeriodSeconds, traceFunct
 import type { EffectPlot, PlotAxis, PlotInput } from './plot';
 
 const STEREO_AXIS: PlotAxis = {
-  min: -1.15,
-  max: 1.15,
+  min: -1.25,
+  max: 1.25,
   ticks: [
     { value: 1, label: 'L' },
     { value: 0, label: '' },

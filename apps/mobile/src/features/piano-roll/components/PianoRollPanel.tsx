@@ -40,7 +40,7 @@ function PortraitPanel({ modeSwitch }: Pick<PianoRollPanelProps, 'modeSwitch'>) 
   return (
     <View style={styles.panel}>
       <RollHeader actions={<ToolSwitch />} />
-      <RollEditor isDocked={false} />
+      <RollEditor hasNarrowLanes={false} />
       <View style={[styles.controls, styles.toolbar]}>
         {modeSwitch}
         <LengthStepper />
@@ -72,7 +72,7 @@ function WidePanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
       />
       {!isSingleRow && <View style={[styles.controls, styles.toolbar]}>{tools}</View>}
       <View style={styles.body}>
-        <RollEditor isDocked={isDocked} />
+        <RollEditor hasNarrowLanes />
         <View style={styles.sidebar}>
           <ZoomButtons />
           <SelectionButtons />
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   toolbar: {
     height: sizes.controlLarge,
+    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.surfaceLow,
     borderTopWidth: 1,

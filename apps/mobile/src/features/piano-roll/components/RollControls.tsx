@@ -112,5 +112,5 @@ export function ZoomButtons() {
 
 const styles = StyleSheet.create({
   toolSwitch: { width: 174 },
-  stepper: { minWidth: 118 },
+  stepper: { minWidth: 116 },
 });

@@ -52,7 +52,7 @@ function VelocityScale({ width, hasRange }: { width: number; hasRange: boolean }
 }
 
 /** The ruler, the keys, the notes and the velocity lane of the selected track. */
-export function RollEditor({ isDocked }: { isDocked: boolean }) {
+export function RollEditor({ hasNarrowLanes }: { hasNarrowLanes: boolean }) {
   const color = useAppSelector((state) => getTrackColor(selectCurrentTrack(state).colorIndex));
   const lengthRows = useAppSelector(selectCurrentTrackLength);
   const zoom = useAppSelector(selectRollZoom);
@@ -67,7 +67,7 @@ export function RollEditor({ isDocked }: { isDocked: boolean }) {
     width: Math.max(0, size.width - gutterWidth),
     height: Math.max(0, size.height - RULER_HEIGHT - velocityHeight),
   };
-  const geometry = createGeometry({ lengthRows, zoom, isDocked, viewport, padRange });
+  const geometry = createGeometry({ lengthRows, zoom, hasNarrowLanes, viewport, padRange });
   const { horizontal, vertical, drawnArea } = useRollViewport(geometry, viewport);
   const layerProps = { geometry, area: drawnArea, color };
 

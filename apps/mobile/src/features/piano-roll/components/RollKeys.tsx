@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useNoteInput } from '@/features/tracker/hooks/useNoteInput';
+import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
 import { selectCursorRow } from '@/features/tracker/selectors';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { formatNote } from '@polyrow/project';
@@ -12,6 +12,7 @@ import type { Rectangle, RollGeometry } from '../geometry';
 import { auditionNote, drawNote } from '../note-commands';
 import { selectPadNames, selectSelectedNotes } from '../selectors';
 
+const MIN_TWO_LINE_HEIGHT = 36;
 const KEY_ACTIONS = [
   { name: 'activate', label: 'Play' },
   { name: 'addNote', label: 'Add this note at the cursor' },
@@ -50,7 +51,12 @@ function PianoKeyFace({ note, litColor }: KeyFaceProps) {
   );
 }
 
-function PadFace({ note, litColor, name }: KeyFaceProps & { name: string | undefined }) {
+interface PadFaceProps extends KeyFaceProps {
+  name: string | undefined;
+  hasTwoLines: boolean;
+}
+
+function PadFace({ note, litColor, name, hasTwoLines }: PadFaceProps) {
   return (
     <View style={[styles.pad, name === undefined && styles.emptyPad]}>
       <AppText
@@ -58,6 +64,7 @@ function PadFace({ note, litColor, name }: KeyFaceProps & { name: string | undef
         tone={name === undefined ? 'subtle' : 'default'}
         color={litColor}
         isDense
+        numberOfLines={hasTwoLines ? 2 : 1}
       >
         {name ?? formatNote(note)}
       </AppText>
@@ -72,10 +79,9 @@ interface RollKeysProps {
   color: string;
 }
 
-/** The keys beside the lanes, or the names of a kit's samples. */
+/** The keys beside the lanes, or the names of a kit's samples. They sound but never write. */
 export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
   const { dispatch, getState } = useAppStore();
-  const { pressNote, releaseNote } = useNoteInput();
   const padNames = useAppSelector(selectPadNames);
   const heldNotes = useAppSelector((state) => state.tracker.heldNotes);
   const selectedNotes = useAppSelector(selectSelectedNotes);
@@ -90,8 +96,8 @@ export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
             key={note}
             aria-label={`${padNames?.get(note) ?? formatNote(note)} key`}
             hasPressScale={false}
-            onPressIn={() => pressNote(note)}
-            onPressOut={() => releaseNote(note)}
+            onPressIn={() => dispatch(pressNote({ note, status: null }))}
+            onPressOut={() => dispatch(releaseNote(note))}
             accessibilityActions={KEY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => {
               const position = { row: selectCursorRow(getState()), note };
@@ -102,7 +108,7 @@ export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
             style={[styles.key, { top: getLaneTop(geometry, note), height: geometry.laneHeight }]}
           >
             {padNames ? (
-              <PadFace {...faceProps} name={padNames.get(note)} />
+              <PadFace {...faceProps} name={padNames.get(note)} hasTwoLines={geometry.laneHeight >= MIN_TWO_LINE_HEIGHT} />
             ) : (
               <PianoKeyFace {...faceProps} />
             )}

@@ -45,6 +45,7 @@ export function useRollViewport(geometry: RollGeometry, viewport: Size) {
   const cursorRow = useAppSelector(selectCursorRow);
   const selectedNote = useAppSelector((state) => selectSelectedNotes(state)[0]?.note);
   const { rowWidth, laneHeight } = geometry;
+  const isMeasured = viewport.width > 0;
   const previousScale = useRef<Point>({ x: rowWidth, y: laneHeight });
   const getLaneCenter = (note: number) => getLaneTop(geometry, note) + laneHeight / 2;
 
@@ -77,11 +78,11 @@ export function useRollViewport(geometry: RollGeometry, viewport: Size) {
     };
     const isVisible = (note: RollNote) =>
       areRectanglesOverlapping(visibleArea, getNoteRectangle(geometry, note));
-    if (selectedNotes.some(isVisible)) return;
+    if (!isMeasured || selectedNotes.some(isVisible)) return;
     revealPosition(horizontal.controls, (cursorRow + 0.5) * rowWidth);
     if (selectedNote !== undefined) revealPosition(vertical.controls, getLaneCenter(selectedNote));
   });
-  useEffect(() => showCursor(), [cursorRow, selectedNote]);
+  useEffect(() => showCursor(), [cursorRow, selectedNote, isMeasured]);
 
   /** The part of the content that is drawn. One Svg of the whole roll would exhaust memory. */
   const drawnArea: Rectangle = {

@@ -3,8 +3,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { sizes, spacing } from '@polyrow/theme';
 
-const MAX_DISPLAY_HEIGHT = 560;
-
 interface EditorColumnsProps {
   chain: ReactNode;
   display: ReactNode;
@@ -42,7 +40,7 @@ export function EditorColumns({ chain, display, controls, presetBar }: EditorCol
 const styles = StyleSheet.create({
   page: { paddingHorizontal: spacing.md },
   stack: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
-  display: { flexGrow: 1, maxHeight: MAX_DISPLAY_HEIGHT },
+  display: { flexGrow: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
   displayColumn: { flex: 1 },
   controlColumn: { flexGrow: 0, width: sizes.inspector, maxWidth: '52%' },

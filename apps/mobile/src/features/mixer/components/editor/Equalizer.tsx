@@ -25,7 +25,8 @@ const BAND_OPTIONS = EQ_BANDS.map(({ label }, value) => ({
   value,
   label: `${value + 1} ${label}`,
 }));
-const GRAPH_RANGE_DB = 19;
+const CUT_KNOB_SIZE = 36;
+const GRAPH_RANGE_DB = 18;
 
 interface EqualizerProps extends EffectProps {
   bandIndex: number;
@@ -111,11 +112,13 @@ export function EqualizerControls(props: EqualizerProps) {
         <ParameterKnob
           {...getKnobProps(EQ_LOW_CUT.id)}
           layout="inline"
+ size={CUT_KNOB_SIZE}
           valueText={isLowCutOff ? 'Off' : undefined}
         />
         <ParameterKnob
           {...getKnobProps(EQ_HIGH_CUT.id)}
           layout="inline"
+ size={CUT_KNOB_SIZE}
           valueText={isHighCutOff ? 'Off' : undefined}
         />
         {band.shape ? (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Path, type PathProps } from 'react-native-svg';
 
-import { colors, spacing } from '@polyrow/theme';
+import { colors } from '@polyrow/theme';
 import {
   AxisLabel,
   buildPolylinePath,
@@ -14,6 +14,7 @@ import {
 import type { EffectPlot, PlotAxis, PlotTrace } from '../../plots/plot';
 
 const AXIS_HEIGHT = 22;
+const AXIS_WIDTH = 44;
 
 const STROKES: Record<Exclude<PlotTrace['style'], 'area'>, PathProps> = {
   line: { strokeWidth: 2 },
@@ -33,8 +34,9 @@ interface PlotGraphProps {
 
 export function PlotGraph({ plot, color }: PlotGraphProps) {
   const { xAxis, yAxis, traces } = plot;
-  const [{ width, height: fullHeight }, onLayout] = useMeasuredSize();
-  const height = Math.max(0, fullHeight - AXIS_HEIGHT);
+  const [size, onLayout] = useMeasuredSize();
+  const width = Math.max(0, size.width - AXIS_WIDTH);
+  const height = Math.max(0, size.height - AXIS_HEIGHT);
   const toX = (value: number) => getFraction(xAxis, value) * width;
   const toY = (value: number) => (1 - getFraction(yAxis, value)) * height;
   const projectLine = (line: Point[]) => line.map(({ x, y }) => ({ x: toX(x), y: toY(y) }));
@@ -76,13 +78,13 @@ export function PlotGraph({ plot, color }: PlotGraphProps) {
         ))}
       </View>
       {yAxis.ticks.map(({ value, label }) => (
-        <AxisLabel key={value} text={label} position={{ x: width - spacing.xl, y: toY(value) }} />
+        <AxisLabel key={value} text={label} position={{ x: width + AXIS_WIDTH / 2, y: toY(value) }} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  graph: { flexGrow: 1, minHeight: 110, overflow: 'hidden', justifyContent: 'flex-end' },
-  axis: { height: AXIS_HEIGHT, backgroundColor: colors.surfaceLow },
+  graph: { flexGrow: 1, minHeight: 120, overflow: 'hidden' },
+  axis: { marginTop: 'auto', height: AXIS_HEIGHT, backgroundColor: colors.surfaceLow },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PresetSheet } from '@/features/presets/components/PresetSheet';
 import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
@@ -13,12 +13,13 @@ import {
   findAutomationLane,
   getEffectParameterPath,
   loadEffectPreset,
+  type Project,
 } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { FieldButton, LabelButton, OptionSheet, type SheetProps } from '@polyrow/ui';
+import { FieldButton, LabelButton, ListCard, ListItem, OptionSheet, useLayoutClass, type SheetProps } from '@polyrow/ui';
 
 import { editChannel } from '../../effect-commands';
-import { findPresetName, listFactoryPresets } from '../../effect-presets';
+import { findPresetName, listFactoryPresets, type NamedPreset } from '../../effect-presets';
 import type { EffectProps } from './effect-props';
 
 function AutomateSheet(props: EffectProps & Pick<SheetProps, 'isOpen' | 'onClose'>) {
@@ -62,14 +63,24 @@ export function PresetBar(props: EffectProps) {
   const userPresets = useAppSelector((state) => state.presets.userPresets);
   const [openSheet, setOpenSheet] = useState<'presets' | 'automate' | 'save' | null>(null);
   const factoryPresets = listFactoryPresets(type);
-  const presets = [...userPresets.filter((preset) => preset.kind === 'fx'), ...factoryPresets];
+  const ownPresets = userPresets.filter((preset) => preset.kind === 'fx');
+  const presets = [...ownPresets, ...factoryPresets].filter(({ state }) => state.type === type);
+  const { width, height } = useWindowDimensions();
+  const hasRoomForList = useLayoutClass() === 'wide' && width > height;
   const presetName = findPresetName(presets, { type, params }, channel);
   const getSheetProps = (sheet: typeof openSheet) => ({
     isOpen: openSheet === sheet,
     onClose: () => setOpenSheet(null),
   });
 
+  function loadPreset({ name, state }: NamedPreset, gestureId?: string) {
+    const applyPreset = (project: Project) =>
+      loadEffectPreset(project, { channel, slotId }, state.params);
+    dispatch(editChannel(`Load ${name}`, channel, applyPreset, gestureId));
+  }
+
   return (
+    <>
     <View style={styles.bar}>
       <FieldButton
         label="Preset"
@@ -89,6 +100,14 @@ export function PresetBar(props: EffectProps) {
         variant="tonal"
         onPress={() => setOpenSheet('save')}
       />
+</View>
+      {hasRoomForList && (
+        <ListCard>
+          {presets.map((preset, index) => (
+            <ListItem key={index} title={preset.name} isChecked={preset.name === presetName} onPress={() => loadPreset(preset)} />
+          ))}
+        </ListCard>
+      )}
       <PresetSheet
         {...getSheetProps('presets')}
         title="Presets"
@@ -97,16 +116,7 @@ export function PresetBar(props: EffectProps) {
         factoryPresets={factoryPresets}
         isCompatible={(state) => state.type === type}
         selectedName={presetName}
-        onSelect={({ name, state }, gestureId) =>
-          dispatch(
-            editChannel(
-              `Load ${name}`,
-              channel,
-              (project) => loadEffectPreset(project, { channel, slotId }, state.params),
-              gestureId,
-            ),
-          )
-        }
+        onSelect={loadPreset}
       />
       <SavePresetSheet
         {...getSheetProps('save')}
@@ -115,7 +125,7 @@ export function PresetBar(props: EffectProps) {
         suggestedName={`My ${EFFECT_CATALOG[type].name}`}
       />
       <AutomateSheet {...props} {...getSheetProps('automate')} />
-    </View>
+    </>
   );
 }
 
