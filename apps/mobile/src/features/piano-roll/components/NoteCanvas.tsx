@@ -54,7 +54,13 @@ export function NoteCanvas({ geometry, area, color, ...scrolling }: NoteCanvasPr
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="roll-canvas" collapsable={false} style={{ width, height }}>
+      <View
+        testID="roll-canvas"
+        collapsable={false}
+        // The gesture scrolls both ScrollViews, which must not compete for its touch.
+        onTouchStart={(event) => event.stopPropagation()}
+        style={{ width, height }}
+      >
         <AreaSvg area={area}>
           <LaneStripes geometry={geometry} area={area} />
           {shownNotes.map((note, index) => (

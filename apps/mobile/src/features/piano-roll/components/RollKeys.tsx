@@ -108,7 +108,11 @@ export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
             style={[styles.key, { top: getLaneTop(geometry, note), height: geometry.laneHeight }]}
           >
             {padNames ? (
-              <PadFace {...faceProps} name={padNames.get(note)} hasTwoLines={geometry.laneHeight >= MIN_TWO_LINE_HEIGHT} />
+              <PadFace
+                {...faceProps}
+                name={padNames.get(note)}
+                hasTwoLines={geometry.laneHeight >= MIN_TWO_LINE_HEIGHT}
+              />
             ) : (
               <PianoKeyFace {...faceProps} />
             )}

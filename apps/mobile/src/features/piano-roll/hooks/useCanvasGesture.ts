@@ -28,14 +28,17 @@ interface CanvasGestureOptions {
   isFollowSuspended: SharedValue<boolean>;
 }
 
-function usePinchZoom() {
+function usePinchZoom(onStart: () => void) {
   const dispatch = useAppDispatch();
   const zoom = useAppSelector(selectRollZoom);
   const startZoom = useSharedValue(1);
   return Gesture.Pinch()
     .withTestId('roll-pinch')
     .runOnJS(true)
-    .onStart(() => startZoom.set(zoom))
+    .onStart(() => {
+      startZoom.set(zoom);
+      onStart();
+    })
     .onUpdate(({ scale }) => dispatch(zoomChanged(startZoom.get() * scale)));
 }
 
@@ -116,7 +119,11 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     .onUpdate(({ x, y }) => hoverPoint.set({ x, y }))
     .onFinalize(() => hoverPoint.set(null));
 
-  const pinch = usePinchZoom();
+  // The first finger of a pinch may already be dragging a note.
+  const pinch = usePinchZoom(() => {
+    touch.set({ ...touch.get(), isScrolling: true });
+    setDrag(null);
+  });
   const gesture = Gesture.Simultaneous(
     Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Simultaneous(tap, secondaryClick)),
     hover,

@@ -112,13 +112,13 @@ export function EqualizerControls(props: EqualizerProps) {
         <ParameterKnob
           {...getKnobProps(EQ_LOW_CUT.id)}
           layout="inline"
- size={CUT_KNOB_SIZE}
+          size={CUT_KNOB_SIZE}
           valueText={isLowCutOff ? 'Off' : undefined}
         />
         <ParameterKnob
           {...getKnobProps(EQ_HIGH_CUT.id)}
           layout="inline"
- size={CUT_KNOB_SIZE}
+          size={CUT_KNOB_SIZE}
           valueText={isHighCutOff ? 'Off' : undefined}
         />
         {band.shape ? (

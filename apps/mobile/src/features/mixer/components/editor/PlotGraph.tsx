@@ -78,7 +78,11 @@ export function PlotGraph({ plot, color }: PlotGraphProps) {
         ))}
       </View>
       {yAxis.ticks.map(({ value, label }) => (
-        <AxisLabel key={value} text={label} position={{ x: width + AXIS_WIDTH / 2, y: toY(value) }} />
+        <AxisLabel
+          key={value}
+          text={label}
+          position={{ x: width + AXIS_WIDTH / 2, y: toY(value) }}
+        />
       ))}
     </View>
   );

@@ -16,7 +16,15 @@ import {
   type Project,
 } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { FieldButton, LabelButton, ListCard, ListItem, OptionSheet, useLayoutClass, type SheetProps } from '@polyrow/ui';
+import {
+  FieldButton,
+  LabelButton,
+  ListCard,
+  ListItem,
+  OptionSheet,
+  useLayoutClass,
+  type SheetProps,
+} from '@polyrow/ui';
 
 import { editChannel } from '../../effect-commands';
 import { findPresetName, listFactoryPresets, type NamedPreset } from '../../effect-presets';
@@ -81,30 +89,35 @@ export function PresetBar(props: EffectProps) {
 
   return (
     <>
-    <View style={styles.bar}>
-      <FieldButton
-        label="Preset"
-        valueText={presetName ?? 'Custom'}
-        onPress={() => setOpenSheet('presets')}
-        style={styles.field}
-      />
-      <LabelButton
-        label="Automate"
-        icon="analytics-outline"
-        variant="secondary"
-        onPress={() => setOpenSheet('automate')}
-      />
-      <LabelButton
-        label="Save"
-        accessibilityLabel="Save preset"
-        variant="tonal"
-        onPress={() => setOpenSheet('save')}
-      />
-</View>
+      <View style={styles.bar}>
+        <FieldButton
+          label="Preset"
+          valueText={presetName ?? 'Custom'}
+          onPress={() => setOpenSheet('presets')}
+          style={styles.field}
+        />
+        <LabelButton
+          label="Automate"
+          icon="analytics-outline"
+          variant="secondary"
+          onPress={() => setOpenSheet('automate')}
+        />
+        <LabelButton
+          label="Save"
+          accessibilityLabel="Save preset"
+          variant="tonal"
+          onPress={() => setOpenSheet('save')}
+        />
+      </View>
       {hasRoomForList && (
         <ListCard>
           {presets.map((preset, index) => (
-            <ListItem key={index} title={preset.name} isChecked={preset.name === presetName} onPress={() => loadPreset(preset)} />
+            <ListItem
+              key={index}
+              title={preset.name}
+              isChecked={preset.name === presetName}
+              onPress={() => loadPreset(preset)}
+            />
           ))}
         </ListCard>
       )}
