@@ -8,6 +8,7 @@ export * from './controls/glyph';
 export * from './controls/icon-button';
 export * from './controls/knob';
 export * from './controls/label-button';
+export * from './controls/letter-toggle';
 export * from './controls/number-stepper';
 export * from './controls/option';
 export * from './controls/page-tabs';

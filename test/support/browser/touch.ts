@@ -6,6 +6,8 @@ interface Point {
 }
 
 const MOVE_COUNT = 8;
+/** A finger that lifts while moving starts a fling, during which Chromium drops the next tap. */
+const REST_MS = 120;
 
 /** The point at the given fractions of the element's width and height. */
 export async function getPointIn(locator: Locator, xFraction = 0.5, yFraction = 0.5) {
@@ -23,6 +25,7 @@ export async function dragFinger(page: Page, start: Point, distance: Point) {
     const point = { x: start.x + distance.x * fraction, y: start.y + distance.y * fraction };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
+  await page.waitForTimeout(REST_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -97,9 +97,8 @@ function ResponseDisplay(props: EffectProps & { type: keyof typeof RESPONSE_DISP
 function OutputScope({ color }: { color: string }) {
   const { status } = usePlaybackStatus();
   const samples = useDerivedValue(() => status.get().scope);
-  // The wrapper keeps the scope from growing with the card.
   return (
-    <View>
+    <View style={styles.scope}>
       <Oscilloscope samples={samples} color={color} height={40} />
     </View>
   );
@@ -136,4 +135,4 @@ export function EffectDisplay({ type, ...props }: EffectProps & { type: Displaye
   }
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, scope: { flexGrow: 0.3 } });

@@ -17,11 +17,11 @@ import {
 } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import {
+  ActionListSheet,
   FieldButton,
   LabelButton,
   ListCard,
   ListItem,
-  OptionSheet,
   useLayoutClass,
   type SheetProps,
 } from '@polyrow/ui';
@@ -35,10 +35,10 @@ function AutomateSheet(props: EffectProps & Pick<SheetProps, 'isOpen' | 'onClose
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const track = useAppSelector((state) => selectTracks(state).find(({ id }) => id === trackId));
-  const options = EFFECT_CATALOG[type].parameters.map(({ id, label }) => {
+  const actions = EFFECT_CATALOG[type].parameters.map(({ id, label }) => {
     const path = getEffectParameterPath(slotId, id);
     const hasLane = track !== undefined && findAutomationLane(track, path) !== undefined;
-    return { value: path, label, detail: hasLane ? 'Automated' : undefined };
+    return { label, detail: hasLane ? 'Automated' : undefined, onPress: () => showLane(path) };
   });
 
   function showLane(paramPath: string) {
@@ -53,14 +53,12 @@ function AutomateSheet(props: EffectProps & Pick<SheetProps, 'isOpen' | 'onClose
   }
 
   return (
-    <OptionSheet
+    <ActionListSheet
       isOpen={isOpen}
       onClose={onClose}
       title="Automate"
       detail={track && `Lane on ${track.name}`}
-      options={options}
-      value={null}
-      onChange={showLane}
+      actions={actions}
     />
   );
 }

@@ -16,11 +16,10 @@ import {
   textStyles,
   withOpacity,
 } from '@polyrow/theme';
-import { AppText, LevelMeter, PressableBase, VerticalFader } from '@polyrow/ui';
+import { AppText, LetterToggle, LevelMeter, PressableBase, VerticalFader } from '@polyrow/ui';
 
 import { getEffectName } from '../../effect-labels';
 import { formatVolume, getFaderProps } from '../../fader-law';
-import { StripToggle } from './StripToggle';
 
 export const STRIP_WIDTHS = { min: 45, minFull: 54, max: 88 };
 export const KNOB_PARAMETER_IDS = ['pan', 'sendA', 'sendB'] as const;
@@ -166,14 +165,14 @@ export function ChannelStrip(props: ChannelStripProps) {
         isSilent={isSilent}
         onSelect={selectTrack}
       />
-      <StripToggle
+      <LetterToggle
         letter="M"
         label={`Mute ${track.name}`}
         isOn={track.muted}
         color={colors.warning}
         onPress={() => dispatch(toggleMute(track))}
       />
-      <StripToggle
+      <LetterToggle
         letter="S"
         label={`Solo ${track.name}`}
         isOn={track.solo}

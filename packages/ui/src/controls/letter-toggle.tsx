@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '@polyrow/theme';
-import { AppText, PressableBase } from '@polyrow/ui';
 
-interface StripToggleProps {
+import { AppText } from '../foundation/app-text';
+import { PressableBase } from '../foundation/pressable-base';
+
+export interface LetterToggleProps {
   letter: string;
   label: string;
   isOn: boolean;
@@ -11,7 +13,8 @@ interface StripToggleProps {
   onPress: () => void;
 }
 
-export function StripToggle({ letter, label, isOn, color, onPress }: StripToggleProps) {
+/** A mute or solo switch. It fills a column's width. */
+export function LetterToggle({ letter, label, isOn, color, onPress }: LetterToggleProps) {
   return (
     <PressableBase
       role="switch"
@@ -30,7 +33,12 @@ export function StripToggle({ letter, label, isOn, color, onPress }: StripToggle
 }
 
 const styles = StyleSheet.create({
-  target: { height: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: 3 },
+  target: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+  },
   face: {
     height: 32,
     alignItems: 'center',
