@@ -6,8 +6,8 @@ import { selectProject } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { findInstrument, getTrackLengthRows, type Track } from '@polyrow/project';
-import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
-import { AppText, Icon, PressableBase } from '@polyrow/ui';
+import { colors, spacing, withOpacity } from '@polyrow/theme';
+import { AppText, Icon, LetterToggle, PressableBase } from '@polyrow/ui';
 
 import { placeCursor } from '../../commands/cursor-commands';
 import { toggleMute, toggleSolo } from '../../commands/track-commands';
@@ -16,32 +16,6 @@ import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { selectCurrentTrackIndex } from '../../selectors';
 import { getGridTrackColor } from '../../track-color';
 import { TrackLevelBar } from './TrackLevelBar';
-
-interface HeaderToggleProps {
-  letter: string;
-  label: string;
-  isOn: boolean;
-  color: string;
-  onPress: () => void;
-}
-
-function HeaderToggle({ letter, label, isOn, color, onPress }: HeaderToggleProps) {
-  return (
-    <PressableBase
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={onPress}
-      style={styles.toggle}
-    >
-      <View style={[styles.toggleFace, isOn && { backgroundColor: color }]}>
-        <AppText variant="captionStrong" tone={isOn ? 'onPrimary' : 'muted'} isDense>
-          {letter}
-        </AppText>
-      </View>
-    </PressableBase>
-  );
-}
 
 interface TrackColumnHeaderProps {
   track: Track;
@@ -104,14 +78,14 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
       </PressableBase>
       {!isNarrow && (
         <>
-          <HeaderToggle
+          <LetterToggle
             letter="M"
             label={`Mute ${track.name}`}
             isOn={track.muted}
             color={colors.warning}
             onPress={() => dispatch(toggleMute(track))}
           />
-          <HeaderToggle
+          <LetterToggle
             letter="S"
             label={`Solo ${track.name}`}
             isOn={track.solo}
@@ -139,15 +113,4 @@ const styles = StyleSheet.create({
   narrowSummary: { paddingLeft: 6 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 3, marginBottom: spacing.xxs },
   instrument: { flexShrink: 1, marginLeft: spacing.xxs },
-  toggle: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  toggleFace: {
-    width: 34,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pad,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceHigh,
-  },
 });
