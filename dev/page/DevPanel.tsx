@@ -8,7 +8,11 @@ import { browserHardwareKeys } from './browser-hardware-keys';
 
 const TOGGLE_KEY_CODE = 'F9';
 
-const STATE_LABELS: Record<keyof SimulatedStates, string> = { isDiskFull: 'Disk full' };
+const STATE_LABELS: Record<keyof SimulatedStates, string> = {
+  isDiskFull: 'Disk full',
+  isMicrophoneDenied: 'Microphone denied',
+  isOffline: 'Offline',
+};
 const STATE_NAMES = Object.keys(STATE_LABELS) as (keyof SimulatedStates)[];
 
 interface DevPanelProps {

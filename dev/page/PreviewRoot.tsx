@@ -2,18 +2,24 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { App } from '@/App';
-import type { Services } from '@polyrow/contracts';
 import { colors, spacing } from '@polyrow/theme';
 
-import { createPreviewServices } from './create-preview-services';
+import type { SimulatedStates } from '../rpc/protocol';
+import { createPreviewServices, type PreviewServices } from './create-preview-services';
 import { DevPanel } from './DevPanel';
 import { connectToHost, type HostConnection } from './host-connection';
 import { createStreamPlayer } from './stream-player';
 
 type ConnectionState =
   | { status: 'connecting' }
-  | { status: 'connected'; host: HostConnection; services: Services }
+  | { status: 'connected'; host: HostConnection; services: PreviewServices }
   | { status: 'closed' };
+
+function applyStates(host: HostConnection, services: PreviewServices, states: SimulatedStates) {
+  host.setSimulatedStates(states);
+  services.microphone.setPermission(states.isMicrophoneDenied ? 'denied' : 'granted');
+  services.networkStatus.setConnected(!states.isOffline);
+}
 
 export function PreviewRoot() {
   const [state, setState] = useState<ConnectionState>({ status: 'connecting' });
@@ -32,7 +38,7 @@ export function PreviewRoot() {
       {state.status === 'connected' && (
         <>
           <App services={state.services} />
-          <DevPanel onChange={state.host.setSimulatedStates} />
+          <DevPanel onChange={(states) => applyStates(state.host, state.services, states)} />
         </>
       )}
       {state.status === 'closed' && (

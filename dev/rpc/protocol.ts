@@ -9,9 +9,15 @@ export function getHostPort(pagePort: number): number {
 /** Device conditions that the dev panel simulates. */
 export interface SimulatedStates {
   isDiskFull: boolean;
+  isMicrophoneDenied: boolean;
+  isOffline: boolean;
 }
 
-export const DEFAULT_SIMULATED_STATES: SimulatedStates = { isDiskFull: false };
+export const DEFAULT_SIMULATED_STATES: SimulatedStates = {
+  isDiskFull: false,
+  isMicrophoneDenied: false,
+  isOffline: false,
+};
 
 export interface MethodCall {
   serviceName: string;

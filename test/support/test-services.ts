@@ -16,6 +16,11 @@ import {
 } from '@polyrow/contracts';
 
 import { createEventSource } from '../../dev/fakes/event-source';
+import { createFakeMicrophone, type FakeMicrophone } from '../../dev/fakes/fake-microphone';
+import {
+  createFakeNetworkStatus,
+  type FakeNetworkStatus,
+} from '../../dev/fakes/fake-network-status';
 import {
   createSilentAudioEngine,
   type SilentAudioEngine,
@@ -23,6 +28,7 @@ import {
 import { loadHybridObject } from '../../dev/node-host';
 import { replaceFile } from '../../dev/storage/file-helpers';
 import { createNodeFileStorage, type NodeFileStorage } from '../../dev/storage/node-file-storage';
+import { createFakeFetchAudio, type FakeFetchAudio } from './fake-fetch-audio';
 import {
   createScriptedFilePicker,
   createScriptedFileSharing,
@@ -35,6 +41,9 @@ export interface TestServices<Engine extends AudioEngine = SilentAudioEngine> ex
   audioEngine: Engine;
   /** Rejects with "unreadableAudio" until a test gives it an implementation. */
   extractAudio: jest.MockedFunction<ExtractAudio>;
+  fetchAudio: FakeFetchAudio;
+  microphone: FakeMicrophone;
+  networkStatus: FakeNetworkStatus;
   filePicker: ScriptedFilePicker;
   fileSharing: ScriptedFileSharing;
   fileStorage: NodeFileStorage;
@@ -101,11 +110,18 @@ export function createTestServices({
     extractAudio: jest.fn<ReturnType<ExtractAudio>, Parameters<ExtractAudio>>(() =>
       Promise.reject(new ServiceError('unreadableAudio')),
     ),
+    fetchAudio: createFakeFetchAudio(fileStorage),
     filePicker: createScriptedFilePicker(fileStorage),
     fileSharing: createScriptedFileSharing(fileStorage),
     fileStorage,
     hardwareKeys: createScriptedHardwareKeys(),
+    microphone: createFakeMicrophone(fileStorage),
+    networkStatus: createFakeNetworkStatus(),
+    openSystemSettings: jest.fn(async () => {}),
+    samplePreview: { playFile: jest.fn(() => jest.fn()) },
     sampleTools: createSampleTools(loadHybridObject('SampleTools'), rootDirectory),
+    VideoView: jest.fn(() => null),
+    WebView: jest.fn(() => null),
   };
 }
 

@@ -1,9 +1,17 @@
+import { DOWNLOAD_LIMIT_MB } from './network';
+
 const USER_MESSAGES = {
   cancelled: 'Cancelled',
   storageFull: 'This device is out of space',
   fileNotFound: 'The file could not be found',
   unreadableAudio: 'Could not read audio',
   noAudioInVideo: 'No audio in video',
+  inputUnavailable: 'This input is not connected, or another app is using it',
+  unsupportedLink: 'Only http and https links can be downloaded',
+  downloadRefused: 'The website refused the download',
+  downloadTimedOut: 'The website took too long to answer',
+  downloadTooLarge: `The file is larger than ${DOWNLOAD_LIMIT_MB} MB`,
+  downloadFailed: 'The website could not be reached',
 } as const;
 
 export type ServiceErrorCode = keyof typeof USER_MESSAGES;

@@ -1,12 +1,19 @@
+import { Linking } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 
 import { createAudioEngine, createExtractAudio, createSampleTools } from '@polyrow/audio-engine';
 import type { Services } from '@polyrow/contracts';
 
+import { createFetchAudio } from './create-fetch-audio';
 import { deviceFilePicker } from './device-file-picker';
 import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileStorage } from './device-file-storage';
 import { deviceHardwareKeys } from './device-hardware-keys';
+import { deviceMicrophone } from './device-microphone';
+import { createDeviceNetworkStatus, downloadFile } from './device-network';
+import { deviceSamplePreview } from './device-sample-preview';
+import { DeviceVideoView } from './DeviceVideoView';
+import { DeviceWebView } from './DeviceWebView';
 import { getStorageRootPath } from './storage-locations';
 
 export function createDeviceServices(): Services {
@@ -17,10 +24,17 @@ export function createDeviceServices(): Services {
       () => NitroModules.createHybridObject('AudioExtraction'),
       rootPath,
     ),
+    fetchAudio: createFetchAudio(downloadFile, deviceFileStorage),
     filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
     fileStorage: deviceFileStorage,
     hardwareKeys: deviceHardwareKeys,
+    microphone: deviceMicrophone,
+    networkStatus: createDeviceNetworkStatus(),
+    openSystemSettings: () => Linking.openSettings(),
+    samplePreview: deviceSamplePreview,
     sampleTools: createSampleTools(NitroModules.createHybridObject('SampleTools'), rootPath),
+    VideoView: DeviceVideoView,
+    WebView: DeviceWebView,
   };
 }
