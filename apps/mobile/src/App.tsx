@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { loadCrate } from '@/features/crate/crate-commands';
 import { OperationSheet } from '@/features/library/components/OperationSheet';
 import { initializeLibrary } from '@/features/library/initialize-library';
 import { useNoticeToasts } from '@/features/notices/hooks/useNoticeToasts';
@@ -69,6 +70,7 @@ function AppEffects() {
   useEffect(() => {
     void dispatch(initializeLibrary());
     void dispatch(loadUserPresets());
+    void dispatch(loadCrate());
   }, [dispatch]);
   return null;
 }

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { crateSlice } from '@/features/crate/crate-slice';
 import { librarySlice } from '@/features/library/library-slice';
 import { persistenceSlice } from '@/features/persistence/persistence-slice';
 import { pianoRollSlice } from '@/features/piano-roll/piano-roll-slice';
@@ -11,6 +12,7 @@ import { settingsSlice } from '@/features/settings/settings-slice';
 import { trackerSlice } from '@/features/tracker/tracker-slice';
 
 export const rootReducer = combineSlices(
+  crateSlice,
   librarySlice,
   persistenceSlice,
   pianoRollSlice,

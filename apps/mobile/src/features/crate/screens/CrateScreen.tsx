@@ -1,3 +1,32 @@
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { ErrorView, LoadingView } from '@polyrow/ui';
+
+import { EmptyCrate } from '../components/EmptyCrate';
+import { SoundBrowser } from '../components/SoundBrowser';
+import { loadCrate } from '../crate-commands';
+import { useSoundSources } from '../hooks/useSoundSources';
+import { selectAllSounds } from '../selectors';
+
 export default function CrateScreen() {
-  return null;
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => state.crate.status);
+  const isEmpty = useAppSelector((state) => selectAllSounds(state).length === 0);
+  const { sources, videoSheet } = useSoundSources();
+
+  if (status === 'loading') return <LoadingView label="Opening the Crate" />;
+  if (status === 'failed') {
+    return (
+      <ErrorView
+        title="The Crate could not be opened"
+        detail="Your sounds have not been changed."
+        onRetry={() => void dispatch(loadCrate())}
+      />
+    );
+  }
+  return (
+    <>
+      {isEmpty ? <EmptyCrate sources={sources} /> : <SoundBrowser sources={sources} />}
+      {videoSheet}
+    </>
+  );
 }

@@ -1,3 +1,7 @@
+import { useState } from 'react';
+
+import { SoundPickerSheet } from '@/features/crate/components/SoundPickerSheet';
+import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
 import { selectTracks } from '@/features/project/selectors';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -9,6 +13,7 @@ import { addInstrumentTrack } from '../track-commands';
 export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) {
   const dispatch = useAppDispatch();
   const trackCount = useAppSelector((state) => selectTracks(state).length);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function addSamplerTrack(loadSamples: typeof loadFilesIntoTrack) {
     const trackId = dispatch(addInstrumentTrack('sampler'));
@@ -21,6 +26,12 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
       detail: 'Ready to play',
       icon: 'pulse-outline',
       onPress: () => dispatch(addInstrumentTrack('synth')),
+    },
+    {
+      label: 'Sounds from the Crate',
+      detail: 'Your collection and the factory kits',
+      icon: 'file-tray-full-outline',
+      onPress: () => setIsPickerOpen(true),
     },
     {
       label: 'Samples from files',
@@ -44,11 +55,21 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
   const isAtLimit = trackCount >= LIMITS.trackCount;
 
   return (
-    <ActionListSheet
-      {...sheetProps}
-      title="Add a track"
-      detail={`${trackCount} of ${LIMITS.trackCount}`}
-      actions={actions.map((action) => ({ ...action, isAtLimit }))}
-    />
+    <>
+      <ActionListSheet
+        {...sheetProps}
+        title="Add a track"
+        detail={`${trackCount} of ${LIMITS.trackCount}`}
+        actions={actions.map((action) => ({ ...action, isAtLimit }))}
+      />
+      <SoundPickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        isMultiple
+        onChoose={(sounds, kitName) =>
+          void dispatch(loadSoundsIntoTrack(null, sounds, { kitName }))
+        }
+      />
+    </>
   );
 }

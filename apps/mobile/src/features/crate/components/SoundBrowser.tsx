@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '@/store/hooks';
+import { spacing } from '@polyrow/theme';
+import { IconButton, LabelButton, ScreenLayout, SearchField, useLayoutClass } from '@polyrow/ui';
+
+import { useSoundPreview } from '../hooks/useSoundPreview';
+import type { SoundSource } from '../hooks/useSoundSources';
+import { listSounds, type SoundFilter } from '../list-sounds';
+import { selectAllSounds, selectSoundUses } from '../selectors';
+import type { Sound } from '../sound';
+import { AddSoundBar } from './AddSoundBar';
+import { CrateHeader } from './CrateHeader';
+import { FilterChips } from './FilterChips';
+import { NoMatchesView } from './NoMatchesView';
+import { SoundGrid } from './SoundGrid';
+import { SoundMenu, type SoundSheetName } from './SoundMenu';
+import { getPreviewProgress, SoundPlayer } from './SoundPlayer';
+
+interface SoundBrowserProps {
+  sources: readonly SoundSource[];
+}
+
+export function SoundBrowser({ sources }: SoundBrowserProps) {
+  const sounds = useAppSelector(selectAllSounds);
+  const uses = useAppSelector(selectSoundUses);
+  const order = useAppSelector((state) => state.crate.order);
+  const isShort = useLayoutClass() === 'short';
+  const isFocused = useIsFocused();
+  const preview = useSoundPreview();
+  const [filter, setFilter] = useState<SoundFilter>('all');
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<SoundSheetName | null>(null);
+  const { playSound, pauseSound } = preview;
+  const selectedSound = sounds.find(({ id }) => id === selectedId);
+  const query = { searchText: searchText ?? '', filter, order };
+
+  const canPlay = isFocused && selectedSound !== undefined;
+  useEffect(() => {
+    if (!canPlay) pauseSound();
+  }, [canPlay, pauseSound]);
+
+  function selectSound(sound: Sound) {
+    setSelectedId(sound.id);
+    playSound(sound);
+  }
+
+  function openMenu(sound: Sound) {
+    selectSound(sound);
+    pauseSound();
+    setOpenSheet('menu');
+  }
+
+  const titleBar = (
+    <CrateHeader
+      isSearching={searchText !== null}
+      onToggleSearch={() => setSearchText(searchText === null ? '' : null)}
+    />
+  );
+  const controls = (
+    <View style={styles.controls}>
+      {isShort && titleBar}
+      <View style={styles.field}>
+        {searchText === null ? (
+          <AddSoundBar sources={sources} />
+        ) : (
+          <SearchField
+            label="Search sounds"
+            value={searchText}
+            onChangeText={setSearchText}
+            autoFocus
+          />
+        )}
+      </View>
+      <FilterChips value={filter} onChange={setFilter} inset={spacing.md} />
+    </View>
+  );
+
+  return (
+    <ScreenLayout isNested header={!isShort && titleBar}>
+      <SoundGrid
+        sounds={listSounds(sounds, uses, query)}
+        uses={uses}
+        selectedId={selectedSound?.id}
+        progress={selectedSound ? getPreviewProgress(selectedSound, preview) : 1}
+        header={controls}
+        emptyView={<NoMatchesView searchText={query.searchText} filter={filter} />}
+        onPress={selectSound}
+        onLongPress={openMenu}
+      />
+      {selectedSound && (
+        <>
+          <SoundPlayer
+            sound={selectedSound}
+            preview={preview}
+            actions={
+              <>
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  label="Sound menu"
+                  onPress={() => setOpenSheet('menu')}
+                />
+                <LabelButton label="Use in track" onPress={() => setOpenSheet('track')} />
+              </>
+            }
+          />
+          <SoundMenu sound={selectedSound} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
+        </>
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, paddingBottom: spacing.xs },
+  field: { paddingHorizontal: spacing.md },
+});

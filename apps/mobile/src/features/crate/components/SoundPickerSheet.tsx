@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatCount } from '@/features/samples/import/describe-import';
+import { useAppSelector } from '@/store/hooks';
+import { LabelButton, ModalSheet, SearchField, type SheetProps } from '@polyrow/ui';
+
+import { useSoundPreview } from '../hooks/useSoundPreview';
+import { listSounds, type SoundFilter } from '../list-sounds';
+import { selectAllSounds, selectSoundUses } from '../selectors';
+import type { Sound } from '../sound';
+import { FilterChips } from './FilterChips';
+import { NoMatchesView } from './NoMatchesView';
+import { SoundRow } from './SoundRow';
+
+/** A virtualized list cannot lie inside the sheet's scroll view, so rows are added by the page. */
+const PAGE_SIZE = 30;
+const WINDOW_HEIGHT_SHARE = 0.44;
+
+export interface SoundPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  isMultiple?: boolean;
+  /** Runs after onClose, with the sounds in the order chosen. kitName names a factory kit. */
+  onChoose: (sounds: [Sound, ...Sound[]], kitName?: string) => void;
+}
+
+/** Chooses among the sounds of the Crate. A tap plays a sound and selects it. */
+export function SoundPickerSheet(props: SoundPickerSheetProps) {
+  const { isOpen, onClose, isMultiple } = props;
+  return (
+    <ModalSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={isMultiple ? 'Choose sounds' : 'Choose a sound'}
+      detail={isMultiple ? 'Several make a kit' : undefined}
+    >
+      <SoundPicker {...props} />
+    </ModalSheet>
+  );
+}
+
+function SoundPicker({ isMultiple = false, onClose, onChoose }: SoundPickerSheetProps) {
+  const sounds = useAppSelector(selectAllSounds);
+  const uses = useAppSelector(selectSoundUses);
+  const order = useAppSelector((state) => state.crate.order);
+  const { height } = useWindowDimensions();
+  const { playSound, pauseSound } = useSoundPreview();
+  const [filter, setFilter] = useState<SoundFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [chosenSounds, setChosenSounds] = useState<Sound[]>([]);
+  const matches = listSounds(sounds, uses, { searchText, filter, order });
+  const isChosen = (sound: Sound) => chosenSounds.some(({ id }) => id === sound.id);
+
+  function toggleSound(sound: Sound) {
+    if (isMultiple && isChosen(sound)) {
+      setChosenSounds(chosenSounds.filter(({ id }) => id !== sound.id));
+      pauseSound();
+    } else {
+      setChosenSounds(isMultiple ? [...chosenSounds, sound] : [sound]);
+      playSound(sound);
+    }
+  }
+
+  function confirmChoice([first, ...others]: readonly Sound[], kitName?: string) {
+    if (first === undefined) return;
+    onClose();
+    onChoose([first, ...others], kitName);
+  }
+
+  return (
+    <>
+      <SearchField label="Search sounds" value={searchText} onChangeText={setSearchText} />
+      <FilterChips value={filter} onChange={setFilter} />
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={{ height: height * WINDOW_HEIGHT_SHARE }}
+        contentContainerStyle={styles.list}
+      >
+        {matches.slice(0, rowCount).map((sound) => (
+          <SoundRow
+            key={sound.id}
+            sound={sound}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            isChecked={isChosen(sound)}
+            onPress={toggleSound}
+          />
+        ))}
+        {matches.length === 0 && <NoMatchesView searchText={searchText} filter={filter} />}
+        {matches.length > rowCount && (
+          <LabelButton
+            label="Show more"
+            variant="secondary"
+            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          />
+        )}
+      </ScrollView>
+      <LabelButton
+        label={
+          chosenSounds.length === 0
+            ? 'Tap a sound to hear it'
+            : `Use ${formatCount(chosenSounds.length, 'sound')}`
+        }
+        size="large"
+        isDisabled={chosenSounds.length === 0}
+        onPress={() => confirmChoice(chosenSounds)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: 2 },
+});

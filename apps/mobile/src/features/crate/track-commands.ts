@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+
+import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
+import { editProject } from '@/features/project/edit-project';
+import { selectTracks } from '@/features/project/selectors';
+import { trackSelected } from '@/features/selection/selection-slice';
+import { addInstrumentTrack } from '@/features/tracks/track-commands';
+import type { AppThunk } from '@/store/types';
+import {
+  loadSamplesIntoTrack,
+  replaceZoneSample,
+  type LoadOptions,
+  type SampleSource,
+  type ZoneAddress,
+} from '@polyrow/project';
+
+import { createSampleSource, type Sound } from './sound';
+import { copySoundToProject } from './storage/sound-files';
+
+/** Resolves to null after a shown failure, or when the project is no longer open. */
+function copySounds(sounds: readonly Sound[]): AppThunk<Promise<SampleSource[] | null>> {
+  return async (dispatch, getState, { fileStorage }) => {
+    const projectId = getState().project.current?.id;
+    if (projectId === undefined) return null;
+    try {
+      for (const sound of sounds) await copySoundToProject(fileStorage, sound, projectId);
+    } catch (error) {
+      dispatch(reportFailure('Could not use the sound', error));
+      return null;
+    }
+    if (getState().project.current?.id !== projectId) return null;
+    return sounds.map((sound) => createSampleSource(sound, randomUUID()));
+  };
+}
+
+/** Copies sounds into the project and onto a track; a null trackId adds one. Several make a kit. */
+export function loadSoundsIntoTrack(
+  trackId: string | null,
+  sounds: readonly Sound[],
+  options: LoadOptions = {},
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const sources = await dispatch(copySounds(sounds));
+    if (sources === null) return false;
+    const existingId = selectTracks(getState()).find(({ id }) => id === trackId)?.id;
+    const targetId = existingId ?? dispatch(addInstrumentTrack('sampler'));
+    if (targetId === null) return false;
+
+    const isLoaded = dispatch(
+      editProject(
+        sounds.length === 1 ? 'Load sample' : 'Load samples',
+        (project) => loadSamplesIntoTrack(project, targetId, sources, randomUUID, options),
+        { location: { trackId: targetId } },
+      ),
+    );
+    if (!isLoaded) return false;
+    const subject = sounds.length === 1 ? sounds[0]?.name : `${sounds.length} samples`;
+    dispatch(trackSelected(targetId));
+    dispatch(noticeRaised({ tone: 'success', title: `Loaded ${options.kitName ?? subject}` }));
+    return true;
+  };
+}
+
+export function loadSoundIntoZone(address: ZoneAddress, sound: Sound): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const [source] = (await dispatch(copySounds([sound]))) ?? [];
+    if (source === undefined) return;
+    dispatch(
+      editProject('Replace sample', (project) => replaceZoneSample(project, address, source)),
+    );
+  };
+}
