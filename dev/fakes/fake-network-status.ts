@@ -1,6 +1,4 @@
-import type { NetworkStatus } from '@polyrow/contracts';
-
-import { createEventSource } from './event-source';
+import { createEventSource, type NetworkStatus } from '@polyrow/contracts';
 
 export interface FakeNetworkStatus extends NetworkStatus {
   setConnected(isConnected: boolean): void;

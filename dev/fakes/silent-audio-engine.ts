@@ -1,4 +1,5 @@
 import {
+  createEventSource,
   ServiceError,
   STOPPED_STATUS,
   type AudioEngine,
@@ -10,7 +11,6 @@ import {
 
 import { encodeWav } from '../storage/encode-wav';
 import { replaceFile } from '../storage/file-helpers';
-import { createEventSource } from './event-source';
 
 const SAMPLE_RATE = 48000;
 const FILE_FRAME_COUNT = 4800;

@@ -7,9 +7,20 @@ import type { SampleTools } from '@polyrow/audio-engine/src/specs/SampleTools.ni
 
 import { ADDON_PATH } from './paths';
 
+/** See cpp/HostMidiBackend.hpp. */
+interface MidiDevices {
+  setEndpoints(endpoints: [id: string, name: string, connection: number, isInput: boolean][]): void;
+  receiveBytes(endpointId: string, bytes: number[]): void;
+  receiveWords(endpointId: string, words: number[]): void;
+  takeSentMessages(): [endpointId: string, bytes: number[], word: number, timeMs: number][];
+  setTimeMs(timeMs: number): void;
+  setAudioLatencyMs(latencyMs: number): void;
+}
+
 interface HybridObjects {
   AudioEngine: AudioEngine;
   AudioExtraction: AudioExtraction;
+  MidiDevices: MidiDevices;
   SampleTools: SampleTools;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, Switch, Text, View } from 'react-native';
 
 import { colors, radii, spacing, textStyles } from '@polyrow/theme';
@@ -10,6 +10,7 @@ const TOGGLE_KEY_CODE = 'F9';
 
 const STATE_LABELS: Record<keyof SimulatedStates, string> = {
   isDiskFull: 'Disk full',
+  isMidiUnplugged: 'MIDI ports unplugged',
   isMicrophoneDenied: 'Microphone denied',
   isOffline: 'Offline',
 };
@@ -17,10 +18,11 @@ const STATE_NAMES = Object.keys(STATE_LABELS) as (keyof SimulatedStates)[];
 
 interface DevPanelProps {
   onChange: (states: SimulatedStates) => void;
+  children: ReactNode;
 }
 
 /** Simulates device conditions. Hidden until F9 is pressed. */
-export function DevPanel({ onChange }: DevPanelProps) {
+export function DevPanel({ onChange, children }: DevPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [states, setStates] = useState(DEFAULT_SIMULATED_STATES);
 
@@ -52,6 +54,7 @@ export function DevPanel({ onChange }: DevPanelProps) {
           />
         </View>
       ))}
+      {children}
     </View>
   );
 }

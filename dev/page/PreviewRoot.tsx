@@ -4,9 +4,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { App } from '@/App';
 import { colors, spacing } from '@polyrow/theme';
 
+import type { FakeMidiDevices } from '../fakes/fake-midi-ports';
 import type { SimulatedStates } from '../rpc/protocol';
 import { createPreviewServices, type PreviewServices } from './create-preview-services';
 import { DevPanel } from './DevPanel';
+import { FakeMidiKeyboard } from './FakeMidiKeyboard';
 import { connectToHost, type HostConnection } from './host-connection';
 import { createStreamPlayer } from './stream-player';
 
@@ -38,7 +40,9 @@ export function PreviewRoot() {
       {state.status === 'connected' && (
         <>
           <App services={state.services} />
-          <DevPanel onChange={(states) => applyStates(state.host, state.services, states)} />
+          <DevPanel onChange={(states) => applyStates(state.host, state.services, states)}>
+            <FakeMidiKeyboard devices={state.host.getService<FakeMidiDevices>('midiDevices')} />
+          </DevPanel>
         </>
       )}
       {state.status === 'closed' && (

@@ -36,6 +36,7 @@ export function createPreviewServices(host: HostConnection): PreviewServices {
     fileSharing: createBrowserFileSharing(fileStorage),
     fileStorage,
     hardwareKeys: browserHardwareKeys,
+    midiPort: host.getService<Services['midiPort']>('midiPort'),
     microphone: createFakeMicrophone(fileStorage, { isFreeRunning: true }),
     networkStatus: createFakeNetworkStatus(),
     openSystemSettings: async () => window.alert('Press F9 to change the simulated permission.'),

@@ -1,6 +1,8 @@
 import { createBirpc } from 'birpc';
 import type { WebSocket } from 'ws';
 
+import { createFakeMidiPorts } from '../fakes/fake-midi-ports';
+import { HARDWARE_ENDPOINTS } from '../fakes/midi-endpoints';
 import { decodeMessage, encodeMessage } from '../rpc/codec';
 import type { HostFunctions, PageFunctions } from '../rpc/protocol';
 import { createNodeServices } from '../node-services';
@@ -9,7 +11,8 @@ import { createCallDispatcher } from './call-dispatcher';
 
 /** Serves one page with its own engine until the socket closes. */
 export function startSession(socket: WebSocket, rootDirectory: string): void {
-  const services = createNodeServices(rootDirectory);
+  const nodeServices = createNodeServices(rootDirectory);
+  const services = { ...nodeServices, ...createFakeMidiPorts(nodeServices.audioEngine) };
   const { cancelAllCalls, ...dispatcher } = createCallDispatcher(services, (callId, value) =>
     page.invokeCallback(callId, value),
   );
@@ -18,6 +21,8 @@ export function startSession(socket: WebSocket, rootDirectory: string): void {
     ...dispatcher,
     setSimulatedStates(states) {
       services.fileStorage.setDiskFull(states.isDiskFull);
+      for (const { id } of HARDWARE_ENDPOINTS)
+        services.midiDevices.setPluggedIn(id, !states.isMidiUnplugged);
     },
   };
   const page = createBirpc<PageFunctions, HostFunctions>(hostFunctions, {

@@ -9,12 +9,14 @@ export function getHostPort(pagePort: number): number {
 /** Device conditions that the dev panel simulates. */
 export interface SimulatedStates {
   isDiskFull: boolean;
+  isMidiUnplugged: boolean;
   isMicrophoneDenied: boolean;
   isOffline: boolean;
 }
 
 export const DEFAULT_SIMULATED_STATES: SimulatedStates = {
   isDiskFull: false,
+  isMidiUnplugged: false,
   isMicrophoneDenied: false,
   isOffline: false,
 };

@@ -1,6 +1,11 @@
-import type { FilePicker, FileSharing, FileStorage, PickedFile } from '@polyrow/contracts';
+import {
+  createEventSource,
+  type FilePicker,
+  type FileSharing,
+  type FileStorage,
+  type PickedFile,
+} from '@polyrow/contracts';
 
-import { createEventSource } from '../../dev/fakes/event-source';
 import { readFile, storeTemporaryFile } from '../../dev/storage/file-helpers';
 
 export interface TestFile {

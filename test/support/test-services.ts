@@ -8,6 +8,7 @@ import {
   type NativeAudioEngine,
 } from '@polyrow/audio-engine';
 import {
+  createEventSource,
   ServiceError,
   type AudioEngine,
   type ExtractAudio,
@@ -15,7 +16,8 @@ import {
   type Services,
 } from '@polyrow/contracts';
 
-import { createEventSource } from '../../dev/fakes/event-source';
+import { createEmptyMidiPort } from '../../dev/fakes/empty-midi-port';
+import { createFakeMidiPorts, type FakeMidiDevices } from '../../dev/fakes/fake-midi-ports';
 import { createFakeMicrophone, type FakeMicrophone } from '../../dev/fakes/fake-microphone';
 import {
   createFakeNetworkStatus,
@@ -115,6 +117,7 @@ export function createTestServices({
     fileSharing: createScriptedFileSharing(fileStorage),
     fileStorage,
     hardwareKeys: createScriptedHardwareKeys(),
+    midiPort: createEmptyMidiPort(),
     microphone: createFakeMicrophone(fileStorage),
     networkStatus: createFakeNetworkStatus(),
     openSystemSettings: jest.fn(async () => {}),
@@ -125,12 +128,12 @@ export function createTestServices({
   };
 }
 
-/** The same, with the native engine. It plays only while the test calls renderFrames. */
+/** The same, with the native engine and fake MIDI ports. It plays only while the test calls renderFrames. */
 export function createRealEngineTestServices(
   options?: TestServicesOptions,
-): TestServices<NativeAudioEngine> {
+): TestServices<NativeAudioEngine> & { midiDevices: FakeMidiDevices } {
   const services = createTestServices(options);
   const audioEngine = createAudioEngine(loadHybridObject('AudioEngine'), services.rootDirectory);
   cleanupTasks.push(() => audioEngine.dispose());
-  return { ...services, audioEngine };
+  return { ...services, audioEngine, ...createFakeMidiPorts(audioEngine) };
 }

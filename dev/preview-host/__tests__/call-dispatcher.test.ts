@@ -1,6 +1,5 @@
-import type { OperationOptions } from '@polyrow/contracts';
+import { createEventSource, type OperationOptions } from '@polyrow/contracts';
 
-import { createEventSource } from '../../fakes/event-source';
 import { createCallDispatcher } from '../call-dispatcher';
 
 const CALL_ID = 7;

@@ -1,7 +1,8 @@
-import type { AudioEngine, PlaybackStatus, SongLoopMode } from '@polyrow/contracts';
+import type { AudioEngine, MidiPort, PlaybackStatus, SongLoopMode } from '@polyrow/contracts';
 import { LIMITS } from '@polyrow/project';
 
 import { encodeCue } from './convert-cue';
+import { createMidiPort } from './create-midi-port';
 import { createRenderCommands } from './create-render-commands';
 import { decodeStatus } from './decode-status';
 import { encodeUpdate } from './encode-update';
@@ -13,6 +14,8 @@ export type { AudioEngineSpec };
 
 export interface NativeAudioEngine extends AudioEngine {
   readonly sampleRate: number;
+  /** The ports that this engine plays from and sends to. Call it once. */
+  openMidiPort(): MidiPort;
   /** Pulls interleaved stereo frames, on a host without an audio device. */
   renderFrames(frameCount: number): Float32Array;
   /** What a status listener would get now. */
@@ -83,6 +86,13 @@ export function createAudioEngine(
     stopNote: (trackId, note) => getPolledNative().stopNote(keys.getKey(trackId), note),
     setParameterHeld: (trackId, paramPath, isHeld) =>
       getNative().setControlHeld(keys.getControlKey(trackId, paramPath), isHeld),
+
+    openMidiPort() {
+      const midiPort = createMidiPort(getNative().openMidiPort(), keys);
+      // The meters must follow notes that did not start here.
+      midiPort.subscribeToInput(poller.startPolling);
+      return midiPort;
+    },
 
     subscribeToStatus: poller.addListener,
     readStatus: () => pollStatus().status,

@@ -1,7 +1,9 @@
 import {
   CONTROL_TARGET_KINDS,
+  type CompiledCcLane,
   type CompiledChannel,
   type CompiledControl,
+  type CompiledMidiOutput,
   type CompiledNoteTable,
   type CompiledSong,
   type CompiledTrack,
@@ -70,6 +72,21 @@ function writeControl(writer: UpdateWriter, trackId: string, control: CompiledCo
   });
 }
 
+function writeCcLanes(writer: UpdateWriter, lanes: CompiledCcLane[]): void {
+  writer.writeList(lanes, (lane) => {
+    writer.writeNumber(lane.controller);
+    writer.writeNumbers(lane.values);
+  });
+}
+
+function writeMidiOutput(writer: UpdateWriter, output: CompiledMidiOutput): void {
+  writer.writeString(output.endpointId);
+  writer.writeNumber(output.channel);
+  writer.writeNumber(output.bank ?? -1);
+  writer.writeNumber(output.program ?? -1);
+  writeCcLanes(writer, output.ccLanes);
+}
+
 function writeTrack(writer: UpdateWriter, track: CompiledTrack): void {
   writer.writeKey(track.id);
   // Keys differ between sessions, so random draws hash the id itself.
@@ -83,6 +100,8 @@ function writeTrack(writer: UpdateWriter, track: CompiledTrack): void {
     writer.writeNumber(macro.value);
   });
   writer.writeList(track.controls, (control) => writeControl(writer, track.id, control));
+  writer.writeNumber(track.isMidiOnly);
+  writer.writeOptional(track.midiOutput, (output) => writeMidiOutput(writer, output));
 }
 
 function writePattern(writer: UpdateWriter, pattern: PatternChange): void {
@@ -94,6 +113,7 @@ function writePattern(writer: UpdateWriter, pattern: PatternChange): void {
     writer.writeNumber(clip.lengthRows ?? 0);
     writer.writeKeys(clip.instrumentIds);
     writer.writeNumbers(clip.steps);
+    writer.writeOptional(clip.ccLanes, (lanes) => writeCcLanes(writer, lanes));
     writer.writeOptional(clip.lanes, (lanes) =>
       writer.writeList(lanes, (lane) => writer.writeNumbers(lane)),
     );

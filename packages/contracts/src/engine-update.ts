@@ -62,6 +62,21 @@ export interface CompiledMacro {
   value: number;
 }
 
+export interface CompiledCcLane {
+  controller: number;
+  /** The value by track row. */
+  values: Polyline;
+}
+
+export interface CompiledMidiOutput {
+  endpointId: string;
+  /** From 1 to 16. */
+  channel: number;
+  bank: number | null;
+  program: number | null;
+  ccLanes: CompiledCcLane[];
+}
+
 export interface CompiledTrack extends CompiledChannel {
   id: string;
   instrumentId: string | null;
@@ -70,6 +85,9 @@ export interface CompiledTrack extends CompiledChannel {
   groove: Float32Array;
   macros: CompiledMacro[];
   controls: CompiledControl[];
+  midiOutput: CompiledMidiOutput | null;
+  /** Its notes play no instrument, not even one that a step names. */
+  isMidiOnly: boolean;
 }
 
 /** What changed of one track in one pattern. */
@@ -83,6 +101,8 @@ export interface ClipChange {
   instrumentIds: string[];
   /** By control index; an empty one leaves the track's lane in force. Null when unchanged. */
   lanes: Polyline[] | null;
+  /** Each replaces the track's lane of its controller. Null when unchanged. */
+  ccLanes: CompiledCcLane[] | null;
 }
 
 export interface PatternChange {

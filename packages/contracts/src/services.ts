@@ -4,6 +4,7 @@ import type { AudioEngine } from './audio-engine';
 import type { FilePicker, FileSharing } from './file-exchange';
 import type { FileStorage } from './file-storage';
 import type { HardwareKeys } from './hardware-keys';
+import type { MidiPort } from './midi-port';
 import type { Microphone } from './microphone';
 import type { VideoViewProps, WebViewProps } from './native-views';
 import type { FetchAudio, NetworkStatus } from './network';
@@ -19,6 +20,7 @@ export interface Services {
   fileSharing: FileSharing;
   fileStorage: FileStorage;
   hardwareKeys: HardwareKeys;
+  midiPort: MidiPort;
   microphone: Microphone;
   networkStatus: NetworkStatus;
   /** Opens the app's page in the system settings. */

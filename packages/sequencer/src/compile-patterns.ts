@@ -1,6 +1,7 @@
 import type { ClipChange, PatternChange } from '@polyrow/contracts';
 import { getSteps, type Pattern } from '@polyrow/project';
 
+import { compilePatternCcLanes } from './compile-midi';
 import { compilePolyline } from './compile-polyline';
 import type { TrackEntries, TrackEntry } from './compile-tracks';
 import { packStepChanges } from './pack-steps';
@@ -19,9 +20,11 @@ function compileClipChange(
   const hasNewLanes =
     pointsByPath !== base?.automationPoints[track.id] ||
     (pointsByPath !== undefined && lanes !== previousEntry?.lanes);
+  const ccPoints = pattern.ccPoints[track.id];
+  const hasNewCcLanes = ccPoints !== base?.ccPoints[track.id];
   const isUnchanged =
     steps === base?.cells[track.id] && lengthRows === base?.lengthRowsByTrackId[track.id];
-  if (isUnchanged && !hasNewLanes) return null;
+  if (isUnchanged && !hasNewLanes && !hasNewCcLanes) return null;
   return {
     trackId: track.id,
     lengthRows: lengthRows ?? null,
@@ -29,6 +32,7 @@ function compileClipChange(
     lanes: hasNewLanes
       ? lanes.map(({ path, definition }) => compilePolyline(pointsByPath?.[path] ?? [], definition))
       : null,
+    ccLanes: hasNewCcLanes ? compilePatternCcLanes(ccPoints ?? {}) : null,
   };
 }
 

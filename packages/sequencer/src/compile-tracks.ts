@@ -3,6 +3,7 @@ import { getMacroParameterPath, type Groove, type Project, type Track } from '@p
 
 import { compileChannel } from './compile-channel';
 import { compileControls, getTargetSignature, type TrackControls } from './compile-controls';
+import { compileMidiOutput } from './compile-midi';
 
 /** A compiled track with the inputs that it was compiled from. */
 export interface TrackEntry extends TrackControls {
@@ -30,6 +31,8 @@ function compileTrack({ track, groove, controls }: TrackEntry): CompiledTrack {
     groove: compileGroove(groove),
     macros: track.macros.map(({ value }, index) => ({ path: getMacroParameterPath(index), value })),
     controls,
+    midiOutput: compileMidiOutput(track),
+    isMidiOnly: track.kind === 'midi',
   };
 }
 

@@ -14,12 +14,14 @@ import { createDeviceNetworkStatus, downloadFile } from './device-network';
 import { deviceSamplePreview } from './device-sample-preview';
 import { DeviceVideoView } from './DeviceVideoView';
 import { DeviceWebView } from './DeviceWebView';
+import { createDeviceMidiPort } from './device-midi-port';
 import { getStorageRootPath } from './storage-locations';
 
 export function createDeviceServices(): Services {
   const rootPath = getStorageRootPath();
+  const audioEngine = createAudioEngine(NitroModules.createHybridObject('AudioEngine'), rootPath);
   return {
-    audioEngine: createAudioEngine(NitroModules.createHybridObject('AudioEngine'), rootPath),
+    audioEngine,
     extractAudio: createExtractAudio(
       () => NitroModules.createHybridObject('AudioExtraction'),
       rootPath,
@@ -29,6 +31,7 @@ export function createDeviceServices(): Services {
     fileSharing: deviceFileSharing,
     fileStorage: deviceFileStorage,
     hardwareKeys: deviceHardwareKeys,
+    midiPort: createDeviceMidiPort(audioEngine.openMidiPort()),
     microphone: deviceMicrophone,
     networkStatus: createDeviceNetworkStatus(),
     openSystemSettings: () => Linking.openSettings(),

@@ -5,6 +5,7 @@
 #include <thread>
 
 #include "binding/HybridAudioEngineStatus.hpp"
+#include "binding/HybridMidiPort.hpp"
 #include "engine/Engine.hpp"
 #include "rendering/OfflineRendering.hpp"
 
@@ -130,6 +131,10 @@ void HybridAudioEngine::stopNote(double trackKey, double note) {
 
 void HybridAudioEngine::setControlHeld(double controlKey, bool isHeld) {
   getEngine().submitCommand(core::HoldControlCommand{core::requireKey(controlKey), isHeld});
+}
+
+std::shared_ptr<HybridMidiPortSpec> HybridAudioEngine::openMidiPort() {
+  return std::make_shared<HybridMidiPort>(getEngine().getMidiHub());
 }
 
 NativeStatus HybridAudioEngine::readStatus() { return readNativeStatus(getEngine()); }

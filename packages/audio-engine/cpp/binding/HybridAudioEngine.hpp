@@ -38,6 +38,8 @@ class HybridAudioEngine final : public HybridAudioEngineSpec {
   void stopNote(double trackKey, double note) override;
   void setControlHeld(double controlKey, bool isHeld) override;
 
+  std::shared_ptr<HybridMidiPortSpec> openMidiPort() override;
+
   NativeStatus readStatus() override;
   void setProbe(double channelKey) override;
 

@@ -3,6 +3,7 @@
 #include <array>
 #include <memory>
 #include <mutex>
+#include <optional>
 #include <string>
 #include <vector>
 
@@ -59,6 +60,8 @@ struct ChannelSettings {
 
 struct TrackSettings : TrackSequence {
   ChannelSettings channel;
+  std::optional<MidiTrackSettings> midi;
+  bool isMidiOnly = false;
 };
 
 // One immutable version of the project. Versions share their unchanged parts, so an edit copies

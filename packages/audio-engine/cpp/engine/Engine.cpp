@@ -1,5 +1,6 @@
 #include "engine/Engine.hpp"
 
+#include <algorithm>
 #include <utility>
 
 #include "engine/UpdateDecoder.hpp"
@@ -9,7 +10,7 @@ namespace polyrow {
 Engine::Engine(int hostSampleRate)
     : output_(createAudioOutput(*this)),
       sampleRate_(output_ ? output_->getSampleRate() : hostSampleRate),
-      renderer_(static_cast<float>(sampleRate_)),
+      renderer_(static_cast<float>(sampleRate_), *midiHub_),
       loader_(renderer_.getCommands(), static_cast<float>(sampleRate_)) {}
 
 Engine::~Engine() {
@@ -20,6 +21,9 @@ Engine::~Engine() {
 
 void Engine::applyUpdate(UpdateReader reader) {
   project_ = std::make_shared<const CompiledProject>(decodeUpdate(*project_, reader));
+  midiHub_->getSender().setHasOutputTracks(
+      std::any_of(project_->tracks.begin(), project_->tracks.end(),
+                  [](const auto& track) { return track->midi.has_value(); }));
   loader_.submitProject(project_);
   // A running stream retires the old graphs, and makes the first note sound without a delay.
   if (output_ && !isInterrupted_) output_->startStream();
@@ -64,7 +68,9 @@ Engine::Status Engine::readStatus() {
   const StatusSnapshot& snapshot = isInterrupted ? kIdleSnapshot : status.readSnapshot();
   const bool isBehind = loader_.collectCommands(snapshot.activity.commandCount) && !isInterrupted;
   if (output_) {
-    status.setOutputLatency(static_cast<int>(output_->getLatencySeconds() * sampleRate_));
+    const double latencySeconds = output_->getLatencySeconds();
+    status.setOutputLatency(static_cast<int>(latencySeconds * sampleRate_));
+    midiHub_->getSender().setAudioLatency(latencySeconds);
     const bool hasStopped = !snapshot.position.isPlaying && !isBehind;
     if (hasStopped && std::exchange(hasAudioFocus_, false)) output_->setTransportRunning(false);
   }
@@ -73,6 +79,7 @@ Engine::Status Engine::readStatus() {
 
 void Engine::handleInterruption() {
   submitCommand(SilenceCommand{});
+  midiHub_->getSender().stopOutput();
   isInterrupted_ = true;
 }
 

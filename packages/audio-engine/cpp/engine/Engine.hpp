@@ -35,6 +35,7 @@ class Engine final : public AudioSource {
   int getSampleRate() const { return sampleRate_; }
   bool hasDevice() const { return output_ != nullptr; }
   const std::shared_ptr<const CompiledProject>& getProject() const { return project_; }
+  const std::shared_ptr<MidiHub>& getMidiHub() const { return midiHub_; }
   uint32_t getRandomSeed() const { return randomSeed_; }
 
   void renderFrames(float* left, float* right, int frameCount) override {
@@ -48,6 +49,7 @@ class Engine final : public AudioSource {
 
   std::unique_ptr<AudioOutput> output_;
   int sampleRate_;
+  std::shared_ptr<MidiHub> midiHub_ = std::make_shared<MidiHub>();
   LiveRenderer renderer_;
   GraphLoader loader_;
   std::shared_ptr<const CompiledProject> project_ = std::make_shared<CompiledProject>();

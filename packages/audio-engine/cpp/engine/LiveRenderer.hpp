@@ -6,6 +6,8 @@
 #include "engine/EngineCommand.hpp"
 #include "engine/StatusPublisher.hpp"
 #include "instruments/VoiceMixer.hpp"
+#include "midi/MidiEventWriter.hpp"
+#include "midi/MidiHub.hpp"
 #include "transport/Metronome.hpp"
 #include "transport/Transport.hpp"
 
@@ -14,7 +16,7 @@ namespace polyrow {
 // The audio thread's side of the engine. Commands take effect between blocks.
 class LiveRenderer {
  public:
-  explicit LiveRenderer(float sampleRate);
+  LiveRenderer(float sampleRate, MidiHub& midiHub);
 
   // Audio thread. Accepts any frameCount.
   void renderFrames(float* left, float* right, int frameCount);
@@ -24,6 +26,7 @@ class LiveRenderer {
 
  private:
   void renderBlock();
+  void playMidiInput(const MidiInputCommand& command);
   void silenceNow();
   void updateDspLoad(double renderSeconds, int frameCount);
 
@@ -41,6 +44,9 @@ class LiveRenderer {
   void handleCommand(ProbeCommand command) { probedKey_ = command.channelKey; }
 
   float sampleRate_;
+  MidiHub& midiHub_;
+  MidiEventWriter midiWriter_;
+  int64_t callbackTimeNs_ = 0;
   CommandQueue<EngineCommand> commands_;
   StatusPublisher status_;
   EngineActivity activity_;

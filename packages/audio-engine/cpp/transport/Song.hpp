@@ -6,6 +6,7 @@
 #include <optional>
 #include <vector>
 
+#include "midi/MidiTrackSettings.hpp"
 #include "transport/Keys.hpp"
 #include "transport/Polyline.hpp"
 #include "transport/Step.hpp"
@@ -22,6 +23,7 @@ struct Clip {
   std::vector<Step> steps;
   std::vector<int> instrumentKeys;  // Those that steps name.
   SharedList<Polyline> lanes;       // By control index.
+  SharedList<CcLane> ccLanes;       // Each replaces the track's lane of its controller.
 
   const Step* findStep(int row) const {
     const auto step = std::partition_point(steps.begin(), steps.end(),

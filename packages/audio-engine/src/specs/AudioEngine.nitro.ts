@@ -1,5 +1,7 @@
 import type { HybridObject } from 'react-native-nitro-modules';
 
+import type { MidiPort } from './MidiPort.nitro';
+
 // The native side knows tracks, patterns and the like by integer keys; -1 means none.
 // Keys 0, 1 and 2 are return A, return B and the master.
 
@@ -90,6 +92,8 @@ export interface AudioEngine extends HybridObject<{ ios: 'c++'; android: 'c++' }
   startNote(trackKey: number, note: number, velocity: number, sliceIndex: number): void;
   stopNote(trackKey: number, note: number): void;
   setControlHeld(controlKey: number, isHeld: boolean): void;
+
+  openMidiPort(): MidiPort;
 
   readStatus(): NativeStatus;
   setProbe(channelKey: number): void;

@@ -4,6 +4,7 @@ export * from './automation';
 export * from './edit-refused-error';
 export * from './hidden-rows';
 export * from './list-edits';
+export * from './midi';
 export * from './mixer';
 export * from './project-settings';
 export * from './samples';

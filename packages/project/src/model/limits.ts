@@ -24,5 +24,8 @@ export const LIMITS = {
   importSeconds: 600,
   maxNote: 127,
   maxVelocity: 127,
+  maxMidiValue: 127,
+  maxMidiBank: 16383,
+  midiChannelCount: 16,
   maxCommandValue: 255,
 } as const;

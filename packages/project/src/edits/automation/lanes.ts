@@ -55,7 +55,7 @@ export function removeAutomationLane(project: Project, trackId: string, paramPat
 }
 
 /** Sorts by row; of two points on one row the later wins. */
-function normalizePoints(points: readonly AutomationPoint[]): AutomationPoint[] {
+export function normalizePoints(points: readonly AutomationPoint[]): AutomationPoint[] {
   const valuesByRow = new Map(points.map(({ row, value }) => [row, value]));
   return [...valuesByRow]
     .map(([row, value]) => ({ row, value }))

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@polyrow/contracts';
+import type { Unsubscribe } from './operation';
 
 export function createEventSource<Event>() {
   const listeners = new Set<(event: Event) => void>();
