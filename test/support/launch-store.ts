@@ -1,5 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 
+import { loadCrate } from '@/features/crate/crate-commands';
 import { initializeLibrary } from '@/features/library/initialize-library';
 import { noticeRaised, type Notice } from '@/features/notices/notice-actions';
 import { createAppStore } from '@/store/create-store';
@@ -16,7 +17,7 @@ export async function launchStore(services: TestServices = createTestServices())
       effect: ({ payload }) => void notices.push(payload),
     }),
   );
-  await store.dispatch(initializeLibrary());
+  await Promise.all([store.dispatch(initializeLibrary()), store.dispatch(loadCrate())]);
   return { ...services, ...store, notices };
 }
 

@@ -41,6 +41,7 @@ export function TileButton({
     <PressableBase
       aria-label={label}
       aria-selected={isSelected}
+      isDimmedWhenDisabled={variant !== 'locked'}
       {...pressableProps}
       onPress={() => onPress()}
       style={[

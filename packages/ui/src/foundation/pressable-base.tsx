@@ -32,6 +32,8 @@ export interface PressableBaseProps
   haptic?: HapticKind | 'none';
   /** False for full-width rows, which only dim. */
   hasPressScale?: boolean;
+  /** False for a control that draws its own disabled state. */
+  isDimmedWhenDisabled?: boolean;
 }
 
 export function PressableBase({
@@ -39,6 +41,7 @@ export function PressableBase({
   isAtLimit = false,
   haptic = 'impact',
   hasPressScale = true,
+  isDimmedWhenDisabled = true,
   style,
   onPress,
   onPressIn,
@@ -49,7 +52,7 @@ export function PressableBase({
   const pressProgress = useSharedValue(0);
   const hoverProgress = useSharedValue(0);
   const scaleRange = hasPressScale && !isMotionReduced ? 1 - motion.pressScale : 0;
-  const restingOpacity = isDisabled || isAtLimit ? DISABLED_OPACITY : 1;
+  const restingOpacity = (isDisabled && isDimmedWhenDisabled) || isAtLimit ? DISABLED_OPACITY : 1;
 
   const feedbackStyle = useAnimatedStyle(() => ({
     opacity:

@@ -51,7 +51,7 @@ function describeOutcome(outcome: TakeOutcome, sound: Sound | null): Notice {
   const title = EARLY_END_TITLES[outcome];
   if (sound === null) return { tone: 'warning', title: title ?? 'Nothing was recorded' };
   return title === undefined
-    ? { tone: 'success', title: `Saved ${sound.name} to the Crate` }
+    ? { tone: 'info', title: `Saved ${sound.name} to the Crate` }
     : { tone: 'warning', title, detail: `${sound.name} holds what was recorded.` };
 }
 

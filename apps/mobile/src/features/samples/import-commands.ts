@@ -151,11 +151,6 @@ async function pickAudioFiles(picker: FilePicker): Promise<PickedSelection | nul
   return files.length > 0 ? { files } : null;
 }
 
-async function pickVideo(picker: FilePicker): Promise<PickedSelection | null> {
-  const file = await picker.pickVideo();
-  return file && { files: [file] };
-}
-
 export function loadFilesIntoTrack(trackId: string, options: LoadOptions = {}): ImportThunk {
   return importPickedFiles(pickAudioFiles, ({ files }) =>
     importFilesIntoTrack(trackId, files, options),
@@ -166,12 +161,6 @@ export function loadDirectoryIntoTrack(trackId: string): ImportThunk {
   return importPickedFiles(
     (picker) => picker.pickDirectory(),
     ({ files, name }) => importFilesIntoTrack(trackId, files, { kitName: name }),
-  );
-}
-
-export function loadVideoIntoTrack(trackId: string): ImportThunk {
-  return importPickedFiles(pickVideo, ({ files }) =>
-    importFilesIntoTrack(trackId, files, { origin: 'video' }),
   );
 }
 

@@ -18,25 +18,24 @@ interface TrackChoiceSheetProps {
   sounds: readonly Sound[];
   kitName?: string;
   onClose: () => void;
-  onLoaded?: () => void;
 }
 
 function describeEffect(instrument: Instrument | null | undefined): string {
   if (!instrument) return 'Becomes a sampler';
-  if (instrument.type !== 'sampler') return `Replaces ${instrument.name} with a sampler`;
+  if (instrument.type !== 'sampler') return 'Replaces its instrument';
   if (instrument.state.zones.length === 0) return 'Empty sampler';
   return countKeptZones(instrument.state, {}) > 0 ? 'Adds to the kit' : 'Replaces its sample';
 }
 
 /** Asks which track gets the sounds. Mount it only while it is open. */
-export function TrackChoiceSheet({ sounds, kitName, onClose, onLoaded }: TrackChoiceSheetProps) {
+export function TrackChoiceSheet({ sounds, kitName, onClose }: TrackChoiceSheetProps) {
   const dispatch = useAppDispatch();
   const project = useAppSelector(selectProject);
   const currentTrackId = useAppSelector((state) => selectCurrentTrack(state).id);
 
-  async function chooseTrack(trackId: string | null) {
+  function chooseTrack(trackId: string | null) {
     onClose();
-    if (await dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }))) onLoaded?.();
+    void dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }));
   }
 
   return (
@@ -48,7 +47,7 @@ export function TrackChoiceSheet({ sounds, kitName, onClose, onLoaded }: TrackCh
           icon="add-circle-outline"
           iconColor={colors.primaryText}
           isAtLimit={project.tracks.length >= LIMITS.trackCount}
-          onPress={() => void chooseTrack(null)}
+          onPress={() => chooseTrack(null)}
         />
         {project.tracks.map((track, trackIndex) => (
           <ListItem
@@ -62,7 +61,7 @@ export function TrackChoiceSheet({ sounds, kitName, onClose, onLoaded }: TrackCh
               />
             }
             trailing={track.id === currentTrackId && <Badge label="Selected" />}
-            onPress={() => void chooseTrack(track.id)}
+            onPress={() => chooseTrack(track.id)}
           />
         ))}
       </ListCard>

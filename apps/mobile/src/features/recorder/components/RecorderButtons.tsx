@@ -22,7 +22,12 @@ export function RecorderButtons(props: RecorderButtonsProps) {
   const isRunning = !canStart && phase !== 'arming';
   return (
     <View style={styles.row}>
-      <RoundButton label={isArmed ? 'Armed' : 'Arm'} isDisabled={!canStart} onPress={onToggleArm}>
+      <RoundButton
+        label={isArmed ? 'Armed' : 'Arm'}
+        isDisabled={!canStart}
+        isDimmedWhenDisabled={false}
+        onPress={onToggleArm}
+      >
         <Icon
           name={isArmed ? 'radio-button-on' : 'radio-button-off'}
           size={sizes.iconLarge}
@@ -48,15 +53,22 @@ interface RoundButtonProps {
   label: string;
   isMain?: boolean;
   isDisabled: boolean;
+  isDimmedWhenDisabled?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-function RoundButton({ label, isMain = false, isDisabled, onPress, children }: RoundButtonProps) {
+function RoundButton({
+  label,
+  isMain = false,
+  onPress,
+  children,
+  ...availability
+}: RoundButtonProps) {
   return (
     <PressableBase
       aria-label={label}
-      isDisabled={isDisabled}
+      {...availability}
       onPress={() => onPress()}
       style={styles.button}
     >

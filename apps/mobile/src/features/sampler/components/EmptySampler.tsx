@@ -1,3 +1,4 @@
+import { CrateButton } from '@/features/crate/components/CrateButton';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch } from '@/store/hooks';
 import { EmptyView, LabelButton } from '@polyrow/ui';
@@ -27,6 +28,7 @@ export function EmptySampler({ trackId, color }: EmptySamplerProps) {
         variant="secondary"
         onPress={() => void dispatch(loadDirectoryIntoTrack(trackId))}
       />
+      <CrateButton trackId={trackId} />
     </EmptyView>
   );
 }

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { SoundPickerSheet } from '@/features/crate/components/SoundPickerSheet';
+import { useVideoPicking } from '@/features/crate/hooks/useVideoPicking';
+import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
 import { PresetSheet } from '@/features/presets/components/PresetSheet';
 import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
 import { editProject } from '@/features/project/edit-project';
 import {
+  importFilesIntoTrack,
   loadDirectoryIntoTrack,
   loadFilesIntoTrack,
-  loadVideoIntoTrack,
 } from '@/features/samples/import-commands';
 import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
 import { useAppDispatch } from '@/store/hooks';
@@ -15,6 +18,8 @@ import { applySamplerPreset, countKeptZones, type SamplerInstrument } from '@pol
 import { ActionListSheet, IconButton, type SheetAction } from '@polyrow/ui';
 
 import { SAMPLER_PRESETS } from '../factory-presets';
+
+type SheetName = 'load' | 'crate' | 'presets' | 'savePreset';
 
 interface SamplerHeaderProps {
   trackId: string;
@@ -25,8 +30,11 @@ interface SamplerHeaderProps {
 export function SamplerHeader({ trackId, instrument, subtitle }: SamplerHeaderProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'load' | 'presets' | 'savePreset' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const { pickVideo, videoSheet } = useVideoPicking((video) =>
+    dispatch(importFilesIntoTrack(trackId, [video], { origin: 'video' })),
+  );
   const isReplacing = countKeptZones(instrument.state, {}) < instrument.state.zones.length;
 
   const appendAction: SheetAction = {
@@ -36,6 +44,12 @@ export function SamplerHeader({ trackId, instrument, subtitle }: SamplerHeaderPr
     onPress: () => void dispatch(loadFilesIntoTrack(trackId, { isAppending: true })),
   };
   const loadActions: SheetAction[] = [
+    {
+      label: 'Choose from the Crate',
+      detail: 'Your collection and the factory kits',
+      icon: 'file-tray-full-outline',
+      onPress: () => setOpenSheet('crate'),
+    },
     {
       label: 'Load files',
       detail: isReplacing ? 'Replaces what is loaded' : 'Each file gets its own note',
@@ -51,7 +65,7 @@ export function SamplerHeader({ trackId, instrument, subtitle }: SamplerHeaderPr
     {
       label: 'Take audio from a video',
       icon: 'videocam-outline',
-      onPress: () => void dispatch(loadVideoIntoTrack(trackId)),
+      onPress: pickVideo,
     },
     ...(isReplacing ? [appendAction] : []),
   ];
@@ -97,6 +111,15 @@ export function SamplerHeader({ trackId, instrument, subtitle }: SamplerHeaderPr
         title="Load audio"
         actions={loadActions}
       />
+      <SoundPickerSheet
+        isOpen={openSheet === 'crate'}
+        onClose={closeSheet}
+        isMultiple
+        onChoose={(sounds, kitName) =>
+          void dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }))
+        }
+      />
+      {videoSheet}
       <PresetSheet
         isOpen={openSheet === 'presets'}
         onClose={closeSheet}

@@ -1,6 +1,5 @@
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { loadFileIntoZone } from '@/features/samples/import-commands';
 import { useAppDispatch } from '@/store/hooks';
 import {
   CHOKE_GROUP_COUNT,
@@ -19,6 +18,7 @@ import { LabelButton, NumberStepper, SectionLabel, Select } from '@polyrow/ui';
 import { normalizeSample } from '../sampler-commands';
 import type { SamplerView } from '../sampler-view';
 import { ControlRow } from './ControlRow';
+import { ReplaceSampleButton } from './ReplaceSampleButton';
 import { SettingKnob } from './SettingKnob';
 
 const NO_CHOKE_GROUP = -1;
@@ -114,11 +114,7 @@ export function ZoneSettings({ view }: ZoneSettingsProps) {
           variant="secondary"
           onPress={() => void dispatch(normalizeSample(address))}
         />
-        <LabelButton
-          label="Replace"
-          variant="secondary"
-          onPress={() => void dispatch(loadFileIntoZone(address))}
-        />
+        <ReplaceSampleButton address={address} sampleName={sample.name} />
         <LabelButton
           label="Remove"
           variant="danger"

@@ -10,7 +10,7 @@ import { getById } from '@polyrow/project';
 import { storeTemporaryFile } from '../../../../../../dev/storage/file-helpers';
 import { buildAiff, buildWav } from '../../../../../../test/support/audio-file-fixtures';
 import { launchStore } from '../../../../../../test/support/launch-store';
-import { loadDirectoryIntoTrack, loadFilesIntoTrack, loadVideoIntoTrack } from '../import-commands';
+import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '../import-commands';
 
 const createWavFile = (name: string) => ({ name, bytes: buildWav() });
 const createOtherFile = (name: string) => ({ name, bytes: Buffer.from('Neither WAV nor AIFF') });
@@ -105,7 +105,7 @@ test('a silent video is reported as such', async () => {
   const app = await openProject();
   app.extractAudio.mockRejectedValue(new ServiceError('noAudioInVideo'));
   app.filePicker.queueSelection([createOtherFile('Clip.mp4')]);
-  await app.dispatch(loadVideoIntoTrack(app.trackId));
+  await app.dispatch(loadFilesIntoTrack(app.trackId));
   expect(app.notices).toMatchObject([{ tone: 'error', title: 'No audio in video' }]);
 });
 

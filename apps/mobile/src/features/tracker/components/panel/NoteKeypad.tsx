@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CrateButton } from '@/features/crate/components/CrateButton';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -33,6 +34,7 @@ function EmptySamplerPrompt({ trackId }: { trackId: string }) {
           onPress={() => void dispatch(loadDirectoryIntoTrack(trackId))}
         />
       </View>
+      <CrateButton trackId={trackId} />
     </Card>
   );
 }
