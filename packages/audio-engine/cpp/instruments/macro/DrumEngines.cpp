@@ -156,7 +156,7 @@ class HiHatEngine final : public MacroEngine {
         addVector(&block[frame], 1.f + 2.f * convertToFloat(isOpposite));
       }
     }
-    const float metalLevel = 0.7f * (1 - noiseMix);
+    const float metalLevel = 0.42f * (1 - noiseMix);
     const float noiseLevel = 0.6f * noiseMix;
     generateBlock(block, [&](int frame) {
       const Float4 source =

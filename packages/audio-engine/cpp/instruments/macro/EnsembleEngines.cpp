@@ -121,28 +121,29 @@ class ChordEngine final : public MacroEngine {
   std::array<SawOscillator, kNoteCount> saws_;
 };
 
-// Seven detuned saws, each of which wanders around its own pitch.
+// A saw on the note, among three pairs that wander in mirror image, so the swarm stays in tune.
 class SawSwarmEngine final : public MacroEngine {
  public:
   void startNote(uint32_t seed) override {
     *this = {};
     random_ = RandomGenerator(seed);
-    randomizePhases(saws_, random_);
+    for (Pair& pair : pairs_) {
+      const uint32_t phase = random_.drawBits();
+      pair.sharpSaw.restart(phase);
+      pair.flatSaw.restart(0u - phase);
+    }
   }
 
   void renderBlock(const MacroInput& input, VoiceOutput& output) override {
     const auto [detune, drift, tone] = input.getValues();
-    const float spreadSemitones = 0.04f + 1.2f * detune * detune;
-    for (int index = 0; index < kSawCount; ++index) {
-      drifts_[index] += 0.04f * random_.drawBipolar() - 0.004f * drifts_[index];
-      const bool isCentre = index == 0;
-      const float semitones =
-          isCentre ? 0 : spreadSemitones * kOffsets[index] + 3 * drift * drift * drifts_[index];
-      const int side = isCentre         ? StereoBlepBuffer::kCentre
-                       : index % 2 == 0 ? StereoBlepBuffer::kLeft
-                                        : StereoBlepBuffer::kRight;
-      saws_[index].addBlock(buffers_.getSide(side), input.getIncrement(computeExp2(semitones / 12)),
-                            {isCentre ? 1.f : 0.8f, 0});
+    const float spread = 0.0025f + 0.07f * detune * detune;
+    centreSaw_.addBlock(buffers_.getSide(StereoBlepBuffer::kCentre), input.getIncrement(), {1, 0});
+    for (int side = 0; side < StereoBlepBuffer::kSideCount; ++side) {
+      Pair& pair = pairs_[side];
+      pair.drift += 0.04f * random_.drawBipolar() - 0.004f * pair.drift;
+      const float deviation = spread * kDeviations[side] + 0.15f * drift * drift * pair.drift;
+      pair.sharpSaw.addBlock(buffers_.getSide(side), input.getIncrement(1 + deviation), kPairLevel);
+      pair.flatSaw.addBlock(buffers_.getSide(side), input.getIncrement(1 - deviation), kPairLevel);
     }
     buffers_.readBlock(output);
     output.filter = {.type = FilterType::kLowpass,
@@ -150,13 +151,19 @@ class SawSwarmEngine final : public MacroEngine {
   }
 
  private:
-  static constexpr int kSawCount = 7;
+  struct Pair {
+    SawOscillator sharpSaw;
+    SawOscillator flatSaw;
+    float drift = 0;
+  };
+
   // Unevenly spaced, so that no two pairs beat at the same rate.
-  static constexpr std::array<float, kSawCount> kOffsets{0, -0.21f, 0.18f, 0.57f, -0.6f, -1, 0.97f};
+  static constexpr std::array kDeviations{0.71f, 0.29f, 1.f};
+  static constexpr RampSegment kPairLevel{0.55f, 0};
 
   StereoBlepBuffer buffers_;
-  std::array<SawOscillator, kSawCount> saws_;
-  std::array<float, kSawCount> drifts_{};
+  SawOscillator centreSaw_;
+  std::array<Pair, StereoBlepBuffer::kSideCount> pairs_;
   RandomGenerator random_;
 };
 

@@ -66,7 +66,7 @@ constexpr auto kEngines = std::to_array<EngineEntry>({
     {createWavetableEngine, EngineKind::kBalanced, -14},
     {createChordEngine, EngineKind::kBalanced, -16},
     {createVowelEngine, EngineKind::kBalanced, -4.5f},
-    {createSawSwarmEngine, EngineKind::kBalanced, -18.5f},
+    {createSawSwarmEngine, EngineKind::kBalanced, -16.5f},
     {createFilteredNoiseEngine, EngineKind::kAsymmetric, -15.5f},
     {createParticleEngine, EngineKind::kBalanced, -11.5f},
     {createStiffStringEngine, EngineKind::kBalanced, -14.5f},
