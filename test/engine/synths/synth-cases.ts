@@ -8,6 +8,7 @@ import {
 import { buildStep, buildSynth } from '../../support/engine-projects';
 import { SAMPLE_RATE } from '../../support/engine-rendering';
 import { renderInstrument } from '../../support/instrument-rendering';
+import { computeSpectrum, measureDifferenceDb, type Spectrum } from '../../support/signal-analysis';
 
 export interface SynthCase {
   engine: SynthEngine;
@@ -43,4 +44,29 @@ export function renderSynthNote(
     rows,
     sampleRate,
   });
+}
+
+/** The spectrum of a third of a second, after the attack has settled. */
+export async function renderSettledSpectrum(
+  engine: SynthEngine,
+  params: ParameterValues,
+  { note = 57, sampleRate = SAMPLE_RATE } = {},
+): Promise<Spectrum> {
+  const left = await renderSynthNote(engine, params, { note, sampleRate });
+  return computeSpectrum(left.subarray(4096), sampleRate);
+}
+
+/** The option indices of a choice, with their labels. */
+export function listOptions(engine: SynthEngine, parameterId: string) {
+  const options = SYNTH_PARAMETERS[engine]?.find(({ id }) => id === parameterId)?.options ?? [];
+  return options.map((label, index) => ({ label, index }));
+}
+
+/** The smallest relative difference between any two of the signals. */
+export function measureSmallestDifferenceDb(signals: Float32Array[]): number {
+  return Math.min(
+    ...signals.flatMap((signal, index) =>
+      signals.slice(index + 1).map((other) => measureDifferenceDb(signal, other)),
+    ),
+  );
 }

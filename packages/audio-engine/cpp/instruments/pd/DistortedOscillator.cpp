@@ -10,7 +10,7 @@ namespace {
 constexpr float kClassicRangeOctaves = 6;
 constexpr float kResonantRangeOctaves = 4.5f;
 constexpr float kMaxClassicCyclesPerFrame = 0.16f;
-constexpr float kMaxResonantCyclesPerFrame = 0.3f;
+constexpr float kMaxResonantCyclesPerFrame = 0.25f;
 
 Float4 limitTo(Float4 value, float maximum) { return getMinimum(value, broadcastFloat(maximum)); }
 
@@ -34,7 +34,7 @@ Float4 shapePulse(Float4 phase, Float4 speed) {
 }
 
 Float4 shapeDoubleSine(Float4 phase, Float4 speed) {
-  return -computeCosine(2.f * bendPhase(phase, 0.3f / speed + 0.02f));
+  return -computeCosine(2.f * bendPhase(phase, 1.f / (speed + 2.3f)));
 }
 
 Float4 shapeSawPulse(Float4 phase, Float4 speed) {
