@@ -51,13 +51,22 @@ class SynthFilter {
     return computeExp2(-settings_.resonance * settings_.resonance);
   }
 
+  float computeCutoffOctaves(const VoiceContext& context, float envelopeLevel,
+                             float offsetOctaves) const {
+    return offsetOctaves + envelopeLevel * envelopeOctaves_ +
+           (context.note - kCentreNote) * octavesPerNote_ +
+           (context.velocity - 1) * velocityOctaves_;
+  }
+
+  FilterSettings scaleCutoff(float ratio) const {
+    FilterSettings settings = settings_;
+    settings.cutoffHz = settings_.cutoffHz * ratio;
+    return settings;
+  }
+
   FilterSettings computeSettings(const VoiceContext& context, float envelopeLevel,
                                  float offsetOctaves = 0) const {
-    FilterSettings settings = settings_;
-    settings.cutoffHz *= computeExp2(offsetOctaves + envelopeLevel * envelopeOctaves_ +
-                                     (context.note - kCentreNote) * octavesPerNote_ +
-                                     (context.velocity - 1) * velocityOctaves_);
-    return settings;
+    return scaleCutoff(computeExp2(computeCutoffOctaves(context, envelopeLevel, offsetOctaves)));
   }
 
  private:

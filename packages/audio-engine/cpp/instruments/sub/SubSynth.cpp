@@ -18,18 +18,8 @@ enum Parameter : uint8_t {
   kSubWave,
   kSubLevel,
   kNoiseLevel,
-  kFilterType,
-  kCutoff,
-  kResonance,
-  kDrive,
-  kFilterEnvAmount,
-  kKeyTracking,
-  kVelocityToCutoff,
-  kFilterAttack,
-  kFilterDecay,
-  kFilterSustain,
-  kFilterRelease,
-  kAmpAttack,
+  kFirstFilterParameter,
+  kAmpAttack = kFirstFilterParameter + int{SynthFilter::kParameterCount},
   kAmpDecay,
   kAmpSustain,
   kAmpRelease,
@@ -57,17 +47,7 @@ constexpr std::array<ParameterSpec, kParameterCount> kParameters{{
     {"subWave"},
     {"subLevel", kLinear},
     {"noiseLevel", kLinear},
-    {"filterType"},
-    {"cutoff", kExponential},
-    {"resonance", kLinear},
-    {"drive", kLinear},
-    {"filterEnvAmount", kLinear},
-    {"keyTracking", kLinear},
-    {"velocityToCutoff", kLinear},
-    {"filterAttack"},
-    {"filterDecay"},
-    {"filterSustain", kLinear},
-    {"filterRelease"},
+    POLYROW_SYNTH_FILTER_PARAMETERS,
     {"ampAttack"},
     {"ampDecay"},
     {"ampSustain", kLinear},
@@ -83,17 +63,8 @@ constexpr std::array<ParameterSpec, kParameterCount> kParameters{{
     {"level", kLinear},
 }};
 
-// In the order of the catalog's filterType options.
-constexpr std::array<FilterSettings, 4> kFilterTypes{{
-    {.type = FilterType::kLowpass},
-    {.type = FilterType::kLadder},
-    {.type = FilterType::kMultimode, .morph = 0.5f},
-    {.type = FilterType::kMultimode, .morph = 1},
-}};
-
 // A 6-note chord at velocity 127 stays below full scale.
 constexpr float kOutputGain = 0.25f;
-constexpr float kVelocityRangeOctaves = 4;
 
 class SubPatch final : public Patch {
  public:
@@ -105,18 +76,17 @@ class SubPatch final : public Patch {
 
   VoiceSettings applyParameters(std::span<const float> values) override {
     applyOscillatorParameters(values);
-    applyFilterParameters(values);
+    settings_.filter.applyParameters(values.subspan(kFirstFilterParameter), settings_.sampleRate);
     settings_.lfo = {readChoice<LfoShape>(values[kLfoShape]), values[kLfoRate],
                      kLfoSyncBeats[readChoice<int>(values[kLfoSync])]};
     settings_.lfoTarget = readChoice<SubLfoTarget>(values[kLfoTarget]);
     settings_.lfoDepth = values[kLfoDepth];
 
-    // Resonance raises the peak level, so the gain falls with it.
-    const float resonanceCompensation = computeExp2(-values[kResonance] * values[kResonance]);
     return {.ampEnvelope = readEnvelope(values, kAmpAttack, settings_.sampleRate),
             .mode = readChoice<VoiceMode>(values[kVoiceMode]),
             .glideMs = values[kGlide],
-            .gain = kOutputGain * resonanceCompensation * convertDbToGain(values[kLevel])};
+            .gain = kOutputGain * settings_.filter.computeMakeupGain() *
+                    convertDbToGain(values[kLevel])};
   }
 
  private:
@@ -136,17 +106,6 @@ class SubPatch final : public Patch {
     settings_.pulseWidth = values[kPulseWidth];
     settings_.noiseLevel = values[kNoiseLevel];
     settings_.pitchEnvelopeSemitones = values[kPitchEnvAmount];
-  }
-
-  void applyFilterParameters(std::span<const float> values) {
-    settings_.filter = kFilterTypes[readChoice<int>(values[kFilterType])];
-    settings_.filter.cutoffHz = values[kCutoff];
-    settings_.filter.resonance = values[kResonance];
-    settings_.filter.drive = values[kDrive];
-    settings_.filterEnvelope = readEnvelope(values, kFilterAttack, settings_.sampleRate);
-    settings_.filterEnvelopeOctaves = values[kFilterEnvAmount] / 12;
-    settings_.cutoffOctavesPerNote = values[kKeyTracking] / 12;
-    settings_.velocityOctaves = values[kVelocityToCutoff] * kVelocityRangeOctaves;
   }
 
   SubSettings settings_;

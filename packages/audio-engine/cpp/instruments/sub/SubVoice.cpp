@@ -9,7 +9,6 @@ namespace {
 
 constexpr float kTuningNote = 69;
 constexpr float kTuningHz = 440;
-constexpr float kKeyTrackingCentreNote = 60;
 constexpr float kLfoRangeOctaves = 4;
 constexpr float kLfoRangeSemitones = 12;
 constexpr float kLfoRangePulseWidth = 0.45f;
@@ -32,16 +31,13 @@ void SubVoice::startNote(const NoteEvent& event) {
 
 void SubVoice::renderBlock(const VoiceContext& context, VoiceOutput& output) {
   const Modulation lfo = settings_.lfoDepth > 0 ? applyLfo(context, output) : Modulation{};
-  const float envelope = advanceEnvelope(filterEnvelope_, settings_.filterEnvelope, context);
+  const float envelope = advanceEnvelope(filterEnvelope_, settings_.filter.getEnvelope(), context);
   const float note = context.note + lfo.semitones + envelope * settings_.pitchEnvelopeSemitones;
   const float cutoffOctaves =
-      lfo.cutoffOctaves + envelope * settings_.filterEnvelopeOctaves +
-      (context.note - kKeyTrackingCentreNote) * settings_.cutoffOctavesPerNote +
-      (context.velocity - 1) * settings_.velocityOctaves;
+      settings_.filter.computeCutoffOctaves(context, envelope, lfo.cutoffOctaves);
 
   const Float4 ratios = computeExp2(Float4{cutoffOctaves, (note - kTuningNote) * (1.f / 12)});
-  output.filter = settings_.filter;
-  output.filter.cutoffHz = settings_.filter.cutoffHz * ratios[0];
+  output.filter = settings_.filter.scaleCutoff(ratios[0]);
   const float pulseWidth =
       std::clamp(settings_.pulseWidth + lfo.pulseWidth, kMinimumPulseWidth, 1 - kMinimumPulseWidth);
   renderSources(ratios[1] * (kTuningHz / settings_.sampleRate), pulseWidth,

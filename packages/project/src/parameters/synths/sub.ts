@@ -14,6 +14,7 @@ import {
   OSCILLATOR_WAVEFORMS,
   VOICE_MODE_PARAMETER,
 } from './common';
+import { defineSynthFilter } from './synth-filter';
 
 /** The defaults are the sound of a new project: a warm pluck that suits bass lines and chords. */
 export const SUB_PARAMETERS: readonly ParameterDefinition[] = [
@@ -26,14 +27,12 @@ export const SUB_PARAMETERS: readonly ParameterDefinition[] = [
   defineChoice('subWave', 'Sub wave', ['Sine', 'Square']),
   definePercent('subLevel', 'Sub level', 0),
   definePercent('noiseLevel', 'Noise', 0),
-  defineChoice('filterType', 'Filter', ['Low-pass 12', 'Low-pass 24', 'Band-pass', 'High-pass']),
-  defineParameter('cutoff', 'Cutoff', [20, 20000], 1100, 'hz', 'exponential'),
-  definePercent('resonance', 'Resonance', 0.2),
-  definePercent('drive', 'Drive', 0),
-  defineParameter('filterEnvAmount', 'Filter env', [-96, 96], 32, 'semitones'),
-  definePercent('keyTracking', 'Key tracking', 0.5),
-  definePercent('velocityToCutoff', 'Velocity', 0.35),
-  ...defineEnvelope('filter', 'Filter', [0, 450, 0.15, 300]),
+  ...defineSynthFilter({
+    cutoff: 1100,
+    resonance: 0.2,
+    envelopeSemitones: 32,
+    envelope: [0, 450, 0.15, 300],
+  }),
   ...defineEnvelope('amp', 'Amp', [2, 700, 0.65, 140]),
   defineLfoShape('lfoShape', 'LFO shape'),
   defineLfoRate('lfoRate', 'LFO rate', 4),
