@@ -171,7 +171,7 @@ export const GRAIN_PRESETS: readonly SynthPreset[] = [
     detune: 30,
     shimmer: 0.4,
     ...createEnvelope('amp', 60, 900, 1, 1600),
-    level: 1.5,
+    level: 3,
   }),
   definePreset('Insect Cloud', 'Texture', {
     bank: BANK.digital,

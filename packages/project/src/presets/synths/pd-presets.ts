@@ -71,7 +71,7 @@ export const PD_PRESETS: readonly SynthPreset[] = [
     vibratoDepth: 7,
     ...createStages('distortion', 1, 1, [50, 40], [0.35, 0.3]),
     ...createStages('amp', 0, 2, [3, 70, 45], [1, 0.92, 0]),
-    level: 2.5,
+    level: 2,
   }),
   definePreset('Reso Bass', 'Bass', {
     line1Distortion: 0.5,
@@ -132,6 +132,7 @@ export const PD_PRESETS: readonly SynthPreset[] = [
     vibratoDepth: 11,
     ...createStages('pitch', -0.04, 1, [70], [0]),
     ...createStages('amp', 0, 2, [55, 200, 170], [1, 0.92, 0]),
+    level: 1,
   }),
   definePreset('Digital Brass', 'Keys', {
     line1Distortion: 0.85,

@@ -149,7 +149,7 @@ export const POLY2_PRESETS: readonly SynthPreset[] = [
       ['Random', 'Pan', 0.4],
       ['Random', 'Pulse width', 0.3],
     ),
-    level: -4.5,
+    level: -5,
   }),
   definePreset('Silk Strings', 'Pad', {
     osc1Wave: WAVE.pulse,

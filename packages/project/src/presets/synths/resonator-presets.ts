@@ -66,7 +66,7 @@ export const RESONATOR_PRESETS: readonly SynthPreset[] = [
     spread: 0.3,
     level: 5,
   }),
-  definePreset('Hand Drum', 'Drum', {
+  definePreset('Frame Drum', 'Drum', {
     exciter: EXCITER.scrape,
     hardness: 0.4,
     structure: 0.045,
@@ -152,7 +152,7 @@ export const RESONATOR_PRESETS: readonly SynthPreset[] = [
     ...createEnvelope('amp', 70, 1000, 1, 320),
     voiceMode: VOICES.legato,
     glide: 70,
-    level: 1.5,
+    level: 1,
   }),
   definePreset('Pan Pipe', 'Lead', {
     exciter: EXCITER.breath,
@@ -182,6 +182,6 @@ export const RESONATOR_PRESETS: readonly SynthPreset[] = [
     position: 0.11,
     spread: 0.8,
     ...createEnvelope('amp', 700, 1000, 1, 2800),
-    level: 3,
+    level: 2.5,
   }),
 ];

@@ -161,7 +161,7 @@ export const SUB_PRESETS: readonly SynthPreset[] = [
     ...createEnvelope('amp', 1, 320, 0.6, 70),
     level: -1,
   }),
-  definePreset('Dub Stab', 'Pluck', {
+  definePreset('Warehouse Stab', 'Pluck', {
     osc2Pitch: 7,
     oscMix: 0.45,
     noiseLevel: 0.08,
