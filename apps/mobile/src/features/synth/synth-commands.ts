@@ -7,7 +7,6 @@ import { selectTracks } from '@/features/project/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 import {
   applySynthPreset,
-  DEFAULT_VELOCITY,
   getInstrumentParameterPath,
   setSynthEngine,
   type ParameterValues,
@@ -16,12 +15,9 @@ import {
   type SynthState,
 } from '@polyrow/project';
 
+import { auditionSynth } from './audition';
 import { getSynthValue } from './describe-parameter';
 import { selectCurrentSynth, selectCurrentTrackId } from './selectors';
-
-const AUDITION_MS = 450;
-const AUDITION_NOTE = 60;
-const BASS_AUDITION_NOTE = 36;
 
 function countLanesAndMacros(state: RootState): number {
   return selectTracks(state).reduce(
@@ -31,18 +27,6 @@ function countLanesAndMacros(state: RootState): number {
       track.macros.filter((macro) => macro.targetParam !== '').length,
     0,
   );
-}
-
-/** Plays one note, unless the song is already playing the sound. */
-function auditionSynth(note: number): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { audioEngine }) => {
-    if (getState().playback.isPlaying) return;
-    const trackId = selectCurrentTrackId(getState());
-    // Engine synchronization reports a failure to load.
-    await audioEngine.waitUntilReady().catch(() => undefined);
-    audioEngine.startNote({ trackId, note, velocity: DEFAULT_VELOCITY });
-    setTimeout(() => audioEngine.stopNote(trackId, note), AUDITION_MS);
-  };
 }
 
 function replaceSound(
@@ -68,13 +52,18 @@ function replaceSound(
 }
 
 export function switchSynthEngine(engine: SynthEngine): AppThunk {
-  return replaceSound('Synth engine', (project, instrumentId) =>
-    setSynthEngine(project, instrumentId, engine),
-  );
+  return (dispatch) => {
+    dispatch(
+      replaceSound('Synth engine', (project, instrumentId) =>
+        setSynthEngine(project, instrumentId, engine),
+      ),
+    );
+    void dispatch(auditionSynth());
+  };
 }
 
 export function loadSynthPreset(
-  preset: { name: string; category?: string; state: SynthState },
+  preset: { name: string; state: SynthState },
   gestureId?: string,
 ): AppThunk {
   return (dispatch) => {
@@ -86,7 +75,7 @@ export function loadSynthPreset(
         gestureId,
       ),
     );
-    void dispatch(auditionSynth(preset.category === 'Bass' ? BASS_AUDITION_NOTE : AUDITION_NOTE));
+    void dispatch(auditionSynth());
   };
 }
 

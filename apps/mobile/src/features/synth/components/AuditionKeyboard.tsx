@@ -16,8 +16,12 @@ const SHAPES = {
 };
 const OCTAVE_COUNT = 9;
 
+interface AuditionKeyboardProps {
+  onNotePlayed: (note: number) => void;
+}
+
 /** Keys that sound the selected track and write nothing. */
-export function AuditionKeyboard() {
+export function AuditionKeyboard({ onNotePlayed }: AuditionKeyboardProps) {
   const dispatch = useAppDispatch();
   const color = useAppSelector(selectCurrentTrackColor);
   const { octaveCount, height, firstOctave } = SHAPES[useLayoutClass()];
@@ -37,7 +41,10 @@ export function AuditionKeyboard() {
         octaveCount={octaveCount}
         formatNote={formatNote}
         color={color}
-        onNoteOn={(note) => dispatch(pressNote({ note, status: null }))}
+        onNoteOn={(note) => {
+          dispatch(pressNote({ note, status: null }));
+          onNotePlayed(note);
+        }}
         onNoteOff={(note) => dispatch(releaseNote(note))}
         style={{ flex: 1, height }}
       />

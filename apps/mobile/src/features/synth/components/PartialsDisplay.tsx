@@ -18,6 +18,8 @@ const AXIS_HEIGHT = 18;
 const TOP_MARGIN = 8;
 const OCTAVE_RATIOS = [1, 2, 4, 8, 16, 32];
 const MAX_RATIO = 40;
+/** The partials above these lie too close together for thick lines. */
+const THICK_PARTIAL_COUNT = 10;
 const RANGE_DB = 54;
 const LATER_SECONDS = 0.25;
 
@@ -59,7 +61,7 @@ export function PartialsDisplay() {
             const struckDb = 20 * Math.log10(level);
             const laterDb = struckDb - (60 * LATER_SECONDS) / decaySeconds;
             return (
-              <G key={index} stroke={color} strokeWidth={3}>
+              <G key={index} stroke={color} strokeWidth={index < THICK_PARTIAL_COUNT ? 3.5 : 2}>
                 <Line x1={x} x2={x} y1={baselineY} y2={toY(struckDb)} strokeOpacity={0.28} />
                 <Line x1={x} x2={x} y1={baselineY} y2={toY(laterDb)} />
                 <Circle cx={x} cy={toY(struckDb)} r={2} fill={color} stroke="none" />

@@ -31,12 +31,17 @@ function resolveControl(control: ControlReference): { path: string; label?: stri
 }
 
 export function useGraphHeight(): number {
-  return useLayoutClass() === 'wide' ? 150 : 78;
+  return useLayoutClass() === 'wide' ? 136 : 78;
 }
 
 /** Places its children side by side. */
 export function ControlRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
+}
+
+/** Gives its children an equal share of a ControlRow. */
+export function ControlColumn({ children }: PropsWithChildren) {
+  return <View style={styles.fill}>{children}</View>;
 }
 
 export function SynthKnobs({ controls }: ControlListProps) {

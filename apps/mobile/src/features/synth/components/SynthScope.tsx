@@ -1,30 +1,53 @@
-import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
-import { usePlaybackStatus } from '@/features/playback/provider';
-import { useAppSelector } from '@/store/hooks';
-import { colors } from '@polyrow/theme';
-import { GraphCard, IconButton, Oscilloscope } from '@polyrow/ui';
+import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { convertNoteToHz, formatNote } from '@polyrow/project';
+import { colors, spacing } from '@polyrow/theme';
+import { AppText, GraphCard, IconButton, Oscilloscope } from '@polyrow/ui';
 
+import { useHeldScope } from '../hooks/useHeldScope';
 import { selectCurrentTrackColor, selectCurrentTrackId } from '../selectors';
-import { useGraphHeight } from './SynthControls';
 
 interface SynthScopeProps {
   title: string;
+  /** Sounds while the scope is held. */
+  note: number;
+  height: number;
   isKeyboardShown: boolean;
   onToggleKeyboard: () => void;
 }
 
-export function SynthScope({ title, isKeyboardShown, onToggleKeyboard }: SynthScopeProps) {
+export function SynthScope({
+  title,
+  note,
+  height,
+  isKeyboardShown,
+  onToggleKeyboard,
+}: SynthScopeProps) {
+  const dispatch = useAppDispatch();
   const trackId = useAppSelector(selectCurrentTrackId);
   const color = useAppSelector(selectCurrentTrackColor);
-  const { status } = usePlaybackStatus();
-  const samples = useDerivedValue(() => status.get().scope);
+  const samples = useHeldScope();
   useChannelProbe({ kind: 'track', trackId });
   return (
-    <GraphCard title={title}>
-      <Oscilloscope samples={samples} color={color} height={useGraphHeight()} />
+    <GraphCard
+      title={title}
+      detail={`${formatNote(note)} · ${convertNoteToHz(note).toFixed(1)} Hz`}
+    >
+      <Pressable
+        role="button"
+        aria-label={`Play ${formatNote(note)}`}
+        onPressIn={() => dispatch(pressNote({ note, status: null }))}
+        onPressOut={() => dispatch(releaseNote(note))}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <Oscilloscope samples={samples} color={color} height={height} />
+        <AppText variant="small" tone="subtle" isDense style={styles.hint}>
+          Hold to play
+        </AppText>
+      </Pressable>
       <View style={styles.toggle}>
         <IconButton
           icon={isKeyboardShown ? 'musical-notes' : 'musical-notes-outline'}
@@ -39,5 +62,7 @@ export function SynthScope({ title, isKeyboardShown, onToggleKeyboard }: SynthSc
 }
 
 const styles = StyleSheet.create({
-  toggle: { position: 'absolute', top: -4, right: 0 },
+  pressed: { backgroundColor: colors.surfaceLow },
+  hint: { position: 'absolute', left: 10, bottom: spacing.xs },
+  toggle: { position: 'absolute', bottom: 0, right: 0 },
 });

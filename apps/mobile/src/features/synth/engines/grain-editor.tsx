@@ -1,6 +1,7 @@
 import { GrainCloudDisplay } from '../components/GrainCloudDisplay';
+import { LfoDisplay } from '../components/LfoDisplay';
 import { EnvelopePage, FilterPage } from '../components/SharedPages';
-import { SynthChoices, SynthKnobs } from '../components/SynthControls';
+import { ControlRow, SynthChoices, SynthKnobs } from '../components/SynthControls';
 import { describeParameter } from '../describe-parameter';
 import type { EngineEditor } from '../engine-editor';
 
@@ -19,6 +20,9 @@ function MainPage() {
 function ModulationPage() {
   return (
     <>
+      <ControlRow>
+        <LfoDisplay idPrefix="lfo" title="LFO" />
+      </ControlRow>
       <SynthChoices controls={['lfoShape', 'lfoSync', 'voiceMode']} />
       <SynthKnobs controls={['lfoRate', 'lfoDepth', 'positionEnvAmount', 'glide']} />
     </>

@@ -1,8 +1,10 @@
 import { SUB_FILTER_MODELS, type SynthState } from '@polyrow/project';
 
+import { LfoDisplay } from '../components/LfoDisplay';
 import { ModulationMatrix } from '../components/ModulationMatrix';
 import { EnvelopePage, FilterPage } from '../components/SharedPages';
 import {
+  ControlColumn,
   ControlRow,
   SynthChoices,
   SynthEnvelopeGraph,
@@ -57,13 +59,26 @@ function OscillatorsPage() {
   );
 }
 
+function LfoSection({ number }: { number: number }) {
+  const idPrefix = `lfo${number}`;
+  return (
+    <>
+      <ControlRow>
+        <LfoDisplay idPrefix={idPrefix} title={`LFO ${number}`} />
+        <ControlColumn>
+          <SynthKnobs controls={[`${idPrefix}Rate`, `${idPrefix}Fade`]} />
+        </ControlColumn>
+      </ControlRow>
+      <SynthChoices controls={[`${idPrefix}Shape`, `${idPrefix}Sync`]} />
+    </>
+  );
+}
+
 function LfoPage() {
   return (
     <>
-      <SynthChoices controls={['lfo1Shape', 'lfo1Sync']} />
-      <SynthKnobs controls={['lfo1Rate', 'lfo1Fade']} />
-      <SynthChoices controls={['lfo2Shape', 'lfo2Sync']} />
-      <SynthKnobs controls={['lfo2Rate', 'lfo2Fade']} />
+      <LfoSection number={1} />
+      <LfoSection number={2} />
     </>
   );
 }

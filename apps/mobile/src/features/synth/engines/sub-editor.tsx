@@ -1,5 +1,6 @@
 import { SUB_FILTER_MODELS } from '@polyrow/project';
 
+import { LfoDisplay } from '../components/LfoDisplay';
 import { EnvelopePage, FilterPage } from '../components/SharedPages';
 import {
   ControlRow,
@@ -57,9 +58,12 @@ function OscillatorsPage() {
 function ModulationPage() {
   return (
     <>
+      <ControlRow>
+        <LfoDisplay idPrefix="lfo" title="LFO" />
+      </ControlRow>
+      <SynthKnobs controls={['lfoRate', 'lfoDepth', 'glide']} />
       <SynthChoices controls={['lfoShape', 'lfoTarget']} />
       <SynthChoices controls={['lfoSync', 'voiceMode']} />
-      <SynthKnobs controls={['lfoRate', 'lfoDepth', 'glide']} />
     </>
   );
 }
