@@ -54,8 +54,12 @@ test('a damaged project says so, and a tap names the cause', async () => {
 
 test('a list that cannot be read can be tried again', async () => {
   const services = createTestServices();
-  jest.spyOn(services.fileStorage, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
+  const listing = jest
+    .spyOn(services.fileStorage, 'listDirectory')
+    .mockRejectedValue(new Error('EIO'));
   await renderApp(services);
+  await screen.findByRole('button', { name: 'Try again' });
+  listing.mockRestore();
   await pressButton('Try again');
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });

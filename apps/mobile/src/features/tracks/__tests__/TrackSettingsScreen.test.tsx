@@ -27,10 +27,10 @@ async function openTrackSettings(trackFields = {}, trackCount = 1) {
   return services;
 }
 
-async function assignCutoffMacro() {
+async function assignResonanceMacro() {
   await pressButton('Assign Macro 1');
   await pressButton(/^Target/);
-  await pressButton(/^Cutoff [0-9]/);
+  await pressButton('Resonance');
   await pressButton('Close sheet');
 }
 
@@ -41,27 +41,27 @@ test('shortening the track says how many steps it hides', async () => {
 });
 
 test("an assigned macro shows its target's name and value", async () => {
-  await openTrackSettings({ instrument: buildSynth({ params: { cutoff: 2000 } }) });
-  await assignCutoffMacro();
-  expect(screen.getByRole('adjustable', { name: 'Cutoff' })).toHaveAccessibilityValue({
-    text: '2 kHz',
+  await openTrackSettings({ instrument: buildSynth({ params: { resonance: 0.4 } }) });
+  await assignResonanceMacro();
+  expect(screen.getByRole('adjustable', { name: 'Resonance' })).toHaveAccessibilityValue({
+    text: '40%',
   });
 });
 
 test('a knob move while recording writes a lane', async () => {
   const { audioEngine } = await openTrackSettings();
-  await assignCutoffMacro();
+  await assignResonanceMacro();
   await pressControl('switch', 'Record knob moves');
   act(() => audioEngine.updateStatus({ isPlaying: true, patternId: PATTERN_ID, trackRows: [5] }));
-  await adjustControl('Cutoff', 'increment');
+  await adjustControl('Resonance', 'increment');
   expect(screen.getByText('1 of 12 lanes')).toBeOnTheScreen();
 });
 
 test('a knob move while only playing writes no lane', async () => {
   const { audioEngine } = await openTrackSettings();
-  await assignCutoffMacro();
+  await assignResonanceMacro();
   act(() => audioEngine.updateStatus({ isPlaying: true, patternId: PATTERN_ID, trackRows: [5] }));
-  await adjustControl('Cutoff', 'increment');
+  await adjustControl('Resonance', 'increment');
   expect(screen.getByText('0 of 12 lanes')).toBeOnTheScreen();
 });
 
