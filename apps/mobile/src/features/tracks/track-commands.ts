@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { editProject } from '@/features/project/edit-project';
+import { editProject, type EditOptions } from '@/features/project/edit-project';
 import { selectProject } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentPattern } from '@/features/selection/selectors';
@@ -27,21 +27,28 @@ export function createBlankInstrument(project: Project, type: NewInstrumentType)
 }
 
 /** Adds and selects a track that is as long as each pattern. Returns null at a limit. */
-export function addInstrumentTrack(type: NewInstrumentType): AppThunk<string | null> {
+export function addInstrumentTrack(
+  type: NewInstrumentType,
+  options: EditOptions = {},
+): AppThunk<string | null> {
   return (dispatch, getState) => {
     const trackId = randomUUID();
     const instrument = createBlankInstrument(selectProject(getState()), type);
     const lengthRows = selectCurrentPattern(getState()).rows;
     const isAdded = dispatch(
-      editProject('Add track', (project) => {
-        addInstrument(project, instrument);
-        const name = createUniqueName(instrument.name, project.tracks);
-        addTrack(project, { id: trackId, name, instrumentId: instrument.id, lengthRows });
-        for (const pattern of project.patterns) {
-          if (pattern.rows !== lengthRows)
-            setPatternTrackLength(project, pattern.id, trackId, pattern.rows);
-        }
-      }),
+      editProject(
+        'Add track',
+        (project) => {
+          addInstrument(project, instrument);
+          const name = createUniqueName(instrument.name, project.tracks);
+          addTrack(project, { id: trackId, name, instrumentId: instrument.id, lengthRows });
+          for (const pattern of project.patterns) {
+            if (pattern.rows !== lengthRows)
+              setPatternTrackLength(project, pattern.id, trackId, pattern.rows);
+          }
+        },
+        options,
+      ),
     );
     if (!isAdded) return null;
     dispatch(trackSelected(trackId));

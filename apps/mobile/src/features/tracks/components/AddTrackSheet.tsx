@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { SoundPickerSheet } from '@/features/crate/components/SoundPickerSheet';
 import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
+import { FactoryKitSheet } from '@/features/factory-sounds/components/FactoryKitSheet';
 import { selectTracks } from '@/features/project/selectors';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -14,6 +15,7 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
   const dispatch = useAppDispatch();
   const trackCount = useAppSelector((state) => selectTracks(state).length);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isKitSheetOpen, setIsKitSheetOpen] = useState(false);
 
   function addSamplerTrack(loadSamples: typeof loadFilesIntoTrack) {
     const trackId = dispatch(addInstrumentTrack('sampler'));
@@ -21,6 +23,12 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
   }
 
   const actions: SheetAction[] = [
+    {
+      label: 'Drum kit',
+      detail: 'Twelve pads, ready to play',
+      icon: 'grid-outline',
+      onPress: () => setIsKitSheetOpen(true),
+    },
     {
       label: 'Synth',
       detail: 'Ready to play',
@@ -61,6 +69,11 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
         title="Add a track"
         detail={`${trackCount} of ${LIMITS.trackCount}`}
         actions={actions.map((action) => ({ ...action, isAtLimit }))}
+      />
+      <FactoryKitSheet
+        isOpen={isKitSheetOpen}
+        onClose={() => setIsKitSheetOpen(false)}
+        trackId={null}
       />
       <SoundPickerSheet
         isOpen={isPickerOpen}
