@@ -20,10 +20,17 @@ function hasConflictingDefault({ code, hasCommand }: HardwareKeyEvent): boolean 
   return PAGE_NAVIGATION_PATTERN.test(code) || (hasCommand && BROWSER_COMMAND_PATTERN.test(code));
 }
 
+function isTextField(target: EventTarget | null): boolean {
+  return (
+    (target instanceof HTMLInputElement && target.type !== 'checkbox') ||
+    target instanceof HTMLTextAreaElement
+  );
+}
+
 export const browserHardwareKeys: HardwareKeys = {
   subscribeToKeys(listener) {
     function handleKey(event: KeyboardEvent): void {
-      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) {
+      if (isTextField(event.target)) {
         return;
       }
       const keyEvent = convertKeyEvent(event);

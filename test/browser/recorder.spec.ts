@@ -31,7 +31,7 @@ test('the master is recorded and used in a track', async ({ page }) => {
   // The middle of a white key lies on the edge of a black one.
   await getButton(page, /^C-?4$/).tap({ position: { x: 20, y: 120 } });
   await page.getByRole('tab', { name: 'Crate' }).tap();
-  await getButton(page, /^Record(,|$)/).tap();
+  await getButton(page, /^Record Microphone/).tap();
   await page.getByRole('radio', { name: 'Master' }).tap();
   await getButton(page, 'Start recording').tap();
   await expect(getButton(page, /^Peak −\d/)).toBeVisible();

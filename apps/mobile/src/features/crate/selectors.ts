@@ -5,6 +5,7 @@ import { selectInstruments, selectProject, selectTracks } from '@/features/proje
 import type { RootState } from '@/store/types';
 import { getTrackColor } from '@polyrow/theme';
 
+import { FACTORY_CRATE_SOUNDS } from './factory-sounds';
 import type { SoundUse, SoundUses } from './list-sounds';
 import { describeSample, isCopyOfSound, type Sound } from './sound';
 
@@ -13,14 +14,17 @@ const selectSamples = (state: RootState) => selectProject(state).samples;
 
 export const selectCrateSounds = (state: RootState) => state.crate.sounds;
 
-/** The crate's sounds, then the samples that only the open project holds. */
+/** The crate's sounds, the samples that only the open project holds, then the factory's. */
 export const selectAllSounds = createSelector(
   [selectCrateSounds, selectSamples, selectProjectId],
   (crateSounds, samples, projectId) => {
     const projectSounds: Sound[] = [];
     for (const sample of samples) {
       const isListed = (sound: Sound) => isCopyOfSound(sample, sound);
-      if ([crateSounds, projectSounds].some((sounds) => sounds.some(isListed))) continue;
+      if (
+        [crateSounds, projectSounds, FACTORY_CRATE_SOUNDS].some((sounds) => sounds.some(isListed))
+      )
+        continue;
       projectSounds.push({
         ...describeSample(sample),
         id: sample.id,
@@ -30,7 +34,7 @@ export const selectAllSounds = createSelector(
         byteCount: 0,
       });
     }
-    return [...crateSounds, ...projectSounds];
+    return [...crateSounds, ...projectSounds, ...FACTORY_CRATE_SOUNDS];
   },
 );
 
@@ -52,3 +56,7 @@ export const selectSoundUses = createSelector(
     return uses;
   },
 );
+
+/** True while the user has neither collected a sound nor used one in the open project. */
+export const selectIsCrateEmpty = (state: RootState) =>
+  selectCrateSounds(state).length === 0 && selectSamples(state).length === 0;

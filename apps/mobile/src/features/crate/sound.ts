@@ -34,7 +34,7 @@ export interface Sound extends SoundDetails {
   /** "project" is a sample of the open project that the crate does not hold. */
   location: 'crate' | 'project' | 'factory';
   path: string;
-  /** 0 outside the crate. */
+  /** 0 for a project's sample. */
   byteCount: number;
   /** The bundled file of a factory sound, which is copied to path on first use. */
   assetModule?: number;

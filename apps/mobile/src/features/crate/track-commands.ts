@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { FACTORY_SOUNDS } from '@/features/factory-sounds/factory-catalog';
+import { loadFactorySound } from '@/features/factory-sounds/factory-commands';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { selectTracks } from '@/features/project/selectors';
@@ -9,7 +11,6 @@ import type { AppThunk } from '@/store/types';
 import {
   loadSamplesIntoTrack,
   replaceZoneSample,
-  type LoadOptions,
   type SampleSource,
   type ZoneAddress,
 } from '@polyrow/project';
@@ -37,26 +38,29 @@ function copySounds(sounds: readonly Sound[]): AppThunk<Promise<SampleSource[] |
 export function loadSoundsIntoTrack(
   trackId: string | null,
   sounds: readonly Sound[],
-  options: LoadOptions = {},
 ): AppThunk<Promise<boolean>> {
+  const factorySound = FACTORY_SOUNDS.find(({ id }) => id === sounds[0]?.id);
+  if (factorySound && sounds.length === 1) return loadFactorySound(trackId, factorySound);
+
   return async (dispatch, getState) => {
     const sources = await dispatch(copySounds(sounds));
     if (sources === null) return false;
+    const gestureId = randomUUID();
     const existingId = selectTracks(getState()).find(({ id }) => id === trackId)?.id;
-    const targetId = existingId ?? dispatch(addInstrumentTrack('sampler'));
+    const targetId = existingId ?? dispatch(addInstrumentTrack('sampler', { gestureId }));
     if (targetId === null) return false;
 
     const isLoaded = dispatch(
       editProject(
         sounds.length === 1 ? 'Load sample' : 'Load samples',
-        (project) => loadSamplesIntoTrack(project, targetId, sources, randomUUID, options),
-        { location: { trackId: targetId } },
+        (project) => loadSamplesIntoTrack(project, targetId, sources, randomUUID),
+        { gestureId, location: { trackId: targetId } },
       ),
     );
     if (!isLoaded) return false;
     const subject = sounds.length === 1 ? sounds[0]?.name : `${sounds.length} samples`;
     dispatch(trackSelected(targetId));
-    dispatch(noticeRaised({ tone: 'success', title: `Loaded ${options.kitName ?? subject}` }));
+    dispatch(noticeRaised({ tone: 'success', title: `Loaded ${subject}` }));
     return true;
   };
 }

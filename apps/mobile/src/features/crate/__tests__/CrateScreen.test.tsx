@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { FACTORY_KITS } from '@/features/factory-sounds/factory-catalog';
 import { ServiceError } from '@polyrow/contracts';
 
 import { createTestWav } from '../../../../../../test/support/fake-fetch-audio';
@@ -51,6 +52,15 @@ test('a preview stops when its tab is left', async () => {
   await waitFor(() => expect(playFile).toHaveBeenCalledTimes(1));
   await pressControl('tab', 'Song');
   expect(playFile.mock.results[0].value).toHaveBeenCalledTimes(1);
+});
+
+test('a whole factory kit loads into a new track', async () => {
+  const [{ name }] = FACTORY_KITS;
+  await openCrate();
+  await pressButton(/^Factory sounds/);
+  await pressButton(`Load the whole kit: ${name}`);
+  await pressButton(/^New track/);
+  expect(await screen.findByText(`Loaded ${name}`)).toBeTruthy();
 });
 
 test('search hides the sounds that do not match', async () => {

@@ -79,12 +79,13 @@ describe('storage', () => {
     expect(getSounds(relaunched).map(({ frames }) => frames)).toEqual([kick.frames, kick.frames]);
   });
 
-  test('an unreadable file is reported and does not hide the others', async () => {
+  test('an unreadable file is reported once and does not hide the others', async () => {
     const app = await launchWithSounds('Kick');
     await app.fileStorage.writeText('crate/damaged.wav', 'x'.repeat(10000));
     const relaunched = await relaunchStore(app);
     expect(getNames(relaunched)).toEqual(['Kick']);
     expect(relaunched.notices).toMatchObject([{ title: 'Could not read 1 sound in the Crate' }]);
+    expect((await relaunchStore(relaunched)).notices).toEqual([]);
   });
 
   test.each(FAULT_KINDS)('a %s during a rename keeps the old or the new name', (kind) =>
@@ -169,6 +170,21 @@ describe('projects', () => {
     await app.dispatch(loadSoundsIntoTrack(TRACK_ID, getSounds(app)));
     app.dispatch(undoEdit());
     expect(getProject(app)).toEqual(project);
+  });
+
+  test('a new track with its sounds is one undo step', async () => {
+    const app = await openProjectWithSounds('Kick', 'Snare');
+    const project = getProject(app);
+    await app.dispatch(loadSoundsIntoTrack(null, getSounds(app)));
+    app.dispatch(undoEdit());
+    expect(getProject(app)).toEqual(project);
+  });
+
+  test('factory sounds make a kit in the order chosen, and are listed as in use', async () => {
+    const app = await openProjectWithSounds();
+    const [first, second] = selectAllSounds(app.getState());
+    await app.dispatch(loadSoundsIntoTrack(TRACK_ID, [second, first]));
+    expect([...selectSoundUses(app.getState()).keys()]).toEqual([second.id, first.id]);
   });
 
   test('a full disk leaves the project unchanged', async () => {

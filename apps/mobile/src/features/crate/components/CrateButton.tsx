@@ -1,10 +1,8 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/store/hooks';
 import { LabelButton } from '@polyrow/ui';
 
-import { loadSoundsIntoTrack } from '../track-commands';
-import { SoundPickerSheet } from './SoundPickerSheet';
+import { TrackSoundPicker } from './TrackSoundPicker';
 
 interface CrateButtonProps {
   trackId: string;
@@ -12,7 +10,6 @@ interface CrateButtonProps {
 
 /** Fills an empty sampler track from the Crate. */
 export function CrateButton({ trackId }: CrateButtonProps) {
-  const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -22,13 +19,10 @@ export function CrateButton({ trackId }: CrateButtonProps) {
         variant="secondary"
         onPress={() => setIsPickerOpen(true)}
       />
-      <SoundPickerSheet
+      <TrackSoundPicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        isMultiple
-        onChoose={(sounds, kitName) =>
-          void dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }))
-        }
+        trackId={trackId}
       />
     </>
   );

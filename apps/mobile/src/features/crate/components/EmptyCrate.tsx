@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '@polyrow/theme';
+import { colors, sizes } from '@polyrow/theme';
 import {
   Badge,
   BarWaveform,
@@ -21,9 +21,10 @@ const ILLUSTRATION_PEAKS = [
 
 interface EmptyCrateProps {
   sources: readonly SoundSource[];
+  onBrowseFactory: () => void;
 }
 
-export function EmptyCrate({ sources }: EmptyCrateProps) {
+export function EmptyCrate({ sources, onBrowseFactory }: EmptyCrateProps) {
   const isShort = useLayoutClass() === 'short';
   return (
     <ScreenLayout
@@ -33,21 +34,32 @@ export function EmptyCrate({ sources }: EmptyCrateProps) {
       header={<PageHeader icon="file-tray-full-outline" title="Crate" subtitle="No sounds yet" />}
       contentStyle={isShort ? styles.sideBySide : styles.stacked}
     >
-      <EmptyView
-        title="Collect your first sound"
-        detail="Anything you add here is ready to slice and play, in every project."
-        illustration={
-          <BarWaveform
-            peaks={ILLUSTRATION_PEAKS}
-            color={colors.surfaceSelected}
-            height={54}
-            barWidth={4}
-            barGap={2}
-            style={styles.illustration}
-          />
-        }
-      />
-      <ListCard style={isShort && styles.sideList}>
+      <View style={isShort && styles.column}>
+        {' '}
+        <EmptyView
+          title="Collect your first sound"
+          detail="Anything you add here is ready to slice and play, in every project."
+          illustration={
+            <BarWaveform
+              peaks={ILLUSTRATION_PEAKS}
+              color={colors.surfaceSelected}
+              height={54}
+              barWidth={4}
+              barGap={2}
+              style={styles.illustration}
+            />
+          }
+        />
+      </View>
+      <ListCard style={isShort && styles.column}>
+        <ListItem
+          title="Factory sounds"
+          subtitle="Drum kits, loops and instruments"
+          icon="cube-outline"
+          iconColor={colors.primaryText}
+          hasChevron
+          onPress={onBrowseFactory}
+        />
         {sources.map(({ label, detail, icon, isOffline, onPress }) => (
           <ListItem
             key={label}
@@ -67,8 +79,8 @@ export function EmptyCrate({ sources }: EmptyCrateProps) {
 }
 
 const styles = StyleSheet.create({
-  stacked: { flexGrow: 0, paddingTop: spacing.sm },
+  stacked: { justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  sideList: { width: '48%' },
+  column: { flex: 1 },
   illustration: { width: 198 },
 });

@@ -14,6 +14,7 @@ import type { Sound } from '../sound';
 import { AddSoundBar } from './AddSoundBar';
 import { CrateHeader } from './CrateHeader';
 import { FilterChips } from './FilterChips';
+import { FactoryKitLoader } from './FactoryKitLoader';
 import { NoMatchesView } from './NoMatchesView';
 import { SoundGrid } from './SoundGrid';
 import { SoundMenu, type SoundSheetName } from './SoundMenu';
@@ -21,16 +22,17 @@ import { getPreviewProgress, SoundPlayer } from './SoundPlayer';
 
 interface SoundBrowserProps {
   sources: readonly SoundSource[];
+  filter: SoundFilter;
+  onFilterChange: (filter: SoundFilter) => void;
 }
 
-export function SoundBrowser({ sources }: SoundBrowserProps) {
+export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserProps) {
   const sounds = useAppSelector(selectAllSounds);
   const uses = useAppSelector(selectSoundUses);
   const order = useAppSelector((state) => state.crate.order);
   const isShort = useLayoutClass() === 'short';
   const isFocused = useIsFocused();
   const preview = useSoundPreview();
-  const [filter, setFilter] = useState<SoundFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<SoundSheetName | null>(null);
@@ -75,7 +77,8 @@ export function SoundBrowser({ sources }: SoundBrowserProps) {
           />
         )}
       </View>
-      <FilterChips value={filter} onChange={setFilter} inset={spacing.md} />
+      <FilterChips value={filter} onChange={onFilterChange} inset={spacing.md} />
+      {filter === 'factory' && <FactoryKitLoader />}
     </View>
   );
 

@@ -5,6 +5,7 @@ import { ActionListSheet, type SheetAction } from '@polyrow/ui';
 import { changeSound, deleteSound, keepProjectSound } from '../crate-commands';
 import type { Sound } from '../sound';
 import { formatAudioFormat } from '../sound-labels';
+import { loadSoundsIntoTrack } from '../track-commands';
 import { TrackChoiceSheet } from './TrackChoiceSheet';
 
 export type SoundSheetName = 'menu' | 'rename' | 'track';
@@ -71,7 +72,13 @@ export function SoundMenu({ sound, openSheet, onOpenSheetChange }: SoundMenuProp
         name={sound.name}
         onRename={(name) => void dispatch(changeSound(sound, { name }))}
       />
-      {openSheet === 'track' && <TrackChoiceSheet sounds={[sound]} onClose={closeSheet} />}
+      {openSheet === 'track' && (
+        <TrackChoiceSheet
+          subject={sound.name}
+          onChoose={(trackId) => void dispatch(loadSoundsIntoTrack(trackId, [sound]))}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

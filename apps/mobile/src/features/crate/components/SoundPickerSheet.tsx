@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { FactoryKit } from '@/features/factory-sounds/factory-catalog';
 import { formatCount } from '@/features/samples/import/describe-import';
 import { useAppSelector } from '@/store/hooks';
 import { LabelButton, ModalSheet, SearchField, type SheetProps } from '@polyrow/ui';
@@ -10,6 +11,7 @@ import { listSounds, type SoundFilter } from '../list-sounds';
 import { selectAllSounds, selectSoundUses } from '../selectors';
 import type { Sound } from '../sound';
 import { FilterChips } from './FilterChips';
+import { KitStrip } from './KitStrip';
 import { NoMatchesView } from './NoMatchesView';
 import { SoundRow } from './SoundRow';
 
@@ -19,8 +21,10 @@ const WINDOW_HEIGHT_SHARE = 0.44;
 
 export interface SoundPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   isMultiple?: boolean;
-  /** Runs after onClose, with the sounds in the order chosen. kitName names a factory kit. */
-  onChoose: (sounds: [Sound, ...Sound[]], kitName?: string) => void;
+  /** Runs after onClose, with the sounds in the order chosen. */
+  onChoose: (sounds: [Sound, ...Sound[]]) => void;
+  /** Also offers the factory's kits. Runs after onClose. */
+  onChooseKit?: (kit: FactoryKit) => void;
 }
 
 /** Chooses among the sounds of the Crate. A tap plays a sound and selects it. */
@@ -38,7 +42,12 @@ export function SoundPickerSheet(props: SoundPickerSheetProps) {
   );
 }
 
-function SoundPicker({ isMultiple = false, onClose, onChoose }: SoundPickerSheetProps) {
+function SoundPicker({
+  isMultiple = false,
+  onClose,
+  onChoose,
+  onChooseKit,
+}: SoundPickerSheetProps) {
   const sounds = useAppSelector(selectAllSounds);
   const uses = useAppSelector(selectSoundUses);
   const order = useAppSelector((state) => state.crate.order);
@@ -61,10 +70,11 @@ function SoundPicker({ isMultiple = false, onClose, onChoose }: SoundPickerSheet
     }
   }
 
-  function confirmChoice([first, ...others]: readonly Sound[], kitName?: string) {
+  function confirmChoice() {
+    const [first, ...others] = chosenSounds;
     if (first === undefined) return;
     onClose();
-    onChoose([first, ...others], kitName);
+    onChoose([first, ...others]);
   }
 
   return (
@@ -77,6 +87,14 @@ function SoundPicker({ isMultiple = false, onClose, onChoose }: SoundPickerSheet
         style={{ height: height * WINDOW_HEIGHT_SHARE }}
         contentContainerStyle={styles.list}
       >
+        {onChooseKit && searchText === '' && (filter === 'all' || filter === 'factory') && (
+          <KitStrip
+            onPress={(kit) => {
+              onClose();
+              onChooseKit(kit);
+            }}
+          />
+        )}
         {matches.slice(0, rowCount).map((sound) => (
           <SoundRow
             key={sound.id}
@@ -103,7 +121,7 @@ function SoundPicker({ isMultiple = false, onClose, onChoose }: SoundPickerSheet
         }
         size="large"
         isDisabled={chosenSounds.length === 0}
-        onPress={() => confirmChoice(chosenSounds)}
+        onPress={confirmChoice}
       />
     </>
   );

@@ -74,8 +74,9 @@ export function SoundPlayer({ sound, preview, actions }: SoundPlayerProps) {
             {sound.name}
           </AppText>
           <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {describeOrigin(sound).text} ·{' '}
-            {positionSeconds > 0 ? positionText : `${seconds.toFixed(1)} s`}
+            {positionSeconds > 0
+              ? positionText
+              : `${describeOrigin(sound).text} · ${seconds.toFixed(1)} s`}
           </AppText>
         </View>
         {!isStacked && waveform}

@@ -1,6 +1,6 @@
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentTrack } from '@/features/selection/selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import {
   countKeptZones,
   findInstrument,
@@ -11,35 +11,40 @@ import {
 import { colors, getTrackColor } from '@polyrow/theme';
 import { Badge, ListCard, ListItem, ModalSheet, NumberBadge } from '@polyrow/ui';
 
-import type { Sound } from '../sound';
-import { loadSoundsIntoTrack } from '../track-commands';
-
 interface TrackChoiceSheetProps {
-  sounds: readonly Sound[];
-  kitName?: string;
+  subject: string;
+  /** A whole kit replaces a track's kit, where a sound joins it. */
+  isKit?: boolean;
+  /** Runs after onClose. Null is a new track. */
+  onChoose: (trackId: string | null) => void;
   onClose: () => void;
 }
 
-function describeEffect(instrument: Instrument | null | undefined): string {
+function describeEffect(instrument: Instrument | null | undefined, isKit: boolean): string {
   if (!instrument) return 'Becomes a sampler';
   if (instrument.type !== 'sampler') return 'Replaces its instrument';
   if (instrument.state.zones.length === 0) return 'Empty sampler';
-  return countKeptZones(instrument.state, {}) > 0 ? 'Adds to the kit' : 'Replaces its sample';
+  const isAdding = !isKit && countKeptZones(instrument.state, {}) > 0;
+  return isAdding ? 'Adds to the kit' : 'Replaces its samples';
 }
 
 /** Asks which track gets the sounds. Mount it only while it is open. */
-export function TrackChoiceSheet({ sounds, kitName, onClose }: TrackChoiceSheetProps) {
-  const dispatch = useAppDispatch();
+export function TrackChoiceSheet({
+  subject,
+  isKit = false,
+  onChoose,
+  onClose,
+}: TrackChoiceSheetProps) {
   const project = useAppSelector(selectProject);
   const currentTrackId = useAppSelector((state) => selectCurrentTrack(state).id);
 
   function chooseTrack(trackId: string | null) {
     onClose();
-    void dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }));
+    onChoose(trackId);
   }
 
   return (
-    <ModalSheet isOpen title="Use in track" detail={kitName ?? sounds[0]?.name} onClose={onClose}>
+    <ModalSheet isOpen title="Use in track" detail={subject} onClose={onClose}>
       <ListCard>
         <ListItem
           title="New track"
@@ -53,7 +58,7 @@ export function TrackChoiceSheet({ sounds, kitName, onClose }: TrackChoiceSheetP
           <ListItem
             key={track.id}
             title={track.name}
-            subtitle={describeEffect(findInstrument(project, track.instrumentId))}
+            subtitle={describeEffect(findInstrument(project, track.instrumentId), isKit)}
             leading={
               <NumberBadge
                 text={formatListNumber(trackIndex)}

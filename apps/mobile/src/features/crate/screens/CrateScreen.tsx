@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ErrorView, LoadingView } from '@polyrow/ui';
 
@@ -5,12 +7,14 @@ import { EmptyCrate } from '../components/EmptyCrate';
 import { SoundBrowser } from '../components/SoundBrowser';
 import { loadCrate } from '../crate-commands';
 import { useSoundSources } from '../hooks/useSoundSources';
-import { selectAllSounds } from '../selectors';
+import type { SoundFilter } from '../list-sounds';
+import { selectIsCrateEmpty } from '../selectors';
 
 export default function CrateScreen() {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.crate.status);
-  const isEmpty = useAppSelector((state) => selectAllSounds(state).length === 0);
+  const isEmpty = useAppSelector(selectIsCrateEmpty);
+  const [filter, setFilter] = useState<SoundFilter | null>(null);
   const { sources, videoSheet } = useSoundSources();
 
   if (status === 'loading') return <LoadingView label="Opening the Crate" />;
@@ -25,7 +29,11 @@ export default function CrateScreen() {
   }
   return (
     <>
-      {isEmpty ? <EmptyCrate sources={sources} /> : <SoundBrowser sources={sources} />}
+      {isEmpty && filter === null ? (
+        <EmptyCrate sources={sources} onBrowseFactory={() => setFilter('factory')} />
+      ) : (
+        <SoundBrowser sources={sources} filter={filter ?? 'all'} onFilterChange={setFilter} />
+      )}
       {videoSheet}
     </>
   );

@@ -89,7 +89,7 @@ export interface CrateContent {
   sounds: Sound[];
   /** The names of the sounds that had to be repaired. */
   recoveredNames: string[];
-  /** Sounds that could not be read. Their files stay. */
+  /** Sounds that could not be read. Their audio stays on disk. */
   unreadableCount: number;
 }
 
@@ -115,8 +115,12 @@ export async function readCrate(services: CrateServices): Promise<CrateContent> 
     try {
       const sound = await readSound(services, id, content);
       if (sound !== null) content.sounds.push(sound);
-    } catch {
+    } catch (error) {
       content.unreadableCount += 1;
+      // Renamed, so that it is reported once.
+      if (isServiceError(error, 'unreadableAudio')) {
+        await services.fileStorage.moveEntry(getSoundPath(id), `${getSoundPath(id)}.unreadable`);
+      }
     }
   }
   return content;

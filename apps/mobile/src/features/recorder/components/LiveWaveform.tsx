@@ -4,8 +4,9 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import { colors } from '@polyrow/theme';
 import { useMeasuredSize } from '@polyrow/ui';
 
-const BAR_PITCH = 4;
-const BAR_WIDTH = 2.4;
+import { MAX_BAR_COUNT } from '../hooks/useLevelHistory';
+
+const BAR_FILL = 0.6;
 const HEAD_POSITION = 0.83;
 const MARGIN = 12;
 
@@ -20,10 +21,10 @@ export function LiveWaveform({ bars, color }: LiveWaveformProps) {
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const headX = width * HEAD_POSITION;
   const middleY = height / 2;
-  const visibleBars = bars.slice(Math.max(0, bars.length - Math.floor(headX / BAR_PITCH) + 2));
-  const segments = visibleBars.map((peak, index) => {
+  const barPitch = headX / (MAX_BAR_COUNT + 2);
+  const segments = bars.map((peak, index) => {
     const length = Math.max(0.1, Math.min(1, peak) * (height - 3 * MARGIN));
-    const x = headX - (visibleBars.length - index + 0.5) * BAR_PITCH;
+    const x = headX - (bars.length - index + 0.5) * barPitch;
     return `M${x.toFixed(1)} ${(middleY - length / 2).toFixed(1)}v${length.toFixed(1)}`;
   });
 
@@ -46,7 +47,7 @@ export function LiveWaveform({ bars, color }: LiveWaveformProps) {
           strokeWidth={1.5}
           strokeDasharray="0.1 4"
         />
-        <Path d={segments.join('')} stroke="url(#age)" strokeWidth={BAR_WIDTH} />
+        <Path d={segments.join('')} stroke="url(#age)" strokeWidth={BAR_FILL * barPitch} />
         <Line
           x1={headX}
           x2={headX}

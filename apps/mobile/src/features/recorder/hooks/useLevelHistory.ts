@@ -4,8 +4,7 @@ import type { RecorderPhase } from '../create-recorder';
 import type { PeakAccumulator } from '../peak-accumulator';
 
 const BAR_INTERVAL_MS = 100;
-/** Enough to fill a tablet's width. */
-const MAX_BAR_COUNT = 300;
+export const MAX_BAR_COUNT = 72;
 
 const EMPTY_HISTORY = { bars: [] as readonly number[], highestPeak: 0, elapsedSeconds: 0 };
 

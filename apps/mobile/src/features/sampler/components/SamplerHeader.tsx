@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { SoundPickerSheet } from '@/features/crate/components/SoundPickerSheet';
+import { TrackSoundPicker } from '@/features/crate/components/TrackSoundPicker';
 import { useVideoPicking } from '@/features/crate/hooks/useVideoPicking';
-import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
 import { PresetSheet } from '@/features/presets/components/PresetSheet';
 import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
 import { editProject } from '@/features/project/edit-project';
@@ -111,14 +110,7 @@ export function SamplerHeader({ trackId, instrument, subtitle }: SamplerHeaderPr
         title="Load audio"
         actions={loadActions}
       />
-      <SoundPickerSheet
-        isOpen={openSheet === 'crate'}
-        onClose={closeSheet}
-        isMultiple
-        onChoose={(sounds, kitName) =>
-          void dispatch(loadSoundsIntoTrack(trackId, sounds, { kitName }))
-        }
-      />
+      <TrackSoundPicker isOpen={openSheet === 'crate'} onClose={closeSheet} trackId={trackId} />
       {videoSheet}
       <PresetSheet
         isOpen={openSheet === 'presets'}

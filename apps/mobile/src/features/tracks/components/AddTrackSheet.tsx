@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { SoundPickerSheet } from '@/features/crate/components/SoundPickerSheet';
-import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
+import { TrackSoundPicker } from '@/features/crate/components/TrackSoundPicker';
 import { FactoryKitSheet } from '@/features/factory-sounds/components/FactoryKitSheet';
 import { selectTracks } from '@/features/project/selectors';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
@@ -75,13 +74,10 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
         onClose={() => setIsKitSheetOpen(false)}
         trackId={null}
       />
-      <SoundPickerSheet
+      <TrackSoundPicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        isMultiple
-        onChoose={(sounds, kitName) =>
-          void dispatch(loadSoundsIntoTrack(null, sounds, { kitName }))
-        }
+        trackId={null}
       />
     </>
   );
