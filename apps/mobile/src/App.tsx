@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { loadCrate } from '@/features/crate/crate-commands';
 import { OperationSheet } from '@/features/library/components/OperationSheet';
 import { initializeLibrary } from '@/features/library/initialize-library';
+import { initializeMidi } from '@/features/midi/midi-synchronization';
 import { useNoticeToasts } from '@/features/notices/hooks/useNoticeToasts';
 import { PlaybackProvider } from '@/features/playback/provider';
 import { loadUserPresets } from '@/features/presets/preset-commands';
@@ -70,6 +71,7 @@ function AppEffects() {
   useEffect(() => {
     void dispatch(initializeLibrary());
     void dispatch(loadUserPresets());
+    void dispatch(initializeMidi());
     void dispatch(loadCrate());
   }, [dispatch]);
   return null;

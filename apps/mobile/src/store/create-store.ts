@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { startMidiSynchronization } from '@/features/midi/midi-synchronization';
 import { startPersistenceListeners } from '@/features/persistence/persistence-listeners';
 import { startEngineSynchronization } from '@/features/playback/engine-synchronization';
 import { startSettingsListeners } from '@/features/settings/settings-listeners';
@@ -11,6 +12,7 @@ import type { AppDispatch, RootState } from './types';
 export function createAppStore(services: Services) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   startEngineSynchronization(listeners.startListening);
+  startMidiSynchronization(listeners.startListening);
   startPersistenceListeners(listeners.startListening);
   startSettingsListeners(listeners.startListening);
 

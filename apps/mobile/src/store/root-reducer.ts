@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { crateSlice } from '@/features/crate/crate-slice';
 import { librarySlice } from '@/features/library/library-slice';
+import { midiSlice } from '@/features/midi/midi-slice';
 import { persistenceSlice } from '@/features/persistence/persistence-slice';
 import { pianoRollSlice } from '@/features/piano-roll/piano-roll-slice';
 import { playbackSlice } from '@/features/playback/playback-slice';
@@ -14,6 +15,7 @@ import { trackerSlice } from '@/features/tracker/tracker-slice';
 export const rootReducer = combineSlices(
   crateSlice,
   librarySlice,
+  midiSlice,
   persistenceSlice,
   pianoRollSlice,
   playbackSlice,

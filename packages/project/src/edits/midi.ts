@@ -1,8 +1,23 @@
-import { getById, LIMITS, type CcLane, type Pattern, type Project, type Track } from '../model';
+import {
+  createUniqueName,
+  getById,
+  LIMITS,
+  type CcLane,
+  type Pattern,
+  type Project,
+  type Track,
+} from '../model';
 import { normalizePoints } from './automation/lanes';
 import { EditRefusedError } from './edit-refused-error';
+import { setPatternTrackLength } from './structure';
+import { addTrack } from './tracks';
 
 export const CC_LANE_LIMIT_HINT = `A track holds up to ${LIMITS.ccLaneCount} control lanes.`;
+
+export const MIDI_CHANNELS = Array.from(
+  { length: LIMITS.midiChannelCount },
+  (_, index) => index + 1,
+);
 
 export type MidiOutputFields = Pick<
   Track,
@@ -13,6 +28,22 @@ export interface CcLaneAddress {
   trackId: string;
   patternId: string;
   cc: number;
+}
+
+/** The track has no instrument, fills every pattern, and takes its port's first unused channel. */
+export function addMidiTrack(
+  project: Project,
+  fields: Pick<Track, 'id' | 'midiPortId' | 'lengthRows'>,
+): void {
+  const usedChannels = project.tracks
+    .filter(({ midiPortId }) => midiPortId === fields.midiPortId)
+    .map(({ midiChannel }) => midiChannel);
+  const midiChannel = MIDI_CHANNELS.find((channel) => !usedChannels.includes(channel)) ?? 1;
+  const name = createUniqueName('MIDI', project.tracks);
+  addTrack(project, { ...fields, name, kind: 'midi', midiChannel });
+  for (const { id, rows } of project.patterns) {
+    if (rows !== fields.lengthRows) setPatternTrackLength(project, id, fields.id, rows);
+  }
 }
 
 export function setTrackMidiOutput(

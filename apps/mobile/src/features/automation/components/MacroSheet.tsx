@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MacroLearnRow } from '@/features/midi/components/MacroLearnRow';
 import { RenameSheet } from '@/features/project/components/RenameSheet';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
@@ -63,6 +64,7 @@ export function MacroSheet({ macroIndex, onMacroIndexChange }: MacroSheetProps) 
         onChange={onMacroIndexChange}
       />
       <MacroForm macroIndex={macroIndex} />
+      <MacroLearnRow macroIndex={macroIndex} />
     </ModalSheet>
   );
 }

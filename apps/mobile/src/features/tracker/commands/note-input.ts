@@ -103,26 +103,44 @@ function enterLiveNote(pressed: PressedNote, velocity: number, status: PlaybackS
   };
 }
 
+/** The key that played notes snap to; null when the track plays them as they are. */
+export function selectInputKey(state: RootState) {
+  return isPlayedFromPads(selectCurrentInstrument(state)) ? null : state.tracker.entry.lockedKey;
+}
+
+function resolvePressedNote(state: RootState, inputNote: number): PressedNote {
+  const inputKey = selectInputKey(state);
+  const note = inputKey ? snapNoteToKey(inputNote, inputKey) : inputNote;
+  return { inputNote, note, trackId: selectCurrentTrack(state).id };
+}
+
 /**
- * Sounds a note on the selected track, from any input device. While recording is armed, the note
- * is also written: at the playhead while playing, and at the cursor while the grid shows.
+ * Holds a note that is already sounding, as one from a MIDI input is. While recording is armed,
+ * the note is written: at the playhead while playing, and at the cursor while the grid shows.
  */
-export function pressNote({ note: inputNote, velocity, status }: NotePress): AppThunk {
-  return (dispatch, getState, { audioEngine }) => {
-    dispatch(releaseNote(inputNote));
+export function registerNotePress({ note: inputNote, velocity, status }: NotePress): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(registerNoteRelease(inputNote));
     const state = getState();
-    const { lockedKey } = state.tracker.entry;
-    const isPitched = !isPlayedFromPads(selectCurrentInstrument(state));
-    const note = lockedKey && isPitched ? snapNoteToKey(inputNote, lockedKey) : inputNote;
-    const pressed = { inputNote, note, trackId: selectCurrentTrack(state).id };
+    const pressed = resolvePressedNote(state, inputNote);
     const playedVelocity = velocity ?? state.tracker.lastVelocity;
-    audioEngine.startNote({ trackId: pressed.trackId, note, velocity: playedVelocity });
 
     const isWriting = status !== null && state.playback.isRecordArmed;
     if (isWriting && status.isPlaying) dispatch(enterLiveNote(pressed, playedVelocity, status));
     else if (isWriting && selectCurrentTab(state) === 'pattern')
       dispatch(enterStepNote(pressed, velocity));
     else dispatch(notePressed({ ...pressed, address: null, liveTiming: null }));
+  };
+}
+
+/** Sounds a note on the selected track, and registers it. */
+export function pressNote(press: NotePress): AppThunk {
+  return (dispatch, getState, { audioEngine }) => {
+    dispatch(releaseNote(press.note));
+    const { note, trackId } = resolvePressedNote(getState(), press.note);
+    const velocity = press.velocity ?? getState().tracker.lastVelocity;
+    audioEngine.startNote({ trackId, note, velocity });
+    dispatch(registerNotePress(press));
   };
 }
 
@@ -143,18 +161,31 @@ function finishEntry({ address, liveTiming, trackId }: HeldNote): AppThunk {
   };
 }
 
-/** Ends the note on the track where it started. The last note of a chord completes its step. */
-export function releaseNote(inputNote: number): AppThunk {
-  return (dispatch, getState, { audioEngine }) => {
-    const released = getState().tracker.heldNotes.find((held) => held.inputNote === inputNote);
+function findHeldNote(state: RootState, inputNote: number): HeldNote | undefined {
+  return state.tracker.heldNotes.find((held) => held.inputNote === inputNote);
+}
+
+/** The counterpart of registerNotePress. The last note of a chord completes its step. */
+export function registerNoteRelease(inputNote: number): AppThunk {
+  return (dispatch, getState) => {
+    const released = findHeldNote(getState(), inputNote);
     if (released === undefined) return;
     dispatch(noteReleased(inputNote));
+    dispatch(finishEntry(released));
+  };
+}
+
+/** Ends the note on the track where it started, and registers that. */
+export function releaseNote(inputNote: number): AppThunk {
+  return (dispatch, getState, { audioEngine }) => {
+    const released = findHeldNote(getState(), inputNote);
+    if (released === undefined) return;
     const { note, trackId } = released;
     // Under scale lock, two keys can hold one note.
     const isStillHeld = getState().tracker.heldNotes.some(
-      (held) => held.note === note && held.trackId === trackId,
+      (held) => held !== released && held.note === note && held.trackId === trackId,
     );
     if (!isStillHeld) audioEngine.stopNote(trackId, note);
-    dispatch(finishEntry(released));
+    dispatch(registerNoteRelease(inputNote));
   };
 }

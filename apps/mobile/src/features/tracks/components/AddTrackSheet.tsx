@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { TrackSoundPicker } from '@/features/crate/components/TrackSoundPicker';
 import { FactoryKitSheet } from '@/features/factory-sounds/components/FactoryKitSheet';
+import { addAndSelectMidiTrack } from '@/features/midi/midi-commands';
 import { selectTracks } from '@/features/project/selectors';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -57,6 +58,12 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
       detail: 'Record or choose its sounds later',
       icon: 'disc-outline',
       onPress: () => dispatch(addInstrumentTrack('sampler')),
+    },
+    {
+      label: 'MIDI track',
+      detail: 'Plays your hardware or another app',
+      icon: 'git-network-outline',
+      onPress: () => dispatch(addAndSelectMidiTrack()),
     },
   ];
   const isAtLimit = trackCount >= LIMITS.trackCount;

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MidiInputEffects } from '@/features/midi/components/MidiInputEffects';
 import { SaveFailureBanner } from '@/features/persistence/components/SaveFailureBanner';
 import { useProjectSaving } from '@/features/persistence/hooks/useProjectSaving';
 import { tabSelected, type WorkspaceTab } from '@/features/selection/selection-slice';
@@ -98,6 +99,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
         onShowMidi={() => onShowPage('MidiSettings')}
       />
       <PlaybackKeepAwake />
+      <MidiInputEffects isPageOpen={isPageOpen} />
       {prompts}
     </View>
   );

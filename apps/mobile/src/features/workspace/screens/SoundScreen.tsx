@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import MidiTrackScreen from '@/features/midi/screens/MidiTrackScreen';
 import SamplerEditorScreen from '@/features/sampler/screens/SamplerEditorScreen';
-import { selectCurrentInstrument } from '@/features/selection/selectors';
+import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import SynthEditorScreen from '@/features/synth/screens/SynthEditorScreen';
 import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
@@ -13,6 +14,8 @@ import { EmptyView, ScreenLayout } from '@polyrow/ui';
 export default function SoundScreen() {
   useNoteKeys();
   const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
+  const isMidiTrack = useAppSelector((state) => selectCurrentTrack(state).kind === 'midi');
+  if (isMidiTrack) return <MidiTrackScreen />;
   if (instrumentType === 'sampler') return <SamplerEditorScreen />;
   if (instrumentType === 'synth') return <SynthEditorScreen />;
   return <NoInstrumentView />;
