@@ -17,7 +17,7 @@ const SHAPES = {
 const OCTAVE_COUNT = 9;
 
 interface AuditionKeyboardProps {
-  onNotePlayed: (note: number) => void;
+  onNotePlayed?: (note: number) => void;
 }
 
 /** Keys that sound the selected track and write nothing. */
@@ -43,7 +43,7 @@ export function AuditionKeyboard({ onNotePlayed }: AuditionKeyboardProps) {
         color={color}
         onNoteOn={(note) => {
           dispatch(pressNote({ note, status: null }));
-          onNotePlayed(note);
+          onNotePlayed?.(note);
         }}
         onNoteOff={(note) => dispatch(releaseNote(note))}
         style={{ flex: 1, height }}
