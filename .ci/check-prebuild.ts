@@ -38,6 +38,7 @@ const infoPlist = readProjectFile('ios/Polyrow/Info.plist');
 assert.match(infoPlist, /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>/);
 assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
 assert.match(infoPlist, /<string>trackproj<\/string>/);
+assert.match(infoPlist, /<key>NSBluetoothAlwaysUsageDescription<\/key>/);
 assert.doesNotMatch(infoPlist, /NSCameraUsageDescription/);
 
 assert.match(readProjectFile('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
@@ -46,4 +47,15 @@ assert.match(
   /application\/x-trackproj/,
 );
 
-console.log('The engine is autolinked; background audio, scenes and the document type are set.');
+// Gradle merges the engine's manifest into the app's, unless the app's removes an entry.
+const manifestPath = 'src/main/AndroidManifest.xml';
+const engineManifest = readProjectFile(`../../packages/audio-engine/android/${manifestPath}`);
+const appManifest = readProjectFile(`android/app/${manifestPath}`);
+for (const name of ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT', 'ACCESS_FINE_LOCATION']) {
+  assert.match(engineManifest, new RegExp(`"android.permission.${name}"`));
+  assert.doesNotMatch(appManifest, new RegExp(`${name}" tools:node="remove"`));
+}
+
+console.log(
+  'The engine is autolinked; background audio, scenes, permissions and the document type are set.',
+);
