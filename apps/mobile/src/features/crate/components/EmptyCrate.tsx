@@ -35,7 +35,6 @@ export function EmptyCrate({ sources, onBrowseFactory }: EmptyCrateProps) {
       contentStyle={isShort ? styles.sideBySide : styles.stacked}
     >
       <View style={isShort && styles.column}>
-        {' '}
         <EmptyView
           title="Collect your first sound"
           detail="Anything you add here is ready to slice and play, in every project."

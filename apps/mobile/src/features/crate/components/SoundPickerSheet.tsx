@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FactoryKit } from '@/features/factory-sounds/factory-catalog';
 import { formatCount } from '@/features/samples/import/describe-import';
 import { useAppSelector } from '@/store/hooks';
-import { LabelButton, ModalSheet, SearchField, type SheetProps } from '@polyrow/ui';
+import { spacing } from '@polyrow/theme';
+import { LabelButton, ModalSheet, SearchField, useLayoutClass, type SheetProps } from '@polyrow/ui';
 
 import { useSoundPreview } from '../hooks/useSoundPreview';
 import { listSounds, type SoundFilter } from '../list-sounds';
@@ -52,6 +53,7 @@ function SoundPicker({
   const uses = useAppSelector(selectSoundUses);
   const order = useAppSelector((state) => state.crate.order);
   const { height } = useWindowDimensions();
+  const isShort = useLayoutClass() === 'short';
   const { playSound, pauseSound } = useSoundPreview();
   const [filter, setFilter] = useState<SoundFilter>('all');
   const [searchText, setSearchText] = useState('');
@@ -77,9 +79,30 @@ function SoundPicker({
     onChoose([first, ...others]);
   }
 
+  const confirmButton = (
+    <LabelButton
+      label={
+        chosenSounds.length === 0
+          ? 'Tap a sound to hear it'
+          : `Use ${formatCount(chosenSounds.length, 'sound')}`
+      }
+      size="large"
+      isDisabled={chosenSounds.length === 0}
+      onPress={confirmChoice}
+    />
+  );
+
   return (
     <>
-      <SearchField label="Search sounds" value={searchText} onChangeText={setSearchText} />
+      <View style={styles.topRow}>
+        <SearchField
+          label="Search sounds"
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+        {isShort && confirmButton}
+      </View>
       <FilterChips value={filter} onChange={setFilter} />
       <ScrollView
         nestedScrollEnabled
@@ -113,20 +136,13 @@ function SoundPicker({
           />
         )}
       </ScrollView>
-      <LabelButton
-        label={
-          chosenSounds.length === 0
-            ? 'Tap a sound to hear it'
-            : `Use ${formatCount(chosenSounds.length, 'sound')}`
-        }
-        size="large"
-        isDisabled={chosenSounds.length === 0}
-        onPress={confirmChoice}
-      />
+      {!isShort && confirmButton}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 2 },
+  topRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
+  list: { flexGrow: 1, gap: spacing.xxs },
 });
