@@ -19,6 +19,8 @@ export interface SliderProps extends Omit<NormalizedControlProps, 'accessibility
   step?: number;
   color?: string;
   hasTicks?: boolean;
+  /** Fills from the centre. */
+  isBipolar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function Slider({
   step,
   color = colors.primary,
   hasTicks = false,
+  isBipolar = false,
   style,
   ...controlProps
 }: SliderProps) {
@@ -51,9 +54,14 @@ export function Slider({
     },
     { axis: 'x', travel, trackStart: THUMB_SIZE / 2 },
   );
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (position.get() - 1) * travel }],
-  }));
+  const fillStyle = useAnimatedStyle(() => {
+    const offset = position.get() - 0.5;
+    return {
+      transform: isBipolar
+        ? [{ translateX: (offset * travel) / 2 }, { scaleX: Math.abs(offset) }]
+        : [{ translateX: (position.get() - 1) * travel }],
+    };
+  });
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: position.get() * travel }],
   }));

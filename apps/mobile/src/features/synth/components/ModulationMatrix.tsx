@@ -40,6 +40,7 @@ function RouteCard({ number }: { number: number }) {
         <Slider
           {...amount.controlProps}
           label={`Amount ${number}`}
+          isBipolar
           color={color}
           style={styles.fill}
         />

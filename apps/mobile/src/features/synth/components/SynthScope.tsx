@@ -3,9 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
 import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { convertNoteToHz, formatNote } from '@polyrow/project';
+import { formatNote } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { AppText, GraphCard, IconButton, Oscilloscope } from '@polyrow/ui';
+import { GraphCard, IconButton, Oscilloscope } from '@polyrow/ui';
 
 import { useHeldScope } from '../hooks/useHeldScope';
 import { selectCurrentTrackColor, selectCurrentTrackId } from '../selectors';
@@ -32,29 +32,25 @@ export function SynthScope({
   const samples = useHeldScope();
   useChannelProbe({ kind: 'track', trackId });
   return (
-    <GraphCard
-      title={title}
-      detail={`${formatNote(note)} · ${convertNoteToHz(note).toFixed(1)} Hz`}
-    >
-      <Pressable
-        role="button"
-        aria-label={`Play ${formatNote(note)}`}
-        onPressIn={() => dispatch(pressNote({ note, status: null }))}
-        onPressOut={() => dispatch(releaseNote(note))}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
-        <Oscilloscope samples={samples} color={color} height={height} />
-        <AppText variant="small" tone="subtle" isDense style={styles.hint}>
-          Hold to play
-        </AppText>
-      </Pressable>
-      <View style={styles.toggle}>
+    <GraphCard title={title} detail={`Hold to play ${formatNote(note)}`}>
+      <View style={styles.row}>
+        <Pressable
+          role="button"
+          aria-label={`Play ${formatNote(note)}`}
+          onPressIn={() => dispatch(pressNote({ note, status: null }))}
+          onPressOut={() => dispatch(releaseNote(note))}
+          style={({ pressed }) => [styles.trace, pressed && styles.pressed]}
+        >
+          <Oscilloscope samples={samples} color={color} height={height} />
+        </Pressable>
         <IconButton
           icon={isKeyboardShown ? 'musical-notes' : 'musical-notes-outline'}
           label="Show keys"
+          variant="key"
           isSelected={isKeyboardShown}
           color={isKeyboardShown ? colors.primaryText : colors.foregroundMuted}
           onPress={onToggleKeyboard}
+          style={styles.toggle}
         />
       </View>
     </GraphCard>
@@ -62,7 +58,8 @@ export function SynthScope({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  trace: { flex: 1 },
   pressed: { backgroundColor: colors.surfaceLow },
-  hint: { position: 'absolute', left: 10, bottom: spacing.xs },
-  toggle: { position: 'absolute', bottom: 0, right: 0 },
+  toggle: { marginHorizontal: spacing.sm },
 });
