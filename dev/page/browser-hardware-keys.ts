@@ -2,7 +2,7 @@ import type { HardwareKeyEvent, HardwareKeys } from '@polyrow/contracts';
 
 /** The browser would scroll, press the focused button or open a dialog of its own for these. */
 const PAGE_NAVIGATION_PATTERN = /^(Arrow|Page|Space$|Home$|End$)/;
-const BROWSER_COMMAND_PATTERN = /^Key[ADEGOS]$/;
+const BROWSER_COMMAND_PATTERN = /^(Key[ABDEFGIKOSU]|Digit[1-5])$/;
 
 function convertKeyEvent(event: KeyboardEvent): HardwareKeyEvent {
   return {
@@ -16,7 +16,8 @@ function convertKeyEvent(event: KeyboardEvent): HardwareKeyEvent {
   };
 }
 
-function hasConflictingDefault({ code, hasCommand }: HardwareKeyEvent): boolean {
+function hasConflictingDefault({ code, hasCommand, hasShift }: HardwareKeyEvent): boolean {
+  if (code === 'Enter') return hasCommand || hasShift;
   return PAGE_NAVIGATION_PATTERN.test(code) || (hasCommand && BROWSER_COMMAND_PATTERN.test(code));
 }
 

@@ -4,9 +4,7 @@ import { FACTORY_SOUNDS } from '@/features/factory-sounds/factory-catalog';
 import { loadFactorySound } from '@/features/factory-sounds/factory-commands';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
-import { selectTracks } from '@/features/project/selectors';
-import { trackSelected } from '@/features/selection/selection-slice';
-import { addInstrumentTrack } from '@/features/tracks/track-commands';
+import { editOrAddTrack } from '@/features/tracks/track-commands';
 import type { AppThunk } from '@/store/types';
 import {
   loadSamplesIntoTrack,
@@ -42,24 +40,17 @@ export function loadSoundsIntoTrack(
   const factorySound = FACTORY_SOUNDS.find(({ id }) => id === sounds[0]?.id);
   if (factorySound && sounds.length === 1) return loadFactorySound(trackId, factorySound);
 
-  return async (dispatch, getState) => {
+  return async (dispatch) => {
     const sources = await dispatch(copySounds(sounds));
     if (sources === null) return false;
-    const gestureId = randomUUID();
-    const existingId = selectTracks(getState()).find(({ id }) => id === trackId)?.id;
-    const targetId = existingId ?? dispatch(addInstrumentTrack('sampler', { gestureId }));
-    if (targetId === null) return false;
-
-    const isLoaded = dispatch(
-      editProject(
-        sounds.length === 1 ? 'Load sample' : 'Load samples',
-        (project) => loadSamplesIntoTrack(project, targetId, sources, randomUUID),
-        { gestureId, location: { trackId: targetId } },
+    const label = sounds.length === 1 ? 'Load sample' : 'Load samples';
+    const loadedId = dispatch(
+      editOrAddTrack(label, trackId, 'sampler', (project, id) =>
+        loadSamplesIntoTrack(project, id, sources, randomUUID),
       ),
     );
-    if (!isLoaded) return false;
+    if (loadedId === null) return false;
     const subject = sounds.length === 1 ? sounds[0]?.name : `${sounds.length} samples`;
-    dispatch(trackSelected(targetId));
     dispatch(noticeRaised({ tone: 'success', title: `Loaded ${subject}` }));
     return true;
   };

@@ -1,11 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
-import { editProject } from '@/features/project/edit-project';
 import { getSamplePath } from '@/features/project/project-paths';
-import { selectProject, selectTracks } from '@/features/project/selectors';
-import { trackSelected } from '@/features/selection/selection-slice';
-import { addInstrumentTrack } from '@/features/tracks/track-commands';
+import { selectProject } from '@/features/project/selectors';
+import { editOrAddTrack } from '@/features/tracks/track-commands';
 import type { AppThunk } from '@/store/types';
 import type { FileStorage } from '@polyrow/contracts';
 import type { Project } from '@polyrow/project';
@@ -43,18 +41,8 @@ function loadIntoTrack(
     }
     if (getState().project.current?.id !== projectId) return false;
 
-    const gestureId = randomUUID();
-    const existingId = selectTracks(getState()).find(({ id }) => id === trackId)?.id;
-    const targetId = existingId ?? dispatch(addInstrumentTrack('sampler', { gestureId }));
-    if (targetId === null) return false;
-    const isLoaded = dispatch(
-      editProject(`Load ${name}`, (project) => applyEdit(project, targetId), {
-        gestureId,
-        location: { trackId: targetId },
-      }),
-    );
-    if (!isLoaded) return false;
-    dispatch(trackSelected(targetId));
+    if (dispatch(editOrAddTrack(`Load ${name}`, trackId, 'sampler', applyEdit)) === null)
+      return false;
     dispatch(noticeRaised({ tone: 'success', title: `Loaded ${name}` }));
     return true;
   };

@@ -5,14 +5,13 @@ import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { getSamplesDirectory } from '@/features/project/project-paths';
 import { selectProject } from '@/features/project/selectors';
+import { editOrAddTrack } from '@/features/tracks/track-commands';
 import type { AppThunk } from '@/store/types';
 import { type FilePicker, type PickedFile } from '@polyrow/contracts';
 import {
   countKeptZones,
-  EditRefusedError,
   findInstrument,
   findSampleLimitProblem,
-  getById,
   loadSamplesIntoTrack,
   relinkSample,
   replaceZoneSample,
@@ -33,15 +32,15 @@ import { deleteImportedFiles, importAudioFiles } from './import/import-audio-fil
 type ImportThunk = AppThunk<Promise<boolean>>;
 
 interface ProjectImport {
-  label: string;
   files: readonly PickedFile[];
   origin?: Sample['origin'];
   freeZoneCount: number;
-  applyEdit: (project: Project, sources: [SampleSource, ...SampleSource[]]) => void;
+  /** Returns whether the project took the sources. */
+  applySources: (sources: [SampleSource, ...SampleSource[]]) => AppThunk<boolean>;
 }
 
 function importIntoProject(request: ProjectImport): ImportThunk {
-  const { label, files, origin, freeZoneCount, applyEdit } = request;
+  const { files, origin, freeZoneCount, applySources } = request;
   return async (dispatch, getState, services) => {
     const project = selectProject(getState());
     const labels = {
@@ -69,7 +68,7 @@ function importIntoProject(request: ProjectImport): ImportThunk {
     const isApplied =
       first !== undefined &&
       getState().project.current?.id === project.id &&
-      dispatch(editProject(label, (draft) => applyEdit(draft, [first, ...others])));
+      dispatch(applySources([first, ...others]));
     if (isApplied || first === undefined) dispatch(noticeRaised(describeImport(result)));
     else await deleteImportedFiles(services, result.imported);
     return isApplied;
@@ -83,43 +82,37 @@ export interface TrackImportOptions extends LoadOptions {
 /**
  * Copies files of any format into the project and onto the track, as one undo step. The files stay
  * where they are, so this also serves a finished WAV, such as a recording or a sound of the crate.
+ * A null trackId adds a track.
  */
 export function importFilesIntoTrack(
-  trackId: string,
+  trackId: string | null,
   files: readonly PickedFile[],
   options: TrackImportOptions = {},
 ): ImportThunk {
+  const label = files.length === 1 ? 'Load sample' : 'Load samples';
+  const loadSources: ProjectImport['applySources'] = (sources) => (dispatch) =>
+    dispatch(
+      editOrAddTrack(label, trackId, 'sampler', (project, id) =>
+        loadSamplesIntoTrack(project, id, sources, randomUUID, options),
+      ),
+    ) !== null;
+
   return (dispatch, getState) => {
     const project = selectProject(getState());
-    const instrument = findInstrument(project, getById(project.tracks, trackId).instrumentId);
+    const track = project.tracks.find(({ id }) => id === trackId);
+    const instrument = findInstrument(project, track?.instrumentId ?? null);
     const keptCount =
       instrument?.type === 'sampler' ? countKeptZones(instrument.state, options) : 0;
+    const freeZoneCount = ZONE_COUNT_LIMIT - keptCount;
     return dispatch(
       importIntoProject({
-        label: files.length === 1 ? 'Load sample' : 'Load samples',
         files,
         origin: options.origin,
-        freeZoneCount: ZONE_COUNT_LIMIT - keptCount,
-        applyEdit: (draft, sources) => {
-          if (!draft.tracks.some(({ id }) => id === trackId))
-            throw new EditRefusedError('The track no longer exists.');
-          loadSamplesIntoTrack(draft, trackId, sources, randomUUID, options);
-        },
+        freeZoneCount,
+        applySources: loadSources,
       }),
     );
   };
-}
-
-/** Puts a WAV file that is already in the project's samples directory onto the track. */
-export function addSampleToTrack(
-  trackId: string,
-  sample: Sample,
-  options: LoadOptions = {},
-): AppThunk<boolean> {
-  const source = { sample, rootNote: null, loop: null, cueFrames: [] };
-  return editProject('Load sample', (project) =>
-    loadSamplesIntoTrack(project, trackId, [source], randomUUID, options),
-  );
 }
 
 interface PickedSelection {
@@ -151,13 +144,13 @@ async function pickAudioFiles(picker: FilePicker): Promise<PickedSelection | nul
   return files.length > 0 ? { files } : null;
 }
 
-export function loadFilesIntoTrack(trackId: string, options: LoadOptions = {}): ImportThunk {
+export function loadFilesIntoTrack(trackId: string | null, options: LoadOptions = {}): ImportThunk {
   return importPickedFiles(pickAudioFiles, ({ files }) =>
     importFilesIntoTrack(trackId, files, options),
   );
 }
 
-export function loadDirectoryIntoTrack(trackId: string): ImportThunk {
+export function loadDirectoryIntoTrack(trackId: string | null): ImportThunk {
   return importPickedFiles(
     (picker) => picker.pickDirectory(),
     ({ files, name }) => importFilesIntoTrack(trackId, files, { kitName: name }),
@@ -171,10 +164,9 @@ function loadOneFile(
 ): ImportThunk {
   return importPickedFiles(pickAudioFiles, ({ files }) =>
     importIntoProject({
-      label,
       files: sortByNaturalName(files).slice(0, 1),
       freeZoneCount: 1,
-      applyEdit: (project, [source]) => applyEdit(project, source),
+      applySources: ([source]) => editProject(label, (project) => applyEdit(project, source)),
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { editProject, type EditOptions } from '@/features/project/edit-project';
-import { selectProject } from '@/features/project/selectors';
+import { editProject } from '@/features/project/edit-project';
+import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
@@ -26,34 +26,48 @@ export function createBlankInstrument(project: Project, type: NewInstrumentType)
     : createSamplerInstrument({ id, name: createUniqueName('Sampler', project.instruments) });
 }
 
-/** Adds and selects a track that is as long as each pattern. Returns null at a limit. */
-export function addInstrumentTrack(
+/** The track is lengthRows long, and as long as the pattern in patterns of another length. */
+function appendInstrumentTrack(
+  project: Project,
+  trackId: string,
   type: NewInstrumentType,
-  options: EditOptions = {},
+  lengthRows: number,
+): void {
+  const instrument = createBlankInstrument(project, type);
+  addInstrument(project, instrument);
+  const name = createUniqueName(instrument.name, project.tracks);
+  addTrack(project, { id: trackId, name, instrumentId: instrument.id, lengthRows });
+  for (const { id, rows } of project.patterns) {
+    if (rows !== lengthRows) setPatternTrackLength(project, id, trackId, rows);
+  }
+}
+
+/**
+ * Edits and selects a track. When no track has requestedId, a new one with an instrument of type
+ * is added in the same undo step. Returns the track's id, or null when the edit is refused.
+ */
+export function editOrAddTrack(
+  label: string,
+  requestedId: string | null,
+  type: NewInstrumentType,
+  applyEdit?: (project: Project, trackId: string) => void,
 ): AppThunk<string | null> {
   return (dispatch, getState) => {
-    const trackId = randomUUID();
-    const instrument = createBlankInstrument(selectProject(getState()), type);
+    const existingId = selectTracks(getState()).find(({ id }) => id === requestedId)?.id;
+    const trackId = existingId ?? randomUUID();
     const lengthRows = selectCurrentPattern(getState()).rows;
-    const isAdded = dispatch(
-      editProject(
-        'Add track',
-        (project) => {
-          addInstrument(project, instrument);
-          const name = createUniqueName(instrument.name, project.tracks);
-          addTrack(project, { id: trackId, name, instrumentId: instrument.id, lengthRows });
-          for (const pattern of project.patterns) {
-            if (pattern.rows !== lengthRows)
-              setPatternTrackLength(project, pattern.id, trackId, pattern.rows);
-          }
-        },
-        options,
-      ),
-    );
-    if (!isAdded) return null;
+    const applyTrackEdit = (project: Project) => {
+      if (existingId === undefined) appendInstrumentTrack(project, trackId, type, lengthRows);
+      applyEdit?.(project, trackId);
+    };
+    if (!dispatch(editProject(label, applyTrackEdit, { location: { trackId } }))) return null;
     dispatch(trackSelected(trackId));
     return trackId;
   };
+}
+
+export function addInstrumentTrack(type: NewInstrumentType): AppThunk<string | null> {
+  return editOrAddTrack('Add track', null, type);
 }
 
 export function duplicateAndSelectTrack(sourceId: string): AppThunk {

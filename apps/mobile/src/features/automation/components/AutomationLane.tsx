@@ -1,45 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
-
-import { usePlaybackStatus } from '@/features/playback/provider';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
 import {
-  denormalizeParameterValue,
-  formatParameterValue,
   getPlayedPoints,
-  getTrackLengthRows,
-  hasPatternPoints,
-  normalizeParameterValue,
   removeAutomationLane,
   setPatternLanePoints,
   setTrackLanePoints,
   type AutoLane,
+  type AutomationPoint,
   type ParameterDefinition,
 } from '@polyrow/project';
-import { colors, getTrackColor, spacing } from '@polyrow/theme';
-import {
-  AppText,
-  BreakpointGraph,
-  IconButton,
-  SegmentedControl,
-  useLayoutClass,
-  type BreakpointGraphProps,
-} from '@polyrow/ui';
 
-type LaneScope = 'pattern' | 'track';
-
-const SCOPE_OPTIONS = [
-  { value: 'pattern', label: 'This pattern' },
-  { value: 'track', label: 'All patterns' },
-] as const;
-const TOOLS = [
-  { mode: 'draw', icon: 'pencil-outline', label: 'Draw' },
-  { mode: 'erase', icon: 'backspace-outline', label: 'Erase points' },
-] as const;
+import { LaneEditor, type LaneScope } from './LaneEditor';
 
 interface AutomationLaneProps {
   lane: AutoLane;
@@ -49,121 +21,31 @@ interface AutomationLaneProps {
 /** Edits one lane of the selected track in the selected pattern. */
 export function AutomationLane({ lane, definition }: AutomationLaneProps) {
   const { applyEdit, gestureProps } = useProjectEditor();
-  const { status } = usePlaybackStatus();
-  const isWide = useLayoutClass() === 'wide';
-  const track = useAppSelector(selectCurrentTrack);
-  const trackIndex = useAppSelector((state) =>
-    selectTracks(state).indexOf(selectCurrentTrack(state)),
-  );
+  const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
   const pattern = useAppSelector(selectCurrentPattern);
-  const isUsingTrackPoints =
-    lane.points.length > 0 && !hasPatternPoints(pattern, track.id, lane.paramPath);
-  const [scope, setScope] = useState<LaneScope>(isUsingTrackPoints ? 'track' : 'pattern');
-  const [mode, setMode] = useState<BreakpointGraphProps['mode']>('edit');
+  const { paramPath } = lane;
+  const label = `${definition.label} automation`;
 
-  const patternId = pattern.id;
-  const playhead = useDerivedValue(() => {
-    const current = status.get();
-    return current.isPlaying && current.patternId === patternId
-      ? (current.trackRows[trackIndex] ?? -1)
-      : -1;
-  });
-
-  const rowCount = getTrackLengthRows(pattern, track);
-  const points =
-    scope === 'track' && lane.points.length > 0
-      ? lane.points
-      : getPlayedPoints(pattern, track.id, lane);
-  const visiblePoints = points.filter(({ row }) => row < rowCount);
-
-  const changePoints: BreakpointGraphProps['onChange'] = (graphPoints) => {
-    const editedPoints = graphPoints.map(({ x, y }) => ({
-      row: Math.min(Math.round(x), rowCount - 1),
-      value: denormalizeParameterValue(definition, y),
-    }));
+  function changePoints(scope: LaneScope, points: AutomationPoint[]) {
     const setPoints = scope === 'track' ? setTrackLanePoints : setPatternLanePoints;
-    const address = { trackId: track.id, patternId, paramPath: lane.paramPath };
-    applyEdit(`${definition.label} automation`, (project) =>
-      setPoints(project, address, [...editedPoints, ...points.slice(visiblePoints.length)]),
+    applyEdit(label, (project) =>
+      setPoints(project, { trackId, patternId: pattern.id, paramPath }, points),
     );
-  };
+  }
 
   return (
-    <>
-      <View style={styles.graph}>
-        <BreakpointGraph
-          label={`${definition.label} automation`}
-          points={visiblePoints.map(({ row, value }) => ({
-            x: row,
-            y: normalizeParameterValue(definition, value),
-          }))}
-          xMax={rowCount}
-          xStep={1}
-          isStepped={definition.curve === 'stepped'}
-          mode={mode}
-          color={getTrackColor(track.colorIndex)}
-          height={isWide ? 280 : 132}
-          formatX={(row) => String(Math.round(row)).padStart(2, '0')}
-          formatY={(position) =>
-            formatParameterValue(definition, denormalizeParameterValue(definition, position))
-          }
-          playhead={playhead}
-          onChange={changePoints}
-          {...gestureProps}
-        />
-        {visiblePoints.length === 0 && (
-          <View style={styles.hint}>
-            <AppText variant="detail" tone="subtle">
-              Tap to add a point, or draw with the pencil.
-            </AppText>
-          </View>
-        )}
-      </View>
-      <View style={styles.toolbar}>
-        <SegmentedControl
-          label="Where edits apply"
-          options={SCOPE_OPTIONS}
-          value={scope}
-          onChange={setScope}
-          style={styles.scope}
-        />
-        {TOOLS.map((tool) => (
-          <IconButton
-            key={tool.mode}
-            icon={tool.icon}
-            label={tool.label}
-            isSelected={mode === tool.mode}
-            color={mode === tool.mode ? colors.primaryText : undefined}
-            onPress={() => setMode(mode === tool.mode ? 'edit' : tool.mode)}
-          />
-        ))}
-        <IconButton
-          icon="trash-outline"
-          label="Remove lane"
-          onPress={() =>
-            applyEdit('Remove automation lane', (project) =>
-              removeAutomationLane(project, track.id, lane.paramPath),
-            )
-          }
-        />
-      </View>
-    </>
+    <LaneEditor
+      {...gestureProps}
+      label={label}
+      definition={definition}
+      trackPoints={lane.points}
+      playedPoints={getPlayedPoints(pattern, trackId, lane)}
+      onChange={changePoints}
+      onRemove={() =>
+        applyEdit('Remove automation lane', (project) =>
+          removeAutomationLane(project, trackId, paramPath),
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  graph: { backgroundColor: colors.backgroundInset },
-  hint: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.xs,
-    paddingVertical: spacing.xxs,
-  },
-  scope: { flex: 1 },
-});

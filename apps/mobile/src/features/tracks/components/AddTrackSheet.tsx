@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { TrackSoundPicker } from '@/features/crate/components/TrackSoundPicker';
 import { FactoryKitSheet } from '@/features/factory-sounds/components/FactoryKitSheet';
 import { addAndSelectMidiTrack } from '@/features/midi/midi-commands';
+import { noticeRaised } from '@/features/notices/notice-actions';
 import { selectTracks } from '@/features/project/selectors';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { LIMITS } from '@polyrow/project';
+import { LIMITS, TRACK_LIMIT_HINT } from '@polyrow/project';
 import { ActionListSheet, type SheetAction, type SheetProps } from '@polyrow/ui';
 
 import { addInstrumentTrack } from '../track-commands';
@@ -16,11 +17,6 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
   const trackCount = useAppSelector((state) => selectTracks(state).length);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isKitSheetOpen, setIsKitSheetOpen] = useState(false);
-
-  function addSamplerTrack(loadSamples: typeof loadFilesIntoTrack) {
-    const trackId = dispatch(addInstrumentTrack('sampler'));
-    if (trackId !== null) void dispatch(loadSamples(trackId));
-  }
 
   const actions: SheetAction[] = [
     {
@@ -45,13 +41,13 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
       label: 'Samples from files',
       detail: 'One to play in pitch, or several as a kit',
       icon: 'document-outline',
-      onPress: () => addSamplerTrack(loadFilesIntoTrack),
+      onPress: () => void dispatch(loadFilesIntoTrack(null)),
     },
     {
       label: 'Kit from a folder',
       detail: 'Each file gets a pad',
       icon: 'folder-open-outline',
-      onPress: () => addSamplerTrack(loadDirectoryIntoTrack),
+      onPress: () => void dispatch(loadDirectoryIntoTrack(null)),
     },
     {
       label: 'Empty sampler',
@@ -67,6 +63,7 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
     },
   ];
   const isAtLimit = trackCount >= LIMITS.trackCount;
+  const showLimit = () => dispatch(noticeRaised({ tone: 'warning', title: TRACK_LIMIT_HINT }));
 
   return (
     <>
@@ -74,7 +71,11 @@ export function AddTrackSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>
         {...sheetProps}
         title="Add a track"
         detail={`${trackCount} of ${LIMITS.trackCount}`}
-        actions={actions.map((action) => ({ ...action, isAtLimit }))}
+        actions={
+          isAtLimit
+            ? actions.map((action) => ({ ...action, isAtLimit, onPress: showLimit }))
+            : actions
+        }
       />
       <FactoryKitSheet
         isOpen={isKitSheetOpen}

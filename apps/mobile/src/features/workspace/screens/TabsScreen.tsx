@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import SongScreen from '@/features/arrangement/screens/SongScreen';
 import CrateScreen from '@/features/crate/screens/CrateScreen';
+import { TabHint } from '@/features/hints/components/TabHint';
 import MixerScreen from '@/features/mixer/screens/MixerScreen';
 import { selectCurrentTab } from '@/features/selection/selectors';
 import type { WorkspaceTab } from '@/features/selection/selection-slice';
@@ -24,6 +25,7 @@ export default function TabsScreen() {
   const TabScreen = SCREENS_BY_TAB[tab];
   return (
     <ScreenErrorBoundary key={tab}>
+      <TabHint tab={tab} />
       <TabScreen />
     </ScreenErrorBoundary>
   );

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkspaceTab } from '@/features/selection/selection-slice';
+import { settingsChanged } from '@/features/settings/settings-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { colors, sizes, spacing, withOpacity } from '@polyrow/theme';
+import { AppText, Icon, IconButton, useLayoutClass } from '@polyrow/ui';
+
+const HINTS_BY_TAB: Partial<Record<WorkspaceTab, string>> = {
+  pattern:
+    'Keys write at the cursor. Hold a row and drag to select. Tap the selected track for its settings.',
+  song: 'While the song plays, a section’s button queues it. Tap it again to cancel.',
+  sound: 'Double-tap a knob to reset it. Hold it to automate it.',
+};
+
+interface TabHintProps {
+  tab: WorkspaceTab;
+}
+
+/** A tip about the tab's hidden gestures, shown until the user dismisses it. */
+export function TabHint({ tab }: TabHintProps) {
+  const dispatch = useAppDispatch();
+  const dismissedHintIds = useAppSelector((state) => state.settings.dismissedHintIds);
+  const hasRoom = useLayoutClass() !== 'short';
+  const text = HINTS_BY_TAB[tab];
+  if (text === undefined || !hasRoom || dismissedHintIds.includes(tab)) return null;
+  return (
+    <View style={styles.hint}>
+      <Icon name="bulb-outline" size={sizes.iconSmall} color={colors.primaryText} />
+      <AppText variant="caption" style={styles.text}>
+        {text}
+      </AppText>
+      <IconButton
+        icon="close"
+        iconSize={sizes.iconSmall}
+        label="Dismiss tip"
+        color={colors.foregroundMuted}
+        onPress={() => dispatch(settingsChanged({ dismissedHintIds: [...dismissedHintIds, tab] }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    backgroundColor: withOpacity(colors.primary, 0.1),
+  },
+  text: { flex: 1, paddingVertical: spacing.xs },
+});
