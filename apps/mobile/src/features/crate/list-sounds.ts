@@ -11,12 +11,12 @@ export type SoundUses = ReadonlyMap<string, SoundUse>;
 
 export const SOUND_FILTERS = [
   { value: 'all', label: 'All' },
+  { value: 'factory', label: 'Factory' },
   { value: 'inUse', label: 'In use' },
   { value: 'loops', label: 'Loops' },
   { value: 'oneShots', label: 'One-shots' },
   { value: 'bounces', label: 'Bounces' },
   { value: 'recordings', label: 'Recordings' },
-  { value: 'factory', label: 'Factory' },
 ] as const;
 
 export const SOUND_ORDERS = [

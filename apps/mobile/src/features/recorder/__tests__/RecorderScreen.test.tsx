@@ -1,0 +1,30 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestWav } from '../../../../../../test/support/fake-fetch-audio';
+import { pressButton } from '../../../../../../test/support/library-screen';
+import { openSamplerEditor } from '../../../../../../test/support/open-sampler';
+
+async function openRecorderFromSampler() {
+  const services = await openSamplerEditor([{ name: 'Kick.wav', bytes: createTestWav() }]);
+  await pressButton('Record a sample');
+  return services;
+}
+
+test('a take that a sampler asked for is loaded into it', async () => {
+  const { fileStorage, microphone } = await openRecorderFromSampler();
+  await pressButton('Start recording');
+  await waitFor(async () => expect(await fileStorage.listDirectory('crate')).toHaveLength(2));
+  await act(async () => microphone.emitFrames(9600));
+  await pressButton('Stop and save');
+  expect(await screen.findByText('Sampler · 0.20 s')).toBeTruthy();
+});
+
+test('a full-scale input lights the clip light', async () => {
+  const { microphone } = await openRecorderFromSampler();
+  const openInput = jest.spyOn(microphone, 'openInput');
+  await pressButton('Arm');
+  await screen.findByText('Listening');
+  const [, reportPeaks] = openInput.mock.calls[0];
+  await act(async () => reportPeaks([0.2, 1]));
+  expect(await screen.findByRole('button', { name: /^Clipped/ })).toBeTruthy();
+});
