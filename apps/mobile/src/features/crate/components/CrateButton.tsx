@@ -6,15 +6,16 @@ import { TrackSoundPicker } from './TrackSoundPicker';
 
 interface CrateButtonProps {
   trackId: string;
+  label?: string;
 }
 
 /** Fills an empty sampler track from the Crate. */
-export function CrateButton({ trackId }: CrateButtonProps) {
+export function CrateButton({ trackId, label = 'Choose from the Crate' }: CrateButtonProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <LabelButton
-        label="Choose from the Crate"
+        label={label}
         icon="file-tray-full-outline"
         variant="secondary"
         onPress={() => setIsPickerOpen(true)}

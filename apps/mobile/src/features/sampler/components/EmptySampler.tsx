@@ -1,4 +1,5 @@
 import { CrateButton } from '@/features/crate/components/CrateButton';
+import { FactoryKitButton } from '@/features/factory-sounds/components/FactoryKitButton';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { useAppDispatch } from '@/store/hooks';
 import { EmptyView, LabelButton } from '@polyrow/ui';
@@ -15,20 +16,22 @@ export function EmptySampler({ trackId, color }: EmptySamplerProps) {
       icon="pulse-outline"
       iconColor={color}
       title="No samples yet"
-      detail="Load one sound to play it across the keys or slice it, or several to make a kit."
-      action={{
-        label: 'Load files',
-        icon: 'document-outline',
-        onPress: () => void dispatch(loadFilesIntoTrack(trackId)),
-      }}
+      detail="Start with a drum kit, or load a sound to play across the keys or slice."
     >
+      <FactoryKitButton trackId={trackId} />
+      <CrateButton trackId={trackId} />
+      <LabelButton
+        label="Load files"
+        icon="document-outline"
+        variant="secondary"
+        onPress={() => void dispatch(loadFilesIntoTrack(trackId))}
+      />
       <LabelButton
         label="Load a folder"
         icon="folder-open-outline"
         variant="secondary"
         onPress={() => void dispatch(loadDirectoryIntoTrack(trackId))}
       />
-      <CrateButton trackId={trackId} />
     </EmptyView>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CrateButton } from '@/features/crate/components/CrateButton';
+import { FactoryKitButton } from '@/features/factory-sounds/components/FactoryKitButton';
 import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -22,9 +23,14 @@ function EmptySamplerPrompt({ trackId }: { trackId: string }) {
         Load sounds to play them here.
       </AppText>
       <View style={styles.buttons}>
+        <FactoryKitButton trackId={trackId} />
+        <CrateButton trackId={trackId} label="From the Crate" />
+      </View>
+      <View style={styles.buttons}>
         <LabelButton
           label="Load files"
           icon="document-outline"
+          variant="secondary"
           onPress={() => void dispatch(loadFilesIntoTrack(trackId))}
         />
         <LabelButton
@@ -34,7 +40,6 @@ function EmptySamplerPrompt({ trackId }: { trackId: string }) {
           onPress={() => void dispatch(loadDirectoryIntoTrack(trackId))}
         />
       </View>
-      <CrateButton trackId={trackId} />
     </Card>
   );
 }
