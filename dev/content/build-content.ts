@@ -2,6 +2,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { runCommand, toStoragePath } from '../cli/run-command';
+import { createDemoProject } from './demo/create-demo-project';
 import { buildFactorySounds } from './factory/build-factory-sounds';
 import { formatAssetModules } from './factory/format-asset-modules';
 import { createProjectRenderer } from './project-renderer';
@@ -23,5 +24,9 @@ void runCommand(async (context) => {
   writeFileSync(
     path.join(FACTORY_DIRECTORY, 'asset-modules.ts'),
     formatAssetModules(manifest.sounds),
+  );
+  writeFileSync(
+    path.join(ASSETS_DIRECTORY, 'demo/project.json'),
+    `${JSON.stringify(createDemoProject(manifest))}\n`,
   );
 });
