@@ -1,6 +1,7 @@
 #include "dsp/BlepBuffer.hpp"
 
 #include <algorithm>
+#include <utility>
 #include <vector>
 
 #include "dsp/WindowedSinc.hpp"
@@ -49,7 +50,12 @@ BlepBuffer::Tables BlepBuffer::buildTables() {
 void BlepBuffer::addResidual(const ResidualTable& table, float time, float scale) {
   int firstFrame = static_cast<int>(time);
   if (static_cast<float>(firstFrame) < time) ++firstFrame;
-  const float position = (static_cast<float>(firstFrame) - time) * kPhaseCount;
+  addResidual(table, firstFrame, static_cast<float>(firstFrame) - time, scale);
+}
+
+inline void BlepBuffer::addResidual(const ResidualTable& table, int firstFrame, float fraction,
+                                    float scale) {
+  const float position = fraction * kPhaseCount;
   const int phase = static_cast<int>(position);
   const float upperWeight = scale * (position - static_cast<float>(phase));
   const float lowerWeight = scale - upperWeight;
@@ -60,12 +66,35 @@ void BlepBuffer::addResidual(const ResidualTable& table, float time, float scale
   }
 }
 
+void BlepBuffer::addLineStep(int frame, float fraction, float height) {
+  static constexpr FloatMatrix4 kStepsByLane{
+      {{1, 1, 1, 1}, {0, 1, 1, 1}, {0, 0, 1, 1}, {0, 0, 0, 1}}};
+  const auto lane = static_cast<size_t>(frame) % kLaneCount;
+  const auto vectorIndex = static_cast<size_t>(frame) / kLaneCount;
+  addToAlignedVector(&frames_[frame - lane], kStepsByLane[lane] * height);
+  lineJumps_[vectorIndex] += height;
+  addResidual(tables_->step, frame, fraction, height);
+}
+
 void BlepBuffer::readBlock(float* output) {
-#pragma GCC unroll 40
-  for (int frame = 0; frame < kBlockFrames + kTapCount; frame += kLaneCount) {
-    float* destination = frame < kBlockFrames ? output + frame : &frames_[frame - kBlockFrames];
-    storeVector(destination, loadVector(&frames_[frame]));
-    storeVector(&frames_[frame], Float4{});
+  const float vectorSlope = kLaneCount * line_.step;
+  Float4 line = std::exchange(line_, {}).getVector(0);
+#pragma GCC unroll 8
+  for (int firstVector = 0; firstVector < kBlockFrames / kLaneCount; firstVector += kLaneCount) {
+    const Float4 increments = loadVector(&lineJumps_[firstVector]) + vectorSlope;
+    storeVector(&lineJumps_[firstVector], Float4{});
+#pragma GCC unroll 4
+    for (int index = 0; index < kLaneCount; ++index) {
+      const int frame = (firstVector + index) * kLaneCount;
+      storeVector(output + frame, line + loadAlignedVector(&frames_[frame]));
+      storeVector(&frames_[frame], Float4{});
+      line += increments[index];
+    }
+  }
+#pragma GCC unroll 8
+  for (int tap = 0; tap < kTapCount; tap += kLaneCount) {
+    storeVector(&frames_[tap], loadVector(&frames_[kBlockFrames + tap]));
+    storeVector(&frames_[kBlockFrames + tap], Float4{});
   }
 }
 

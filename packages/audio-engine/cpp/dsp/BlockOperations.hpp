@@ -15,6 +15,26 @@ inline void copyBlockFrames(const float* source, float* destination) {
   }
 }
 
+inline void clearBlock(StereoBlock& block) {
+#pragma GCC unroll 32
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+    storeVector(&block.left[frame], Float4{});
+    storeVector(&block.right[frame], Float4{});
+  }
+}
+
+// Effects come before the pan, so many tracks are mono there, and one channel's work can serve
+// both.
+inline bool hasEqualChannels(const StereoBlock& block) {
+  if (block.left.back() != block.right.back()) return false;
+  Int4 differences{};
+#pragma GCC unroll 32
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+    differences |= loadAlignedVector(&block.left[frame]) != loadAlignedVector(&block.right[frame]);
+  }
+  return (differences[0] | differences[1] | differences[2] | differences[3]) == 0;
+}
+
 // Replaces each vector of block with transform(vector, frame).
 template <class Transform>
 inline void transformBlock(MonoBlock& block, Transform transform) {
@@ -62,8 +82,14 @@ inline void addScaledBlock(MonoBlock& block, const MonoBlock& source, RampSegmen
 }
 
 inline void addScaledBlock(StereoBlock& block, const StereoBlock& source, RampSegment gain) {
-  addScaledBlock(block.left, source.left, gain);
-  addScaledBlock(block.right, source.right, gain);
+  runWithRamp(gain, [&](auto getGain) {
+#pragma GCC unroll 8
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+      const Float4 gains = getGain(frame);
+      addToAlignedVector(&block.left[frame], loadVector(&source.left[frame]) * gains);
+      addToAlignedVector(&block.right[frame], loadVector(&source.right[frame]) * gains);
+    }
+  });
 }
 
 // A weight of 1 keeps block, and a weight of 0 gives other.

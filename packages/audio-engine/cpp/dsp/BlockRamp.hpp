@@ -14,6 +14,7 @@ struct RampSegment {
     return {start, (end - start) / kBlockFrames};
   }
 
+  bool operator==(const RampSegment&) const = default;
   bool isConstantAt(float value) const { return step == 0 && start == value; }
   float getValue(int frame) const { return start + step * static_cast<float>(frame); }
   // The values of frame to frame + 3.

@@ -31,11 +31,14 @@ inline Float4 computeCosine(Float4 cycles) { return computeSine(cycles + 0.25f);
 // 2^exponent, with a relative error below 3e-7. Exact for integers; exponent is clamped to +-126.
 inline Float4 computeExp2(Float4 exponent) {
   const Float4 clamped = clampVector(exponent, -126, 126);
-  const Float4 whole = computeFloor(clamped + 0.5f);
-  const Float4 x = (clamped - whole) * std::numbers::ln2_v<float>;
-  const Float4 highTerms = 1.f / 24 + x * (1.f / 120 + x * (1.f / 720));
-  const Float4 power = 1.f + x * (1.f + x * (0.5f + x * (1.f / 6 + x * highTerms)));
-  return power * (Float4)((truncateToInt(whole) + 127) << 23);
+  // This sum has no fraction bits, so it holds the rounded exponent in its lowest ones.
+  constexpr float kRoundingOffset = 0x1.8p23f;
+  const Float4 rounded = clamped + kRoundingOffset;
+  const Float4 x = (clamped - (rounded - kRoundingOffset)) * std::numbers::ln2_v<float>;
+  const Float4 square = x * x;
+  const Float4 highTerms = (1.f / 24 + x * (1.f / 120)) + square * (1.f / 720);
+  const Float4 power = 1.f + (x + square * ((0.5f + x * (1.f / 6)) + square * highTerms));
+  return power * (Float4)(((Uint4)rounded + 127) << 23);
 }
 
 // Requires a positive, normal value. The absolute error is below 2e-7 plus rounding of the result.

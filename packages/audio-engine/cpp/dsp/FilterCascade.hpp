@@ -21,14 +21,23 @@ class FilterStage {
   static void processStages(std::span<FilterStage* const> stages, StereoBlock& block);
 
  private:
-  // Four output weights, then four state weights: for the input, the input with the lanes of each
-  // channel swapped, the state and the swapped state.
+  // Each term has two weights: for a signal, and for it with the lanes of each channel swapped.
+  enum Term : uint8_t {
+    kInputToOutput = 0,
+    kStateToOutput = 2,
+    kInputToState = 4,
+    kStateToState = 6,
+  };
   using Weights = std::array<Float4, 8>;
 
   static Weights computeWeights(const FilterSection& section);
   template <bool kIsRamping>
   static void runStages(std::span<FilterStage* const> stages, StereoBlock& block);
+  static void runMonoStages(std::span<FilterStage* const> stages, StereoBlock& block);
+  bool hasMonoState() const { return state_[0] == state_[2] && state_[1] == state_[3]; }
+  Float4 weighPairs(Term term, Float4 pairs) const;
   Float4 processFramePair(Float4 input, Float4& state) const;
+  Float4 processMonoFrames(Float4 input);
   void stepWeights();
   void finishRamp();
 

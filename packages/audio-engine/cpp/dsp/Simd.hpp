@@ -38,6 +38,10 @@ inline void addVector(float* destination, Float4 value) {
   storeVector(destination, loadVector(destination) + value);
 }
 
+inline void addToAlignedVector(float* destination, Float4 value) {
+  storeVector(destination, value + loadAlignedVector(destination));
+}
+
 inline Float4 broadcastFloat(float value) { return Float4{value, value, value, value}; }
 inline Float4 convertToFloat(Int4 value) { return __builtin_convertvector(value, Float4); }
 inline Int4 truncateToInt(Float4 value) { return __builtin_convertvector(value, Int4); }

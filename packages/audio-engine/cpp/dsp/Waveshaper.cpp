@@ -97,15 +97,6 @@ void averageCurve(const OversampledBlock& input, float lastInput, OversampledBlo
   }
 }
 
-bool hasEqualChannels(const StereoBlock& block) {
-  Int4 differences{};
-#pragma GCC unroll 8
-  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    differences |= loadVector(&block.left[frame]) != loadVector(&block.right[frame]);
-  }
-  return (differences[0] | differences[1] | differences[2] | differences[3]) == 0;
-}
-
 constexpr std::array kCurveFunctions = {averageCurve<SoftCurve>, averageCurve<TubeCurve>,
                                         averageCurve<HardCurve>, averageCurve<FoldCurve>,
                                         averageCurve<OctaveCurve>};
@@ -143,8 +134,8 @@ void Waveshaper::Channel::shapeBlock(MonoBlock& block, ShaperCurve targetCurve, 
 
 void Waveshaper::processBlock(StereoBlock& block, ShaperCurve curve, RampSegment drive,
                               RampSegment gain) {
-  // Effects come before the pan, so many tracks are mono here. One block is longer than the
-  // channels' memory, so from the second mono block on, the right would repeat the left's work.
+  // One block is longer than the channels' memory, so from the second mono block on, the right
+  // would repeat the left's work.
   const bool isMono = hasEqualChannels(block);
   const bool canSkipRight = isMono && wasMono_;
   if (isRightStale_ && !canSkipRight) right_ = left_;

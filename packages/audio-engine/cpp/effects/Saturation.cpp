@@ -1,4 +1,3 @@
-#include "dsp/DelayLine.hpp"
 #include "dsp/FilterCascade.hpp"
 #include "dsp/Waveshaper.hpp"
 #include "effects/EffectDescriptors.hpp"
@@ -14,6 +13,25 @@ constexpr float kDcBlockerHz = 8;
 constexpr float kToneHz = 2500;
 constexpr float kToneRangeDb = 12;
 
+// Delays one channel by the waveshaper's latency.
+class LatencyDelay {
+ public:
+  MonoBlock delayBlock(const MonoBlock& input) {
+    MonoBlock output;
+    std::ranges::copy(tail_, output.begin());
+    std::copy(input.begin(), input.end() - tail_.size(), output.begin() + tail_.size());
+    skipBlock(input);
+    return output;
+  }
+
+  void skipBlock(const MonoBlock& input) {
+    std::copy(input.end() - tail_.size(), input.end(), tail_.begin());
+  }
+
+ private:
+  std::array<float, Waveshaper::kLatencyFrames> tail_{};
+};
+
 // A waveshaper with level compensation, a treble shelf and a time-aligned dry signal.
 class Saturation final : public SmoothedEffect {
  public:
@@ -26,6 +44,8 @@ class Saturation final : public SmoothedEffect {
   struct State {
     Waveshaper shaper;
     FilterCascade<2> filter;
+    LatencyDelay dryLeft;
+    LatencyDelay dryRight;
     BlockRamp drive;
     BlockRamp wetGain;
     BlockRamp dryGain;
@@ -34,10 +54,7 @@ class Saturation final : public SmoothedEffect {
 
   ShaperCurve getCurve() const { return static_cast<ShaperCurve>(getChoice(kCurve)); }
 
-  void clearState() override {
-    state_ = {};
-    dryLine_.clearFrames();
-  }
+  void clearState() override { state_ = {}; }
 
   void updateCoefficients() override {
     // Only the asymmetric curves make DC. The blocker then stays, since removing it would thump.
@@ -53,20 +70,26 @@ class Saturation final : public SmoothedEffect {
 
   void renderBlock(StereoBlock& block, const StereoBlock& /*detectorInput*/,
                    const BlockContext& /*context*/) override {
-    dryLine_.writeBlock(block);
-    state_.shaper.processBlock(block, getCurve(), state_.drive.advanceTo(drive_),
-                               state_.wetGain.advanceTo(wetGain_));
-    state_.filter.processBlock(block);
-
     const RampSegment dryGain = state_.dryGain.advanceTo(dryGain_);
-    if (dryGain.isConstantAt(0)) return;
-    StereoBlock dry;
-    dryLine_.readBlock(Waveshaper::kLatencyFrames, dry);
+    if (dryGain.isConstantAt(0)) {
+      state_.dryLeft.skipBlock(block.left);
+      state_.dryRight.skipBlock(block.right);
+      shapeBlock(block);
+      return;
+    }
+    const StereoBlock dry{state_.dryLeft.delayBlock(block.left),
+                          state_.dryRight.delayBlock(block.right)};
+    shapeBlock(block);
     addScaledBlock(block, dry, dryGain);
   }
 
+  void shapeBlock(StereoBlock& block) {
+    state_.shaper.processBlock(block, getCurve(), state_.drive.advanceTo(drive_),
+                               state_.wetGain.advanceTo(wetGain_));
+    state_.filter.processBlock(block);
+  }
+
   State state_;
-  StereoDelayLine dryLine_{Waveshaper::kLatencyFrames};
   float drive_ = 1;
   float wetGain_ = 1;
   float dryGain_ = 0;

@@ -51,22 +51,14 @@ class SynthFilter {
     return computeExp2(-settings_.resonance * settings_.resonance);
   }
 
-  float computeCutoffOctaves(const VoiceContext& context, float envelopeLevel,
-                             float offsetOctaves) const {
-    return offsetOctaves + envelopeLevel * envelopeOctaves_ +
-           (context.note - kCentreNote) * octavesPerNote_ +
-           (context.velocity - 1) * velocityOctaves_;
-  }
-
-  FilterSettings scaleCutoff(float ratio) const {
-    FilterSettings settings = settings_;
-    settings.cutoffHz = settings_.cutoffHz * ratio;
-    return settings;
-  }
-
   FilterSettings computeSettings(const VoiceContext& context, float envelopeLevel,
                                  float offsetOctaves = 0) const {
-    return scaleCutoff(computeExp2(computeCutoffOctaves(context, envelopeLevel, offsetOctaves)));
+    const float noteOctaves =
+        (context.note - kCentreNote) * octavesPerNote_ + (context.velocity - 1) * velocityOctaves_;
+    FilterSettings settings = settings_;
+    settings.cutoffHz *=
+        computeExp2(offsetOctaves + noteOctaves + envelopeLevel * envelopeOctaves_);
+    return settings;
   }
 
  private:

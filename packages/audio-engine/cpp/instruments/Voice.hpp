@@ -29,12 +29,12 @@ struct VoiceContext {
 
 // One block of one voice. signal holds stale data; the other fields arrive with these defaults.
 struct VoiceOutput {
-  StereoBlock signal;  // A mono voice writes only left.
   bool isStereo = false;
   bool isFinished = false;  // Frees the voice after this block, which must end in silence.
   float gain = 1;           // Ramps from the previous block's, as does pan.
   float pan = 0;            // Added to the note's pan.
   FilterSettings filter;
+  StereoBlock signal;  // A mono voice writes only left.
 };
 
 // The sound source of one note. PolyphonicInstrument applies the amplitude envelope, velocity,

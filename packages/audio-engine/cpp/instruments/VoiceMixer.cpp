@@ -22,32 +22,18 @@ void multiplyBlock(MonoBlock& block, const MonoBlock& gains) {
   }
 }
 
-template <bool kIsStereo, class Cursor>
-void addToDestination(const MixJob& job, Cursor leftGains, Cursor rightGains) {
-  const StereoBlock& signal = job.output.signal;
-  float* left = &job.destination->left[job.frameOffset];
-  float* right = &job.destination->right[job.frameOffset];
-#pragma GCC unroll 8
-  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    const Float4 leftValue = loadVector(&signal.left[frame]);
-    const Float4 rightValue = kIsStereo ? loadVector(&signal.right[frame]) : leftValue;
-    addVector(left + frame, leftValue * leftGains.readNext());
-    addVector(right + frame, rightValue * rightGains.readNext());
-  }
-}
-
 void accumulateJob(MixJob& job) {
+  auto& [left, right] = job.output.signal;
+  const bool isStereo = job.output.isStereo;
   if (job.hasGainCurve) {
-    multiplyBlock(job.output.signal.left, job.gainCurve);
-    if (job.output.isStereo) multiplyBlock(job.output.signal.right, job.gainCurve);
+    multiplyBlock(left, job.gainCurve);
+    if (isStereo) multiplyBlock(right, job.gainCurve);
   }
-  if (job.output.isStereo) {
-    addToDestination<true>(job, RampCursor(job.leftGain), RampCursor(job.rightGain));
-  } else if (job.leftGain.step != 0 || job.rightGain.step != 0) {
-    addToDestination<false>(job, RampCursor(job.leftGain), RampCursor(job.rightGain));
+  if (!isStereo && job.leftGain == job.rightGain) {
+    job.destination->addMonoBlock(left, job.frameOffset, job.leftGain);
   } else {
-    addToDestination<false>(job, ConstantCursor{broadcastFloat(job.leftGain.start)},
-                            ConstantCursor{broadcastFloat(job.rightGain.start)});
+    job.destination->addStereoBlock(left, isStereo ? right : left, job.frameOffset, job.leftGain,
+                                    job.rightGain);
   }
 }
 

@@ -18,14 +18,14 @@ struct VoiceFilterState {
 
 // One block of one voice on its way to a track.
 struct MixJob {
-  VoiceOutput output;
-  alignas(16) MonoBlock gainCurve{};  // Replaces the envelope's ramp where that is not linear.
-  bool hasGainCurve = false;
-  RampSegment leftGain;
-  RampSegment rightGain;
   VoiceFilterState* filterState = nullptr;
   VoiceAccumulator* destination = nullptr;
+  RampSegment leftGain;
+  RampSegment rightGain;
   int frameOffset = 0;
+  bool hasGainCurve = false;
+  VoiceOutput output;
+  alignas(16) MonoBlock gainCurve{};  // Replaces the envelope's ramp where that is not linear.
 };
 
 // Filters voices of any track together, one per lane, then adds each to its track. Lanes do not

@@ -23,7 +23,7 @@ StereoPeak scaleAndAccumulate(StereoBlock& block, StereoBlock& sum, GetLeftGain 
   const auto mixVector = [](float* values, float* sums, Float4 gain) {
     const Float4 scaled = loadVector(values) * gain;
     storeVector(values, scaled);
-    storeVector(sums, loadVector(sums) + scaled);
+    addToAlignedVector(sums, scaled);
     return getMagnitude(scaled);
   };
   Float4 leftPeaks{};

@@ -15,13 +15,13 @@ inline const StereoBlock kSilentBlock{};
 
 // A block of audio that costs nothing while it is silent.
 struct Signal {
-  StereoBlock block;  // Stale while isSilent.
   bool isSilent = true;
+  StereoBlock block;  // Stale while isSilent.
 
   const StereoBlock& getBlock() const { return isSilent ? kSilentBlock : block; }
 
   StereoBlock& getWritableBlock() {
-    if (isSilent) block = kSilentBlock;
+    if (isSilent) clearBlock(block);
     isSilent = false;
     return block;
   }
@@ -46,17 +46,24 @@ inline float findLargestLane(Float4 value) {
   return std::max({value[0], value[1], value[2], value[3]});
 }
 
+// Sums mapVector of every vector in 16 lanes, and returns the sum of those lanes' magnitudes.
+template <class MapVector>
+float sumBlock(const StereoBlock& block, MapVector mapVector) {
+  std::array<Float4, 4> sums{};
+#pragma GCC unroll 16
+  for (int frame = 0; frame < kBlockFrames; frame += 2 * kLaneCount) {
+    sums[0] += mapVector(loadAlignedVector(&block.left[frame]));
+    sums[1] += mapVector(loadAlignedVector(&block.left[frame + kLaneCount]));
+    sums[2] += mapVector(loadAlignedVector(&block.right[frame]));
+    sums[3] += mapVector(loadAlignedVector(&block.right[frame + kLaneCount]));
+  }
+  return sumLanes((getMagnitude(sums[0]) + getMagnitude(sums[1])) +
+                  (getMagnitude(sums[2]) + getMagnitude(sums[3])));
+}
+
 // Tells silence and non-finite values apart in one pass: the sum is not finite if any value is not.
 inline float sumMagnitudes(const StereoBlock& block) {
-  constexpr int kStride = 2 * kLaneCount;
-  std::array<Float4, 4> sums{};
-  for (int frame = 0; frame < kBlockFrames; frame += kStride) {
-    sums[0] += getMagnitude(loadVector(&block.left[frame]));
-    sums[1] += getMagnitude(loadVector(&block.left[frame + kLaneCount]));
-    sums[2] += getMagnitude(loadVector(&block.right[frame]));
-    sums[3] += getMagnitude(loadVector(&block.right[frame + kLaneCount]));
-  }
-  return sumLanes((sums[0] + sums[1]) + (sums[2] + sums[3]));
+  return sumBlock(block, [](Float4 value) { return getMagnitude(value); });
 }
 
 // The limit leaves room for the sums and gains that follow, which therefore stay finite too.

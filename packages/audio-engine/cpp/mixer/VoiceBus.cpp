@@ -8,36 +8,52 @@ struct ChannelLevels {
   float magnitudeSum;
 };
 
-// Passes the current block to consumeVector, and moves the next block forward.
+// Passes each vector of a block to consumeVector, and measures the block on the way.
 template <class ConsumeVector>
-ChannelLevels shiftChannel(float* values, ConsumeVector consumeVector) {
-  const auto shiftVector = [values, consumeVector](int frame) {
-    const Float4 value = loadVector(values + frame);
-    storeVector(values + frame, loadVector(values + kBlockFrames + frame));
-    storeVector(values + kBlockFrames + frame, Float4{});
+ChannelLevels scanChannel(const float* values, ConsumeVector consumeVector) {
+  const auto scanVector = [values, consumeVector](int frame) {
+    const Float4 value = loadAlignedVector(values + frame);
     consumeVector(frame, value);
     return getMagnitude(value);
   };
   Float4 peaks{};
   Float4 sums{};
-#pragma GCC unroll 4
+#pragma GCC unroll 16
   for (int frame = 0; frame < kBlockFrames; frame += 2 * kLaneCount) {
-    const Float4 first = shiftVector(frame);
-    const Float4 second = shiftVector(frame + kLaneCount);
-    peaks = getMaximum(peaks, getMaximum(first, second));
+    const Float4 first = scanVector(frame);
+    const Float4 second = scanVector(frame + kLaneCount);
     sums += first + second;
+    peaks = getMaximum(peaks, getMaximum(first, second));
   }
   return {findLargestLane(peaks), sumLanes(sums)};
 }
 
-float takeChannel(float* values, float* output) {
-  const auto copyVector = [output](int frame, Float4 value) { storeVector(output + frame, value); };
-  return shiftChannel(values, copyVector).magnitudeSum;
+float copyFrames(const float* left, const float* right, StereoBlock& output) {
+  const auto copyChannel = [](const float* values, MonoBlock& block) {
+    return scanChannel(values, [&](int frame, Float4 value) { storeVector(&block[frame], value); });
+  };
+  const float leftSum = copyChannel(left, output.left).magnitudeSum;
+  if (left != right) return leftSum + copyChannel(right, output.right).magnitudeSum;
+  copyBlockFrames(left, output.right.data());
+  return 2 * leftSum;
 }
 
-ChannelLevels mixChannel(float* values, float gain, float* sums) {
-  return shiftChannel(values, [gain, sums](int frame, Float4 value) {
-    storeVector(sums + frame, loadVector(sums + frame) + value * gain);
+VoiceBus::Levels combineLevels(ChannelLevels left, ChannelLevels right, PanGains gains) {
+  return {{left.peak * gains.left, right.peak * gains.right},
+          left.magnitudeSum + right.magnitudeSum};
+}
+
+VoiceBus::Levels mixMonoFrames(const float* values, PanGains gains, StereoBlock& sum) {
+  const ChannelLevels levels = scanChannel(values, [gains, &sum](int frame, Float4 value) {
+    addToAlignedVector(&sum.left[frame], value * gains.left);
+    addToAlignedVector(&sum.right[frame], value * gains.right);
+  });
+  return combineLevels(levels, levels, gains);
+}
+
+ChannelLevels mixChannel(const float* values, float gain, MonoBlock& sum) {
+  return scanChannel(values, [gain, &sum](int frame, Float4 value) {
+    addToAlignedVector(&sum[frame], value * gain);
   });
 }
 
@@ -47,8 +63,8 @@ bool VoiceBus::takeBlock(Signal& output) {
   output.isSilent = true;
   if (isIdle()) return true;
   --pendingBlockCount_;
-  const float magnitudeSum = takeChannel(accumulator_.left.data(), output.block.left.data()) +
-                             takeChannel(accumulator_.right.data(), output.block.right.data());
+  const float magnitudeSum = accumulator_.consumeBlock(
+      [&](const float* left, const float* right) { return copyFrames(left, right, output.block); });
   if (!isUsableMagnitude(magnitudeSum)) return false;
   output.isSilent = magnitudeSum == 0;
   return true;
@@ -56,14 +72,15 @@ bool VoiceBus::takeBlock(Signal& output) {
 
 VoiceBus::Levels VoiceBus::mixBlock(PanGains gains, StereoBlock& sum) {
   --pendingBlockCount_;
-  const ChannelLevels left = mixChannel(accumulator_.left.data(), gains.left, sum.left.data());
-  const ChannelLevels right = mixChannel(accumulator_.right.data(), gains.right, sum.right.data());
-  return {{left.peak * gains.left, right.peak * gains.right},
-          left.magnitudeSum + right.magnitudeSum};
+  return accumulator_.consumeBlock([&](const float* left, const float* right) {
+    if (left == right) return mixMonoFrames(left, gains, sum);
+    return combineLevels(mixChannel(left, gains.left, sum.left),
+                         mixChannel(right, gains.right, sum.right), gains);
+  });
 }
 
 void VoiceBus::resetState() {
-  accumulator_ = {};
+  accumulator_.clearFrames();
   pendingBlockCount_ = 0;
 }
 

@@ -18,6 +18,7 @@ int limitCount(int frameCount, int64_t limit) {
 SampleTimeline::SampleTimeline(const AudioData& audio, int startFrame, int endFrame,
                                const SampleLoop& loop, bool isReversed)
     : audio_(&audio),
+      channelCount_(static_cast<int>(audio.channels.size())),
       sampleFrameCount_(static_cast<int>(audio.channels.front().size())),
       origin_(isReversed ? endFrame - 1 : startFrame),
       direction_(isReversed ? -1 : 1),

@@ -21,7 +21,7 @@ class SampleTimeline {
 
   void readFrames(int channel, int64_t firstFrame, int frameCount, float* output) const;
 
-  int getChannelCount() const { return static_cast<int>(audio_->channels.size()); }
+  int getChannelCount() const { return channelCount_; }
   int getSampleRate() const { return audio_->sampleRate; }
   int getRangeFrameCount() const { return rangeFrameCount_; }
   bool isLooped() const { return period_ > 0; }
@@ -46,6 +46,7 @@ class SampleTimeline {
   float readMirrored(const float* source, int offset) const;
 
   const AudioData* audio_ = nullptr;
+  int channelCount_ = 0;
   int sampleFrameCount_ = 0;
   int origin_ = 0;     // The sample frame at offset 0.
   int direction_ = 1;  // -1 when reversed.

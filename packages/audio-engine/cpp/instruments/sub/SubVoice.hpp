@@ -50,9 +50,11 @@ class SubVoice final : public Voice {
   };
 
   Modulation applyLfo(const VoiceContext& context, VoiceOutput& output);
-  void renderSources(float cyclesPerFrame, float pulseWidth, float* output);
+  void renderSources(float pulseWidth, float* output);
 
   const SubSettings& settings_;
+  float note_ = 0;
+  float cyclesPerFrame_ = 0;  // Of note_.
   std::array<Oscillator, SubSettings::kOscillatorCount> oscillators_;
   std::array<BlockRamp, SubSettings::kOscillatorCount> levels_;
   BlockRamp noiseLevel_;
