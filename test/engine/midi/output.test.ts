@@ -142,6 +142,22 @@ test('a lane ramps between its points without repeating a value', async () => {
   expect(bytes).toEqual(Array.from({ length: 11 }, (_, index) => [0xb0, 1, 10 + index]));
 });
 
+test.each<[string, (rig: MidiRig) => unknown]>([
+  ['stop', ({ engine }) => engine.stopPlayback()],
+  ['mute', createEdit((project) => (project.tracks[0]!.muted = true))],
+  ['the end of the song', ({ renderFrames }) => renderFrames(ROW_FRAMES)],
+])('%s releases a pedal that a lane holds down', (_name, interrupt) => {
+  const track = buildMidiTrack([], { ccLanes: [{ cc: 64, points: [{ row: 0, value: 127 }] }] });
+  return runWithMidi(buildProject({ tracks: [track], rows: 2 }), async (rig) => {
+    rig.engine.playSong();
+    expect(rig.renderBytes(ROW_FRAMES)).toEqual([[0xb0, 64, 127]]);
+
+    await interrupt(rig);
+
+    expect(rig.renderBytes(HALF_ROW_FRAMES)).toEqual([[0xb0, 64, 0]]);
+  });
+});
+
 test('16 lanes all play', async () => {
   const ccLanes = Array.from({ length: 16 }, (_, index) => ({
     cc: 70 + index,

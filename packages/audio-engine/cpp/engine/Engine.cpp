@@ -36,6 +36,7 @@ void Engine::callWhenReady(GraphLoader::ReadyCallback callback) {
 void Engine::startPlayback(const PlayRequest& request) {
   hasAudioFocus_ = !output_ || output_->setTransportRunning(true);
   if (!hasAudioFocus_) return;
+  if (output_) midiHub_->getSender().setAudioLatency(output_->getLatencySeconds());
   randomSeed_ = request.randomSeed;
   submitCommand(request);
   resumeStream();

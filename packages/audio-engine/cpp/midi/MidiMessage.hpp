@@ -29,6 +29,7 @@ enum class MidiType : uint8_t {
 constexpr int kBankHighController = 0;
 constexpr int kBankLowController = 32;
 constexpr int kSustainController = 64;
+constexpr int kPedalDownValue = 64;
 constexpr int kAllSoundOffController = 120;
 constexpr int kAllNotesOffController = 123;
 constexpr int kPitchBendCenter = 0x2000;

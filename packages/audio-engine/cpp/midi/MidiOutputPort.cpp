@@ -1,6 +1,7 @@
 #include "midi/MidiOutputPort.hpp"
 
 #include <algorithm>
+#include <utility>
 
 #include "instruments/NoteEvent.hpp"
 
@@ -18,10 +19,10 @@ MidiMessage moveToChannel(MidiMessage message, int channel) {
 void MidiOutputPort::setConnected(bool isConnected) {
   if (isConnected == isConnected_) return;
   isConnected_ = isConnected;
-  channels_ = {};
   if (!isConnected) return;
   advanceTime(backend_.getTimeNs());
   endAllNotes();
+  channels_ = {};
 }
 
 void MidiOutputPort::setOptions(MidiOutputOptions options) {
@@ -40,10 +41,7 @@ void MidiOutputPort::handleEvent(const MidiOutputEvent& event) {
       return startNote({event.trackKey, event.noteId, moveToChannel(event.message, channel),
                         event.message.data1 + event.semitones});
     case Type::kEndNote:
-      return endNotes([&event](const SoundingNote& note) {
-        return note.trackKey == event.trackKey &&
-               (event.noteId == NoteEvent::kAllNotes || note.noteId == event.noteId);
-      });
+      return endTrackNotes(event);
     case Type::kTransposeNote:
       return transposeNote(event);
     case Type::kSelectProgram:
@@ -117,8 +115,28 @@ void MidiOutputPort::endNotes(Predicate shouldEnd) {
   std::erase_if(notes_, shouldEnd);
 }
 
+void MidiOutputPort::endTrackNotes(const MidiOutputEvent& event) {
+  const bool endsAll = event.noteId == NoteEvent::kAllNotes;
+  endNotes([&](const SoundingNote& note) {
+    return note.trackKey == event.trackKey && (endsAll || note.noteId == event.noteId);
+  });
+  if (endsAll) releasePedal(event.destination.channel);
+}
+
 void MidiOutputPort::endAllNotes() {
   endNotes([](const SoundingNote& /*note*/) { return true; });
+  releasePedals();
+}
+
+// A lane can leave the pedal down, which would outlast the note-offs.
+void MidiOutputPort::releasePedal(int channel) {
+  if (!std::exchange(channels_[channel].isPedalDown, false)) return;
+  sendChannelMessage(MidiMessage::create(MidiType::kControlChange, channel, kSustainController),
+                     false);
+}
+
+void MidiOutputPort::releasePedals() {
+  for (int channel = 0; channel < kMidiChannelCount; ++channel) releasePedal(channel);
 }
 
 void MidiOutputPort::selectProgram(const MidiDestination& destination) {
@@ -139,7 +157,9 @@ void MidiOutputPort::selectProgram(const MidiDestination& destination) {
 
 void MidiOutputPort::sendChannelMessage(MidiMessage message, bool skipsRepetition) {
   if (message.getType() == MidiType::kControlChange) {
-    std::map<int, int>& values = channels_[message.getChannel()].valuesByController;
+    ChannelState& state = channels_[message.getChannel()];
+    if (message.data1 == kSustainController) state.isPedalDown = message.data2 >= kPedalDownValue;
+    std::map<int, int>& values = state.valuesByController;
     const auto previous = values.find(message.data1);
     if (skipsRepetition && previous != values.end() && previous->second == message.data2) return;
     values[message.data1] = message.data2;
@@ -151,6 +171,7 @@ void MidiOutputPort::sendClockMessage(MidiMessage message) {
   const MidiType type = message.getType();
   // The user may have changed the device's sound since the last playback.
   if (type == MidiType::kStart || type == MidiType::kContinue) channels_ = {};
+  if (type == MidiType::kStop) releasePedals();
   if (!options_.sendsClock) return;
   isClockRunning_ = type != MidiType::kStop;
   sendMessage(message);

@@ -23,6 +23,7 @@ class MidiOutputPort {
       : backend_(backend), endpointId_(std::move(endpointId)) {}
 
   const std::string& getEndpointId() const { return endpointId_; }
+  bool hasSoundingNotes() const { return isConnected_ && !notes_.empty(); }
   // The notes that a disconnection left sounding end when the port returns.
   void setConnected(bool isConnected);
   void setOptions(MidiOutputOptions options);
@@ -46,13 +47,17 @@ class MidiOutputPort {
     int bank = MidiDestination::kUnset;
     int program = MidiDestination::kUnset;
     std::map<int, int> valuesByController;
+    bool isPedalDown = false;
   };
 
   void startNote(SoundingNote note);
   void transposeNote(const MidiOutputEvent& event);
   template <class Predicate>
   void endNotes(Predicate shouldEnd);
+  void endTrackNotes(const MidiOutputEvent& event);
   void endAllNotes();
+  void releasePedal(int channel);
+  void releasePedals();
   void selectProgram(const MidiDestination& destination);
   void sendChannelMessage(MidiMessage message, bool skipsRepetition);
   void sendClockMessage(MidiMessage message);

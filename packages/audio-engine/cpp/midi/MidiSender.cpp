@@ -9,7 +9,9 @@ namespace {
 
 // The audio thread must not signal, so the worker polls; slowly while nothing can be sent.
 constexpr std::chrono::milliseconds kActivePollInterval{1};
-constexpr std::chrono::milliseconds kIdlePollInterval{500};
+constexpr std::chrono::milliseconds kIdlePollInterval{100};
+// Without a block for this long, the audio stream is paused.
+constexpr std::chrono::seconds kHeartbeatTimeout{1};
 // A device's estimate of its latency varies by a buffer, which must not become jitter.
 constexpr int64_t kLatencyToleranceNs = 5'000'000;
 
@@ -86,9 +88,12 @@ void MidiSender::sendPanic() {
 
 void MidiSender::runWorker() {
   std::unique_lock lock(mutex_);
+  std::chrono::steady_clock::time_point heartbeatTime;
   while (!isStopping_) {
     drainQueue();
-    const bool isActive = hasOutputTracks_ || hasClockPort_;
+    const auto now = std::chrono::steady_clock::now();
+    if (queue_.takeHeartbeat()) heartbeatTime = now;
+    const bool isActive = isOutputInUse() && now - heartbeatTime < kHeartbeatTimeout;
     settingsChanged_.wait_for(lock, isActive ? kActivePollInterval : kIdlePollInterval);
   }
 }
@@ -106,6 +111,12 @@ void MidiSender::drainQueue() {
       if (isForEveryPort(event) || key == event.destination.portKey) port.handleEvent(event);
     }
   }
+}
+
+// The notes of a removed track still wait for their ends.
+bool MidiSender::isOutputInUse() const {
+  const auto hasNotes = [](const auto& entry) { return entry.second.hasSoundingNotes(); };
+  return hasOutputTracks_ || hasClockPort_ || std::any_of(ports_.begin(), ports_.end(), hasNotes);
 }
 
 MidiOutputPort& MidiSender::getPort(const std::string& endpointId) {

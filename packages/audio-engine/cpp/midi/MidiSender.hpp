@@ -38,6 +38,7 @@ class MidiSender {
   void runWorker();
   // These require mutex_.
   void drainQueue();
+  bool isOutputInUse() const;
   MidiOutputPort& getPort(const std::string& endpointId);
 
   MidiBackend& backend_;

@@ -138,7 +138,14 @@ function LaneRow({ lane, isOpen, onPress, onChangeController }: LaneRowProps) {
           color={colors.foregroundSubtle}
         />
       </PressableBase>
-      {isOpen && <LabelButton label="Change CC" variant="plain" onPress={onChangeController} />}
+      {isOpen && (
+        <LabelButton
+          label="Change CC"
+          variant="plain"
+          onPress={onChangeController}
+          style={styles.changeButton}
+        />
+      )}
     </View>
   );
 }
@@ -154,6 +161,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   name: { flex: 1 },
+  changeButton: { marginRight: spacing.sm },
   preview: { width: '40%' },
   hint: { paddingHorizontal: spacing.lg, textAlign: 'center' },
   emptyHint: { paddingTop: spacing.md },

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     width: sizes.touchTarget,
-    maxWidth: 120,
+    maxWidth: 160,
     minHeight: sizes.listItem,
     alignItems: 'center',
     justifyContent: 'center',

@@ -67,7 +67,7 @@ export default function MidiSettingsScreen({
       }
     >
       <PairingBanner state={pairingState} onDismiss={() => setPairingState(null)} />
-      <View style={!isCompact && styles.columns}>
+      <View style={isCompact ? styles.column : styles.columns}>
         <View style={[styles.column, !isCompact && styles.portColumn]}>
           <InputSection />
           {!isCompact && <OutputSection />}
@@ -113,7 +113,7 @@ function PairingBanner({ state, onDismiss }: PairingBannerProps) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.md },
-  column: { gap: spacing.xs },
+  column: { gap: spacing.sm },
   portColumn: { flex: 1, maxWidth: 440 },
   trackColumn: { flex: 1 },
 });
