@@ -12,7 +12,8 @@ const LOOP_PATH = 'apps/mobile/assets/factory/factory-basement-funk.wav';
 /** The middle of a white key lies on the edge of a black one. */
 const WHITE_KEY_POSITION = { x: 20, y: 120 };
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
 const showTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 
 async function tapKeys(page: Page, noteNames: string[]) {
@@ -47,11 +48,18 @@ async function writeChord(page: Page) {
 
 async function automateFilter(page: Page) {
   await showTab(page, 'Sound');
-  const knobPoint = await getPointIn(page.getByRole('slider', { name: 'Cutoff', exact: true }), 0.5, 0.25);
+  const knobPoint = await getPointIn(
+    page.getByRole('slider', { name: 'Cutoff', exact: true }),
+    0.5,
+    0.25,
+  );
   await page.mouse.click(knobPoint.x, knobPoint.y, { delay: 800 });
   const graph = page.getByTestId('Cutoff automation');
   await expect(graph).toBeInViewport();
-  for (const [x, y] of [[0.1, 0.6], [0.9, 0.15]]) {
+  for (const [x, y] of [
+    [0.1, 0.6],
+    [0.9, 0.15],
+  ]) {
     const point = await getPointIn(graph, x, y);
     await page.touchscreen.tap(point.x, point.y);
   }
@@ -81,7 +89,10 @@ async function exportStems(page: Page) {
   return files;
 }
 
-test('a track is made by touch, exported, and sounds the same on a second device', async ({ page, browser }) => {
+test('a track is made by touch, exported, and sounds the same on a second device', async ({
+  page,
+  browser,
+}) => {
   test.slow();
   page.setDefaultTimeout(20000);
   await getButton(page, 'New project').tap();
@@ -97,7 +108,8 @@ test('a track is made by touch, exported, and sounds the same on a second device
 
   const stems = await exportStems(page);
   expect(Object.keys(stems)).toHaveLength(4);
-  for (const stem of Object.values(stems)) expect(measurePeak(decodeWav(stem).left)).toBeGreaterThan(0.05);
+  for (const stem of Object.values(stems))
+    expect(measurePeak(decodeWav(stem).left)).toBeGreaterThan(0.05);
 
   await getButton(page, 'Project menu').tap();
   const archive = page.waitForEvent('download');
@@ -110,6 +122,7 @@ test('a track is made by touch, exported, and sounds the same on a second device
   await (await chooser).setFiles(await (await archive).path());
 
   const secondStems = await exportStems(secondPage);
-  for (const [name, stem] of Object.entries(stems)) expect(Buffer.compare(stem, secondStems[name]), name).toBe(0);
+  for (const [name, stem] of Object.entries(stems))
+    expect(Buffer.compare(stem, secondStems[name]), name).toBe(0);
   expect(secondProblems).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { drawSegment, movePoint } from '../graphs/breakpoint-edits';
+import { drawSegment, findWidestGapPoint, movePoint } from '../graphs/breakpoint-edits';
 import { findDropIndex } from '../layout/reorder-geometry';
 
 const POINTS = [
@@ -24,4 +24,8 @@ it.each([
   [-999, 0],
 ])('an item dragged by %d points lands at index %d', (distance, expectedIndex) => {
   expect(findDropIndex([50, 100, 50], 0, distance)).toBe(expectedIndex);
+});
+
+it('a point added without a touch goes in the middle of the widest gap', () => {
+  expect(findWidestGapPoint(POINTS, 16, 1)).toEqual({ x: 12, y: 0.5 });
 });

@@ -43,3 +43,13 @@ export function tracePoints(points: readonly Point[], xMax: number, isStepped: b
   });
   return [{ x: 0, y: first.y }, ...corners, { x: Math.max(xMax, last.x), y: last.y }];
 }
+
+/** A point at half height, in the middle of the widest span that has none. */
+export function findWidestGapPoint(points: readonly Point[], xMax: number, xStep: number): Point {
+  const edges = [0, ...points.map(({ x }) => x), xMax];
+  const gaps = edges.slice(1).map((end, index) => ({ start: edges[index] ?? 0, end }));
+  const { start, end } = gaps.reduce((widest, gap) =>
+    gap.end - gap.start > widest.end - widest.start ? gap : widest,
+  );
+  return { x: Math.round((start + end) / 2 / xStep) * xStep, y: 0.5 };
+}

@@ -16,7 +16,13 @@ import {
   type ChangeBoundaryProps,
 } from '../foundation/adjustable';
 import { useMeasuredSize } from '../foundation/use-measured-size';
-import { drawSegment, insertPoint, movePoint, tracePoints } from './breakpoint-edits';
+import {
+  drawSegment,
+  findWidestGapPoint,
+  insertPoint,
+  movePoint,
+  tracePoints,
+} from './breakpoint-edits';
 import { AxisLabel, FilledCurve, GraphCanvas, GraphHandle, graphStyles } from './graph-parts';
 import { findNearestPoint, type Point } from './point';
 import { HANDLE_REACH, useHandleDrag } from './use-handle-drag';
@@ -174,6 +180,17 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
             height={baselineY}
           />
         )}
+        {/* Only screen readers reach this: a finger taps where it wants the point. */}
+        <View
+          accessible
+          role="button"
+          aria-label={`${label}, add a point`}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() =>
+            commitPoints(insertPoint(points, findWidestGapPoint(points, xMax, xStep)))
+          }
+          style={styles.addTarget}
+        />
         {points.map((point, index) => (
           <GraphHandle
             key={index}
@@ -268,6 +285,7 @@ export function BreakpointPreview({
 }
 
 const styles = StyleSheet.create({
+  addTarget: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   playhead: {
     position: 'absolute',
     left: PADDING,
