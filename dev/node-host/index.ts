@@ -3,8 +3,10 @@ import { createRequire } from 'node:module';
 
 import type { AudioEngine } from '@polyrow/audio-engine/src/specs/AudioEngine.nitro';
 import type { AudioExtraction } from '@polyrow/audio-engine/src/specs/AudioExtraction.nitro';
+import type { PluginHost } from '@polyrow/audio-engine/src/specs/PluginHost.nitro';
 import type { SampleTools } from '@polyrow/audio-engine/src/specs/SampleTools.nitro';
 
+import type { FakePluginControls } from '../fakes/fake-plugin-controls';
 import { ADDON_PATH } from './paths';
 
 /** See cpp/HostMidiBackend.hpp. */
@@ -21,6 +23,7 @@ interface HybridObjects {
   AudioEngine: AudioEngine;
   AudioExtraction: AudioExtraction;
   MidiDevices: MidiDevices;
+  PluginHost: PluginHost & FakePluginControls;
   SampleTools: SampleTools;
 }
 

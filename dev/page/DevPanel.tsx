@@ -13,6 +13,8 @@ const STATE_LABELS: Record<keyof SimulatedStates, string> = {
   isMidiUnplugged: 'MIDI ports unplugged',
   isMicrophoneDenied: 'Microphone denied',
   isOffline: 'Offline',
+  isPluginRemoved: 'Plug-in removed',
+  isPluginCrashed: 'Plug-in crashed',
 };
 const STATE_NAMES = Object.keys(STATE_LABELS) as (keyof SimulatedStates)[];
 

@@ -9,6 +9,7 @@ import type { SimulatedStates } from '../rpc/protocol';
 import { createPreviewServices, type PreviewServices } from './create-preview-services';
 import { DevPanel } from './DevPanel';
 import { FakeMidiKeyboard } from './FakeMidiKeyboard';
+import { FakePluginView } from './FakePluginView';
 import { connectToHost, type HostConnection } from './host-connection';
 import { createStreamPlayer } from './stream-player';
 
@@ -40,6 +41,7 @@ export function PreviewRoot() {
       {state.status === 'connected' && (
         <>
           <App services={state.services} />
+          <FakePluginView host={state.host} />
           <DevPanel onChange={(states) => applyStates(state.host, state.services, states)}>
             <FakeMidiKeyboard devices={state.host.getService<FakeMidiDevices>('midiDevices')} />
           </DevPanel>

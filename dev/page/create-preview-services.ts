@@ -40,6 +40,7 @@ export function createPreviewServices(host: HostConnection): PreviewServices {
     microphone: createFakeMicrophone(fileStorage, { isFreeRunning: true }),
     networkStatus: createFakeNetworkStatus(),
     openSystemSettings: async () => window.alert('Press F9 to change the simulated permission.'),
+    pluginHost: host.getService<Services['pluginHost']>('pluginHost'),
     samplePreview: createBrowserSamplePreview(fileStorage),
     sampleTools: host.getService<Services['sampleTools']>('sampleTools'),
     VideoView: BrowserVideoView,

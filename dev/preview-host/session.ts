@@ -8,11 +8,12 @@ import type { HostFunctions, PageFunctions } from '../rpc/protocol';
 import { createNodeServices } from '../node-services';
 import { startAudioStream } from './audio-stream';
 import { createCallDispatcher } from './call-dispatcher';
+import { createFakePluginViewService } from './fake-plugin-view-service';
 
 /** Serves one page with its own engine until the socket closes. */
 export function startSession(socket: WebSocket, rootDirectory: string): void {
-  const nodeServices = createNodeServices(rootDirectory);
-  const services = { ...nodeServices, ...createFakeMidiPorts(nodeServices.audioEngine) };
+  const { pluginControls, ...nodeServices } = createNodeServices(rootDirectory);
+  const services = { ...nodeServices, ...createFakeMidiPorts(nodeServices.audioEngine), fakePluginView: createFakePluginViewService(pluginControls) };
   const { cancelAllCalls, ...dispatcher } = createCallDispatcher(services, (callId, value) =>
     page.invokeCallback(callId, value),
   );
@@ -21,6 +22,8 @@ export function startSession(socket: WebSocket, rootDirectory: string): void {
     ...dispatcher,
     setSimulatedStates(states) {
       services.fileStorage.setDiskFull(states.isDiskFull);
+      pluginControls.setPluginsRemoved(states.isPluginRemoved);
+      if (states.isPluginCrashed) pluginControls.crashPlugins();
       for (const { id } of HARDWARE_ENDPOINTS)
         services.midiDevices.setPluggedIn(id, !states.isMidiUnplugged);
     },

@@ -12,6 +12,8 @@ export interface SimulatedStates {
   isMidiUnplugged: boolean;
   isMicrophoneDenied: boolean;
   isOffline: boolean;
+  isPluginRemoved: boolean;
+  isPluginCrashed: boolean;
 }
 
 export const DEFAULT_SIMULATED_STATES: SimulatedStates = {
@@ -19,6 +21,8 @@ export const DEFAULT_SIMULATED_STATES: SimulatedStates = {
   isMidiUnplugged: false,
   isMicrophoneDenied: false,
   isOffline: false,
+  isPluginRemoved: false,
+  isPluginCrashed: false,
 };
 
 export interface MethodCall {

@@ -14,6 +14,7 @@ import type {
 import type { Project } from '@polyrow/project';
 import { createSequencer } from '@polyrow/sequencer';
 
+import { createFakePlugins, type FakePlugins } from '../../dev/fakes/fake-plugins';
 import { loadHybridObject } from '../../dev/node-host';
 import { writeTestSamples } from './engine-samples';
 
@@ -33,7 +34,7 @@ export interface EngineOptions {
 }
 
 /** The real engine, with a project in it and a temporary directory as its root. */
-export interface TestEngine extends NativeAudioEngine {
+export interface TestEngine extends NativeAudioEngine, FakePlugins {
   rootDirectory: string;
   /** Applies an edit as the app does, and resolves once the next block will have it. */
   editProject(applyEdit: (project: Project) => void): Promise<void>;
@@ -85,6 +86,7 @@ export async function runWithEngine<Result>(
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'polyrow-engine-'));
   const sampleFilesDirectory = samplesDirectory ?? path.join(rootDirectory, 'samples');
   const engine = createAudioEngine(loadHybridObject('AudioEngine'), rootDirectory, sampleRate);
+  const plugins = createFakePlugins(engine);
   const sequencer = createSequencer();
   let project: Project | undefined;
 
@@ -103,6 +105,7 @@ export async function runWithEngine<Result>(
     await loadProject(initialProject);
     return await runTest({
       ...engine,
+      ...plugins,
       rootDirectory,
       editProject: (applyEdit) => loadProject(produce(project!, (draft) => void applyEdit(draft))),
       playSong: (request) =>

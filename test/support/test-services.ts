@@ -23,10 +23,12 @@ import {
   createFakeNetworkStatus,
   type FakeNetworkStatus,
 } from '../../dev/fakes/fake-network-status';
+import { createFakePlugins, type FakePlugins } from '../../dev/fakes/fake-plugins';
 import {
   createSilentAudioEngine,
   type SilentAudioEngine,
 } from '../../dev/fakes/silent-audio-engine';
+import { unsupportedPluginHost } from '../../dev/fakes/unsupported-plugin-host';
 import { loadHybridObject } from '../../dev/node-host';
 import { replaceFile } from '../../dev/storage/file-helpers';
 import { createNodeFileStorage, type NodeFileStorage } from '../../dev/storage/node-file-storage';
@@ -121,6 +123,7 @@ export function createTestServices({
     microphone: createFakeMicrophone(fileStorage),
     networkStatus: createFakeNetworkStatus(),
     openSystemSettings: jest.fn(async () => {}),
+    pluginHost: { ...unsupportedPluginHost },
     samplePreview: { playFile: jest.fn(() => jest.fn()) },
     sampleTools: createSampleTools(loadHybridObject('SampleTools'), rootDirectory),
     VideoView: jest.fn(() => null),
@@ -128,12 +131,15 @@ export function createTestServices({
   };
 }
 
-/** The same, with the native engine and fake MIDI ports. It plays only while the test calls renderFrames. */
+/**
+ * The same, with the native engine, fake MIDI ports and fake plug-ins. It plays only while the test
+ * calls renderFrames.
+ */
 export function createRealEngineTestServices(
   options?: TestServicesOptions,
-): TestServices<NativeAudioEngine> & { midiDevices: FakeMidiDevices } {
+): TestServices<NativeAudioEngine> & FakePlugins & { midiDevices: FakeMidiDevices } {
   const services = createTestServices(options);
   const audioEngine = createAudioEngine(loadHybridObject('AudioEngine'), services.rootDirectory);
   cleanupTasks.push(() => audioEngine.dispose());
-  return { ...services, audioEngine, ...createFakeMidiPorts(audioEngine) };
+  return { ...services, audioEngine, ...createFakeMidiPorts(audioEngine), ...createFakePlugins(audioEngine) };
 }

@@ -8,6 +8,7 @@ import { decodeStatus } from './decode-status';
 import { encodeUpdate } from './encode-update';
 import { createKeyRegistry, NO_KEY } from './key-registry';
 import type { AudioEngine as AudioEngineSpec } from './specs/AudioEngine.nitro';
+import type { PluginHost as PluginHostSpec } from './specs/PluginHost.nitro';
 import { createStatusPoller } from './status-poller';
 
 export type { AudioEngineSpec };
@@ -20,6 +21,8 @@ export interface NativeAudioEngine extends AudioEngine {
   renderFrames(frameCount: number): Float32Array;
   /** What a status listener would get now. */
   readStatus(): PlaybackStatus;
+  /** For createPluginHost. */
+  connectPluginHost(pluginHost: PluginHostSpec): void;
   /** Stops the engine's threads and cancels its jobs. Later calls throw. */
   dispose(): void;
 }
@@ -105,6 +108,7 @@ export function createAudioEngine(
       getNative().renderFrames(interleaved.buffer);
       return interleaved;
     },
+    connectPluginHost: (pluginHost) => pluginHost.connectEngine(getNative()),
     dispose() {
       if (isDisposed) return;
       isDisposed = true;

@@ -5,6 +5,7 @@ import {
   type CompiledControl,
   type CompiledMidiOutput,
   type CompiledNoteTable,
+  type CompiledPlugin,
   type CompiledSong,
   type CompiledTrack,
   type EngineUpdate,
@@ -38,6 +39,15 @@ function writeNoteTable(writer: UpdateWriter, table: CompiledNoteTable): void {
   writer.writeNumbers(table.entries);
 }
 
+function writePlugin(writer: UpdateWriter, plugin: CompiledPlugin | undefined): void {
+  writer.writeOptional(plugin, ({ instanceId, componentId, stateBlob, parameterIds }) => {
+    writer.writeString(instanceId);
+    writer.writeString(componentId);
+    writer.writeString(stateBlob);
+    writer.writeList(parameterIds, (parameterId) => writer.writeString(parameterId));
+  });
+}
+
 function writeInstrument(writer: UpdateWriter, instrument: RoutedInstrument): void {
   writer.writeKey(instrument.id);
   writer.writeString(instrument.type);
@@ -47,6 +57,7 @@ function writeInstrument(writer: UpdateWriter, instrument: RoutedInstrument): vo
   writer.writeNumber(instrument.zoneCount);
   writer.writeNumber(instrument.sliceCount);
   writer.writeNumber(instrument.bypassTrackEffects);
+  writePlugin(writer, instrument.plugin);
 }
 
 function writeChannel(writer: UpdateWriter, channel: CompiledChannel): void {
@@ -55,6 +66,7 @@ function writeChannel(writer: UpdateWriter, channel: CompiledChannel): void {
     writer.writeString(effect.type);
     writer.writeNumbers(effect.parameters);
     writer.writeKey(effect.sidechainTrackId);
+    writePlugin(writer, effect.plugin);
   });
   writer.writeNumbers(channel.fader);
 }

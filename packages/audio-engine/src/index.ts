@@ -5,4 +5,5 @@ export {
   type NativeAudioEngine,
 } from './create-audio-engine';
 export { createExtractAudio, MAX_EXTRACTED_SECONDS } from './create-extract-audio';
+export { createPluginHost } from './create-plugin-host';
 export { createSampleTools } from './create-sample-tools';

@@ -1,6 +1,15 @@
+/** A hosted plug-in, in place of a built-in instrument or effect. */
+export interface CompiledPlugin {
+  instanceId: string;
+  componentId: string;
+  stateBlob: string;
+  /** In the order of its owner's parameters. */
+  parameterIds: string[];
+}
+
 /** An instrument as the native factory takes it. */
 export interface CompiledInstrument {
-  /** "sampler" or a synth engine. */
+  /** "sampler", "plugin" or a synth engine. */
   type: string;
   /** In catalog order. A change reaches the sounding voices. */
   parameters: Float32Array;
@@ -8,6 +17,7 @@ export interface CompiledInstrument {
   structure: Float64Array;
   /** The samples that structure refers to by index. */
   sampleIds: string[];
+  plugin?: CompiledPlugin;
 }
 
 /** An instrument with what the transport and the mixer need to know about it. */
@@ -29,6 +39,7 @@ export interface CompiledEffect {
   /** In catalog order. */
   parameters: Float32Array;
   sidechainTrackId: string | null;
+  plugin?: CompiledPlugin;
 }
 
 export interface CompiledChannel {

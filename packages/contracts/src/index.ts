@@ -10,6 +10,7 @@ export * from './native-views';
 export * from './network';
 export * from './operation';
 export * from './playback-status';
+export * from './plugin-host';
 export * from './rendering';
 export * from './sample-preview';
 export * from './sample-tools';

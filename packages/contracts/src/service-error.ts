@@ -12,6 +12,7 @@ const USER_MESSAGES = {
   downloadTimedOut: 'The website took too long to answer',
   downloadTooLarge: `The file is larger than ${DOWNLOAD_LIMIT_MB} MB`,
   downloadFailed: 'The website could not be reached',
+  pluginFailed: 'A plug-in did not respond',
 } as const;
 
 export type ServiceErrorCode = keyof typeof USER_MESSAGES;

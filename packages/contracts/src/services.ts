@@ -8,6 +8,7 @@ import type { MidiPort } from './midi-port';
 import type { Microphone } from './microphone';
 import type { VideoViewProps, WebViewProps } from './native-views';
 import type { FetchAudio, NetworkStatus } from './network';
+import type { PluginHost } from './plugin-host';
 import type { SamplePreview } from './sample-preview';
 import type { ExtractAudio, SampleTools } from './sample-tools';
 
@@ -25,6 +26,7 @@ export interface Services {
   networkStatus: NetworkStatus;
   /** Opens the app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
+  pluginHost: PluginHost;
   samplePreview: SamplePreview;
   sampleTools: SampleTools;
   VideoView: ComponentType<VideoViewProps>;

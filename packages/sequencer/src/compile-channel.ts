@@ -1,6 +1,9 @@
 import type { CompiledChannel, CompiledEffect } from '@polyrow/contracts';
 import {
+  getEffectParameterValue,
   getParameterValue,
+  getPluginInstanceId,
+  getSlotPlugin,
   listEffectParameters,
   MIXER_PARAMETERS,
   type Bus,
@@ -8,6 +11,8 @@ import {
   type MixerParameterId,
   type Track,
 } from '@polyrow/project';
+
+import { compilePlugin } from './compile-plugin';
 
 /** The order of CompiledChannel.fader. */
 export const FADER_PARAMETER_IDS: readonly MixerParameterId[] = [
@@ -19,14 +24,20 @@ export const FADER_PARAMETER_IDS: readonly MixerParameterId[] = [
 
 function compileEffect(slot: FxSlot): CompiledEffect {
   const values = listEffectParameters(slot).map((definition) =>
-    getParameterValue(definition, slot.params),
+    getEffectParameterValue(slot, definition),
   );
+  const plugin = getSlotPlugin(slot);
   return {
     id: slot.id,
     type: slot.type,
     parameters: new Float32Array(values),
     sidechainTrackId: slot.sidechainTrackId,
+    ...(plugin && { plugin: compilePlugin(getPluginInstanceId('fx', slot.id), plugin) }),
   };
+}
+
+function hasProcessor(slot: FxSlot): boolean {
+  return !slot.bypass && (slot.type !== 'plugin' || slot.plugin !== null);
 }
 
 /** A bus has no pan and no sends. */
@@ -36,7 +47,7 @@ export function compileChannel(channel: Bus & Partial<Track>): CompiledChannel {
     getParameterValue(MIXER_PARAMETERS[id], { volumeDb, pan, sendA, sendB }),
   );
   return {
-    effects: fx.filter((slot) => !slot.bypass && slot.type !== 'plugin').map(compileEffect),
+    effects: fx.filter(hasProcessor).map(compileEffect),
     fader: new Float32Array(faderValues),
   };
 }

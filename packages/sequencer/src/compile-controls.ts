@@ -11,6 +11,7 @@ import {
 } from '@polyrow/project';
 
 import { FADER_PARAMETER_IDS } from './compile-channel';
+import { getPluginSignature } from './compile-plugin';
 import { compilePolyline } from './compile-polyline';
 
 /** The lanes come first among a track's controls, so a lane's index is its control's. */
@@ -78,5 +79,9 @@ export function getTargetSignature(project: Project, track: Track): string {
   const instrument = findInstrument(project, track.instrumentId);
   const instrumentType = instrument?.type === 'synth' ? instrument.state.engine : instrument?.type;
   const slots = [track, ...project.returns, project.master].flatMap((channel) => channel.fx);
-  return [instrumentType, ...slots.map((slot) => `${slot.type}:${slot.id}`)].join('\n');
+  return [
+    instrumentType,
+    getPluginSignature(instrument?.type === 'plugin' ? instrument.state : null),
+    ...slots.map((slot) => `${slot.type}:${slot.id}:${getPluginSignature(slot.plugin)}`),
+  ].join('\n');
 }

@@ -4,19 +4,15 @@ import type { Instrument, Project } from '@polyrow/project';
 import { diffById } from './diff-by-id';
 import { compileInstrument } from './instruments/compile-instrument';
 
-function compileRoutedInstrument(instrument: Instrument, project: Project): RoutedInstrument[] {
-  const compiled = compileInstrument(instrument, project);
-  if (compiled === null) return [];
+function compileRoutedInstrument(instrument: Instrument, project: Project): RoutedInstrument {
   const sampler = instrument.type === 'sampler' ? instrument.state : null;
-  return [
-    {
-      ...compiled,
+  return {
+      ...compileInstrument(instrument, project),
       id: instrument.id,
       zoneCount: sampler?.zones.length ?? 0,
       sliceCount: sampler?.slices.length ?? 0,
       bypassTrackEffects: instrument.bypassTrackEffects,
-    },
-  ];
+  };
 }
 
 export function compileInstrumentChanges(previous: Project | null, project: Project): EngineUpdate {
@@ -30,9 +26,8 @@ export function compileInstrumentChanges(previous: Project | null, project: Proj
   }
   if (changed.size === 0 && removedIds.length === 0) return {};
   return {
-    // Removals apply first, so a changed instrument that no longer compiles stays removed.
-    removedInstrumentIds: [...removedIds, ...[...changed].map((instrument) => instrument.id)],
-    instruments: [...changed].flatMap((instrument) => compileRoutedInstrument(instrument, project)),
+    removedInstrumentIds: removedIds,
+    instruments: [...changed].map((instrument) => compileRoutedInstrument(instrument, project)),
   };
 }
 

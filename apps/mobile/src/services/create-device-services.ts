@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 
-import { createAudioEngine, createExtractAudio, createSampleTools } from '@polyrow/audio-engine';
+import { createAudioEngine, createExtractAudio, createPluginHost, createSampleTools } from '@polyrow/audio-engine';
 import type { Services } from '@polyrow/contracts';
 
 import { createFetchAudio } from './create-fetch-audio';
@@ -35,6 +35,7 @@ export function createDeviceServices(): Services {
     microphone: deviceMicrophone,
     networkStatus: createDeviceNetworkStatus(),
     openSystemSettings: () => Linking.openSettings(),
+    pluginHost: createPluginHost(NitroModules.createHybridObject('PluginHost'), audioEngine),
     samplePreview: deviceSamplePreview,
     sampleTools: createSampleTools(NitroModules.createHybridObject('SampleTools'), rootPath),
     VideoView: DeviceVideoView,

@@ -215,6 +215,10 @@ std::vector<std::string> HybridAudioEngine::getEffectParameterIds(const std::str
   return copyStrings(core::getEffectParameterIds(type));
 }
 
+void HybridAudioEngine::setPluginRegistry(std::shared_ptr<core::PluginRegistry> registry) {
+  getEngine().setPluginRegistry(std::move(registry));
+}
+
 core::Engine& HybridAudioEngine::getEngine() {
   if (!engine_) throw std::logic_error("openOutput has not been called");
   return *engine_;

@@ -30,6 +30,8 @@ class Effect {
   // After this many frames of silent input and output, the effect holds no more sound and its
   // chain stops calling it. kEndlessTail marks an effect that sounds without input.
   virtual int getTailFrames() const = 0;
+  // True when the effect must be called although it holds no sound and has no input.
+  virtual bool requiresProcessing(const BlockContext& /*context*/) const { return false; }
   virtual float getGainReductionDb() const { return 0; }
 };
 

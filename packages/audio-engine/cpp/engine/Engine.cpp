@@ -20,7 +20,9 @@ Engine::~Engine() {
 }
 
 void Engine::applyUpdate(UpdateReader reader) {
-  project_ = std::make_shared<const CompiledProject>(decodeUpdate(*project_, reader));
+  CompiledProject project = decodeUpdate(*project_, reader);
+  project.pluginRegistry = pluginRegistry_;
+  project_ = std::make_shared<const CompiledProject>(std::move(project));
   midiHub_->getSender().setHasOutputTracks(
       std::any_of(project_->tracks.begin(), project_->tracks.end(),
                   [](const auto& track) { return track->midi.has_value(); }));

@@ -23,6 +23,7 @@ class Engine final : public AudioSource {
   ~Engine() override;
 
   void applyUpdate(UpdateReader reader);
+  void setPluginRegistry(std::shared_ptr<PluginRegistry> registry) { pluginRegistry_ = std::move(registry); }
   void callWhenReady(GraphLoader::ReadyCallback callback);
   void startPlayback(const PlayRequest& request);
   void startNote(const StartNoteCommand& command);
@@ -53,6 +54,7 @@ class Engine final : public AudioSource {
   LiveRenderer renderer_;
   GraphLoader loader_;
   std::shared_ptr<const CompiledProject> project_ = std::make_shared<CompiledProject>();
+  std::shared_ptr<PluginRegistry> pluginRegistry_;
   std::weak_ptr<Capture> capture_;
   uint32_t randomSeed_ = 0;
   bool hasAudioFocus_ = false;

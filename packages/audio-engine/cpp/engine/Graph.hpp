@@ -31,6 +31,7 @@ struct InstrumentNode {
   std::shared_ptr<const InstrumentSettings> settings;
   std::vector<std::shared_ptr<PlaybackSample>> samples;
   std::shared_ptr<InstrumentInstance> instance;
+  std::shared_ptr<HostedPlugin> plugin;  // Null for a built-in instrument.
   bool isRetired = false;
 };
 
@@ -38,6 +39,7 @@ struct EffectNode {
   EffectSettings settings;
   std::shared_ptr<EffectInstance> instance;
   int sidechainTrackIndex = -1;
+  std::shared_ptr<HostedPlugin> plugin;  // Null for a built-in effect.
 };
 
 struct ChannelState {
@@ -50,7 +52,7 @@ struct ChannelNode {
   std::shared_ptr<ChannelState> state;
   std::vector<EffectNode> effects;
   std::vector<std::shared_ptr<EffectInstance>> retiredEffects;
-  int latencyFrames = 0;
+  int latencyFrames = 0;  // Of its effects, and of a track's plug-in instrument.
 };
 
 struct ControlBinding {
@@ -89,6 +91,7 @@ struct Graph {
   int trackLatencyFrames = 0;
   int returnLatencyFrames = 0;
   std::vector<int> missingSampleKeys;
+  HostedPlugins plugins;  // Those that are not retired.
   std::exception_ptr buildError;  // Why a processor is missing from the graph, if one is.
 
   // Returns -1 for a bus, a retired track or an unknown key.

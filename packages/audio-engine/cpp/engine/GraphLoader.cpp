@@ -78,6 +78,9 @@ void GraphLoader::loadProject(ProjectPointer project, std::unique_lock<std::mute
     command.graph = buildGraph(std::move(project), sampleRate_, graph_.get());
     command.block = std::make_unique<RenderBlock>(*command.graph);
     graph_ = command.graph;
+    if (const auto& registry = graph_->project->pluginRegistry) {
+      registry->setLivePlugins(graph_->plugins);
+    }
   } catch (const std::bad_alloc&) {
     error = std::current_exception();
   }

@@ -12,6 +12,7 @@ void activateChannel(const ChannelNode& channel, const ChannelSettings& settings
   EffectOrder order;
   for (const EffectNode& effect : channel.effects) {
     effect.instance->getParameters().setStoredValues(effect.settings.parameters);
+    if (effect.plugin) effect.instance->getParameters().forgetAppliedValues();
     effect.instance->sidechainTrackIndex = effect.sidechainTrackIndex;
     order.appendItem(effect.instance.get());
   }
@@ -56,7 +57,7 @@ void submitVoices(const TrackNode& track, const BlockContext& context, VoiceMixe
     Instrument& instrument = *node.instance->instrument;
     // A retired instrument has no bindings, and keeps its last automated values.
     if (!node.isRetired) node.instance->parameters.flushChanges(instrument);
-    if (instrument.isActive()) {
+    if (instrument.isActive() || (node.plugin && node.plugin->requiresRendering(context))) {
       const bool isDirect = node.settings->bypassesTrackEffects;
       VoiceBus& bus = isDirect ? track.state->directVoices : track.state->voices;
       instrument.renderVoices(context, voiceMixer, bus.getAccumulator());
@@ -155,6 +156,9 @@ void activateGraph(const Graph& graph) {
     for (const InstrumentNode& node : track.instruments) {
       InstrumentInstance& instance = *node.instance;
       instance.parameters.setStoredValues(node.settings->parameters);
+      if (node.plugin) instance.parameters.forgetAppliedValues();
+      // A plug-in can sound without notes, so it would not end by itself.
+      if (node.plugin && node.isRetired) node.plugin->retireOutput();
       // An instrument needs its parameters before the first note. A sounding one has them.
       if (!instance.instrument->isActive()) instance.parameters.flushChanges(*instance.instrument);
     }

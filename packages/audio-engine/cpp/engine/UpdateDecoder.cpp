@@ -72,6 +72,18 @@ void readSampleChanges(UpdateReader& reader, SharedList<SampleFile>& samples) {
   }
 }
 
+std::shared_ptr<const PluginSettings> readPlugin(UpdateReader& reader) {
+  if (!reader.readFlag()) return nullptr;
+  PluginSettings plugin;
+  plugin.instanceId = reader.readString();
+  plugin.componentId = reader.readString();
+  plugin.state = reader.readString();
+  for (int count = reader.readCount(); count > 0; --count) {
+    plugin.parameterIds.push_back(reader.readString());
+  }
+  return shareItem(std::move(plugin));
+}
+
 void readInstrumentChanges(UpdateReader& reader, SharedList<InstrumentSettings>& instruments) {
   eraseByKeys(instruments, reader.readKeys());
   for (int count = reader.readCount(); count > 0; --count) {
@@ -85,6 +97,7 @@ void readInstrumentChanges(UpdateReader& reader, SharedList<InstrumentSettings>&
     instrument.samplerCounts.zoneCount = reader.readCount(kMaxItemCount);
     instrument.samplerCounts.sliceCount = reader.readCount(kMaxItemCount);
     instrument.bypassesTrackEffects = reader.readFlag();
+    instrument.plugin = readPlugin(reader);
     insertOrReplace(instruments, shareItem(std::move(instrument)));
   }
 }
@@ -97,6 +110,7 @@ ChannelSettings readChannel(UpdateReader& reader) {
     effect.type = reader.readString();
     effect.parameters = reader.readFloats();
     effect.sidechainTrackKey = reader.readKey();
+    effect.plugin = readPlugin(reader);
   }
   const std::vector<float> fader = reader.readFloats();
   if (fader.size() != channel.fader.size()) throw std::invalid_argument("A fader has 4 values");

@@ -21,7 +21,7 @@ void EffectInstance::processSignal(Signal& signal, const StereoBlock* sidechain,
   const float endLevel = static_cast<float>(fadeStep_) / kTransitionBlockCount;
 
   const bool hasInput = !signal.isSilent;
-  if (isIdle_ && !hasInput) {
+  if (isIdle_ && !hasInput && !effect_->requiresProcessing(block.context)) {
     // Noise that needs no input starts with playback, not when the project opens.
     if (!block.isRunning || effect_->getTailFrames() != Effect::kEndlessTail) return;
   }

@@ -23,6 +23,11 @@ class ParameterSet {
     isDirty_ = true;
   }
 
+  // Makes flushChanges pass on every value, for a processor whose values can change elsewhere.
+  void forgetAppliedValues() {
+    std::fill(applied_.begin(), applied_.end(), std::numeric_limits<float>::quiet_NaN());
+  }
+
   // Lasts for one call of flushChanges.
   void overrideValue(int index, float value) {
     pending_[index] = value;

@@ -44,10 +44,12 @@ RenderResult renderFiles(const RenderJob& job, const Graph& graph,
 
 RenderResult runRenderJob(const RenderJob& job, const std::atomic<bool>& isCancelled,
                           const ProgressCallback& reportProgress) {
-  const auto graph = buildGraph(job.project, static_cast<float>(job.sampleRate), nullptr);
+  const auto graph = buildGraph(job.project, static_cast<float>(job.sampleRate), nullptr, /*isOffline=*/true);
   if (graph->buildError) std::rethrow_exception(graph->buildError);
   try {
-    return renderFiles(job, *graph, isCancelled, reportProgress);
+    const RenderResult result = renderFiles(job, *graph, isCancelled, reportProgress);
+    requireWorkingPlugins(job.project->pluginRegistry.get(), graph->plugins);
+    return result;
   } catch (const std::exception&) {
     // unlink, unlike remove, leaves a directory that a path names by mistake.
     for (const RenderFile& file : job.files) unlink(file.path.c_str());

@@ -6,6 +6,7 @@ export * from './hidden-rows';
 export * from './list-edits';
 export * from './midi';
 export * from './mixer';
+export * from './plugins';
 export * from './project-settings';
 export * from './samples';
 export * from './steps';

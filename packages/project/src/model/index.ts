@@ -8,6 +8,8 @@ export * from './names';
 export * from './notes';
 export * from './parse-project';
 export * from './pattern-schema';
+export * from './plugin-schema';
+export * from './plugin-uses';
 export * from './preset-schema';
 export * from './project-schema';
 export * from './timing';

@@ -8,6 +8,7 @@ import {
   unipolarSchema,
 } from './field-schemas';
 import { LIMITS } from './limits';
+import { pluginRefSchema } from './plugin-schema';
 
 export const SYNTH_ENGINES = ['macro', 'poly2', 'pd', 'sub', 'resonator', 'grain'] as const;
 export const SAMPLER_MODES = ['modern', 'vintageA', 'vintageB', 'vintageC'] as const;
@@ -111,13 +112,6 @@ export const synthStateSchema = z.object({
   params: parameterValuesSchema,
 });
 
-export const pluginRefSchema = z.object({
-  componentId: z.string(),
-  name: z.string(),
-  stateBlob: z.base64(),
-  available: z.boolean(),
-});
-
 const instrumentFields = {
   id: idSchema,
   name: z.string().default('Instrument'),
@@ -149,22 +143,13 @@ export const sampleSchema = z
     name: sample.name ?? sample.fileName.replace(/\.wav$/i, ''),
   }));
 
-export const pluginPresetSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  componentId: z.string(),
-  stateBlob: z.base64(),
-});
-
 export type SynthEngine = (typeof SYNTH_ENGINES)[number];
 export type SampleLoop = z.infer<typeof loopSchema>;
 export type Envelope = z.infer<typeof envelopeSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
 export type SamplerState = z.infer<typeof samplerStateSchema>;
 export type SynthState = z.infer<typeof synthStateSchema>;
-export type PluginRef = z.infer<typeof pluginRefSchema>;
 export type Instrument = z.infer<typeof instrumentSchema>;
 export type SamplerInstrument = Extract<Instrument, { type: 'sampler' }>;
 export type SynthInstrument = Extract<Instrument, { type: 'synth' }>;
 export type Sample = z.infer<typeof sampleSchema>;
-export type PluginPreset = z.infer<typeof pluginPresetSchema>;

@@ -16,6 +16,7 @@ export const LIMITS = {
   automationLaneCount: 12,
   ccLaneCount: 16,
   effectCount: 8,
+  pluginParameterCount: 1024,
   sliceCount: 48,
   tableEntryCount: 16,
   instrumentCount: 256,

@@ -8,9 +8,9 @@ import {
   rowCountSchema,
   unipolarSchema,
 } from './field-schemas';
-import { pluginRefSchema } from './instrument-schema';
 import { LIMITS } from './limits';
 import { automationPointSchema, ccPointSchema } from './pattern-schema';
+import { pluginRefSchema } from './plugin-schema';
 
 export const BUILT_IN_EFFECT_TYPES = [
   'eq',

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { bpmSchema } from './field-schemas';
-import { instrumentSchema, pluginPresetSchema, sampleSchema } from './instrument-schema';
+import { instrumentSchema, sampleSchema } from './instrument-schema';
 import { LIMITS, SCHEMA_VERSION } from './limits';
 import { storedBusSchema, storedTrackSchema, type Bus, type Track } from './mixer-schema';
 import { grooveSchema, noteTableSchema, patternSchema, sectionSchema } from './pattern-schema';
+import { pluginPresetSchema } from './plugin-schema';
 
 export const projectNameSchema = z.string().min(1).max(LIMITS.nameLength);
 

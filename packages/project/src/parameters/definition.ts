@@ -1,20 +1,10 @@
 /** A "percent" value is stored as a fraction, and a "pan" value from -1 to 1. */
-export type ParameterUnit =
-  | 'none'
-  | 'percent'
-  | 'db'
-  | 'hz'
-  | 'ms'
-  | 'seconds'
-  | 'semitones'
-  | 'cents'
-  | 'octaves'
-  | 'ratio'
-  | 'pan'
-  | 'bits';
+export const PARAMETER_UNITS = ['none', 'percent', 'db', 'hz', 'ms', 'seconds', 'semitones', 'cents', 'octaves', 'ratio', 'pan', 'bits'] as const;
+export type ParameterUnit = (typeof PARAMETER_UNITS)[number];
 
 /** "exponential" requires min > 0; "cubic" gives similar resolution to a range that starts at 0. */
-export type ParameterCurve = 'linear' | 'exponential' | 'cubic' | 'stepped';
+export const PARAMETER_CURVES = ['linear', 'exponential', 'cubic', 'stepped'] as const;
+export type ParameterCurve = (typeof PARAMETER_CURVES)[number];
 
 export interface ParameterDefinition {
   id: string;

@@ -1,9 +1,12 @@
 import {
   findInstrument,
   getChannel,
+  getSlotPlugin,
   type ChannelRef,
   type FxSlot,
   type Instrument,
+  type PluginParameter,
+  type PluginRef,
   type Project,
   type Track,
 } from '../model';
@@ -45,11 +48,12 @@ export function getMacroParameterPath(macroIndex: number): string {
 export function listInstrumentParameters(instrument: Instrument): readonly ParameterDefinition[] {
   if (instrument.type === 'sampler') return SAMPLER_PARAMETERS;
   if (instrument.type === 'synth') return listSynthParameters(instrument.state);
-  return [];
+  return instrument.state.parameters ?? [];
 }
 
 export function listEffectParameters(slot: FxSlot): readonly ParameterDefinition[] {
-  return slot.type === 'plugin' ? [] : (EFFECT_CATALOG[slot.type]?.parameters ?? []);
+  if (slot.type === 'plugin') return slot.plugin?.parameters ?? [];
+  return EFFECT_CATALOG[slot.type]?.parameters ?? [];
 }
 
 function listInstrumentTargets(project: Project, track: Track): ParameterTarget[] {
@@ -62,14 +66,17 @@ function listInstrumentTargets(project: Project, track: Track): ParameterTarget[
   }));
 }
 
-function listEffectTargets(project: Project, track: Track): ParameterTarget[] {
-  const channels: ChannelRef[] = [
+function listReachableChannels(track: Track): ChannelRef[] {
+  return [
     { kind: 'track', trackId: track.id },
     { kind: 'return', returnIndex: 0 },
     { kind: 'return', returnIndex: 1 },
     { kind: 'master' },
   ];
-  return channels.flatMap((channel) =>
+}
+
+function listEffectTargets(project: Project, track: Track): ParameterTarget[] {
+  return listReachableChannels(track).flatMap((channel) =>
     getChannel(project, channel).fx.flatMap((slot) =>
       listEffectParameters(slot).map((definition): ParameterTarget => ({
         path: getEffectParameterPath(slot.id, definition.id),
@@ -119,6 +126,24 @@ export function findParameterTarget(
   return targets.find((target) => target.path === path) ?? null;
 }
 
+/** True when path addresses a plug-in whose parameters the project does not list. */
+export function isUnlistedPluginPath(project: Project, track: Track, path: string): boolean {
+  const instrument = findInstrument(project, track.instrumentId);
+  const plugin = instrument?.type === 'plugin' ? instrument.state : null;
+  const isUnlisted = (candidate: PluginRef | null) => candidate !== null && !candidate.parameters;
+  if (path.startsWith(getInstrumentParameterPath(''))) return isUnlisted(plugin);
+  return listReachableChannels(track)
+    .flatMap((channel) => getChannel(project, channel).fx)
+    .some(
+      (slot) => path.startsWith(getEffectParameterPath(slot.id, '')) && isUnlisted(getSlotPlugin(slot)),
+    );
+}
+
+/** A plug-in's definitions are the project's own parameter records, which hold the values. */
+function isPluginParameter(definition: ParameterDefinition): definition is PluginParameter {
+  return 'value' in definition;
+}
+
 function findSamplerParameter(parameterId: string) {
   return SAMPLER_PARAMETERS.find((parameter) => parameter.id === parameterId);
 }
@@ -127,6 +152,7 @@ export function getInstrumentParameterValue(
   instrument: Instrument,
   definition: ParameterDefinition,
 ): number {
+  if (isPluginParameter(definition)) return constrainParameterValue(definition, definition.value);
   if (instrument.type === 'synth') return getParameterValue(definition, instrument.state.params);
   const value =
     instrument.type === 'sampler'
@@ -135,13 +161,18 @@ export function getInstrumentParameterValue(
   return constrainParameterValue(definition, value ?? definition.defaultValue);
 }
 
+export function getEffectParameterValue(slot: FxSlot, definition: ParameterDefinition): number {
+  if (isPluginParameter(definition)) return constrainParameterValue(definition, definition.value);
+  return getParameterValue(definition, slot.params);
+}
+
 /** Returns the stored value, before macros and automation. */
 export function getTargetValue({ owner, definition }: ParameterTarget): number {
   switch (owner.kind) {
     case 'instrument':
       return getInstrumentParameterValue(owner.instrument, definition);
     case 'effect':
-      return getParameterValue(definition, owner.slot.params);
+      return getEffectParameterValue(owner.slot, definition);
     case 'mixer':
       return constrainParameterValue(definition, owner.track[owner.field]);
     case 'macro':
@@ -155,6 +186,10 @@ export function setTargetValue(
   requestedValue: number,
 ): void {
   const value = constrainParameterValue(definition, requestedValue);
+  if (isPluginParameter(definition)) {
+    definition.value = value;
+    return;
+  }
   switch (owner.kind) {
     case 'instrument': {
       const { instrument } = owner;

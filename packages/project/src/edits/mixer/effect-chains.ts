@@ -37,6 +37,10 @@ function getAppendIndex(project: Project, channel: ChannelRef): number {
   return hasClosingLimiter ? fx.length - 1 : fx.length;
 }
 
+export function appendEffectSlot(project: Project, channel: ChannelRef, slot: FxSlot): void {
+  insertSlot(project, channel, slot, getAppendIndex(project, channel));
+}
+
 /** A return is heard beside the dry tracks, so a send effect on it carries no dry signal. */
 export function adaptParamsToChannel(
   type: FxSlot['type'],
@@ -51,7 +55,7 @@ export function addEffect(project: Project, address: SlotAddress, type: BuiltInE
   const { channel, slotId } = address;
   const params = adaptParamsToChannel(type, {}, channel);
   const slot = createEffectSlot({ id: slotId, type, params });
-  insertSlot(project, channel, slot, getAppendIndex(project, channel));
+  appendEffectSlot(project, channel, slot);
 }
 
 /** The copy follows its source in the chain. Lanes and macros keep addressing the source. */
@@ -67,7 +71,7 @@ export function copyEffect(project: Project, source: SlotAddress, target: SlotAd
   copy.params = adaptParamsToChannel(copy.type, copy.params, channel);
   if (channel.kind === 'track' && copy.sidechainTrackId === channel.trackId)
     copy.sidechainTrackId = null;
-  insertSlot(project, channel, copy, getAppendIndex(project, channel));
+  appendEffectSlot(project, channel, copy);
 }
 
 export function moveEffect(
