@@ -4,8 +4,10 @@ import type { FakePluginControls, FakeViewContent } from '../fakes/fake-plugin-c
 
 const VIEW_INTERVAL_MS = 60;
 
-export interface FakePluginViewService
-  extends Pick<FakePluginControls, 'setViewParameter' | 'setViewInverted' | 'closeView'> {
+export interface FakePluginViewService extends Pick<
+  FakePluginControls,
+  'setViewParameter' | 'setViewInverted' | 'closeView'
+> {
   /** Reports null when the view closes. */
   subscribeToView(listener: (content: FakeViewContent | null) => void): Unsubscribe;
 }

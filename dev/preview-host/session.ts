@@ -13,7 +13,11 @@ import { createFakePluginViewService } from './fake-plugin-view-service';
 /** Serves one page with its own engine until the socket closes. */
 export function startSession(socket: WebSocket, rootDirectory: string): void {
   const { pluginControls, ...nodeServices } = createNodeServices(rootDirectory);
-  const services = { ...nodeServices, ...createFakeMidiPorts(nodeServices.audioEngine), fakePluginView: createFakePluginViewService(pluginControls) };
+  const services = {
+    ...nodeServices,
+    ...createFakeMidiPorts(nodeServices.audioEngine),
+    fakePluginView: createFakePluginViewService(pluginControls),
+  };
   const { cancelAllCalls, ...dispatcher } = createCallDispatcher(services, (callId, value) =>
     page.invokeCallback(callId, value),
   );

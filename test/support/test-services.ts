@@ -141,5 +141,10 @@ export function createRealEngineTestServices(
   const services = createTestServices(options);
   const audioEngine = createAudioEngine(loadHybridObject('AudioEngine'), services.rootDirectory);
   cleanupTasks.push(() => audioEngine.dispose());
-  return { ...services, audioEngine, ...createFakeMidiPorts(audioEngine), ...createFakePlugins(audioEngine) };
+  return {
+    ...services,
+    audioEngine,
+    ...createFakeMidiPorts(audioEngine),
+    ...createFakePlugins(audioEngine),
+  };
 }

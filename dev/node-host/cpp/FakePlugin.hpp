@@ -55,7 +55,9 @@ class FakePlugin : public Plugin {
   std::vector<float> readParameterValues() override { return {values_.begin(), values_.end()}; }
   std::vector<std::string> listFactoryPresets() override;
   void selectFactoryPreset(int presetIndex) override;
-  double getLatencySeconds() override { return type_.latencyFrames / static_cast<double>(sampleRate_); }
+  double getLatencySeconds() override {
+    return type_.latencyFrames / static_cast<double>(sampleRate_);
+  }
   double getTailSeconds() override { return type_.tailSeconds; }
   void showView(ViewClosedCallback onClosed) override;
 

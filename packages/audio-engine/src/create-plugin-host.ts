@@ -20,7 +20,10 @@ const PLUGIN_HEALTH_VALUES: readonly PluginHealth[] = ['ready', 'missing', 'fail
 /** A plug-in can fail on the audio thread, which must not call into JavaScript. */
 const STATUS_INTERVAL_MS = 250;
 
-function convertDescription({ isInstrument, ...fields }: NativePluginDescription): PluginDescription {
+function convertDescription({
+  isInstrument,
+  ...fields
+}: NativePluginDescription): PluginDescription {
   return { ...fields, kind: isInstrument ? 'instrument' : 'effect' };
 }
 

@@ -7,11 +7,11 @@ import { compileInstrument } from './instruments/compile-instrument';
 function compileRoutedInstrument(instrument: Instrument, project: Project): RoutedInstrument {
   const sampler = instrument.type === 'sampler' ? instrument.state : null;
   return {
-      ...compileInstrument(instrument, project),
-      id: instrument.id,
-      zoneCount: sampler?.zones.length ?? 0,
-      sliceCount: sampler?.slices.length ?? 0,
-      bypassTrackEffects: instrument.bypassTrackEffects,
+    ...compileInstrument(instrument, project),
+    id: instrument.id,
+    zoneCount: sampler?.zones.length ?? 0,
+    sliceCount: sampler?.slices.length ?? 0,
+    bypassTrackEffects: instrument.bypassTrackEffects,
   };
 }
 

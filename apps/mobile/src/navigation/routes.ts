@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import type { ChannelRef } from '@polyrow/project';
@@ -6,7 +7,7 @@ import { colors } from '@polyrow/theme';
 export type RootRoutes = {
   ProjectBrowser: undefined;
   Settings: undefined;
-  Workspace: undefined;
+  Workspace: NavigatorScreenParams<WorkspaceRoutes> | undefined;
 };
 
 /** The pages of an open project, shown between its transport and its tab bar. */
@@ -19,8 +20,8 @@ export type WorkspaceRoutes = {
   Recorder: { trackId: string } | undefined;
   WebCapture: undefined;
   MidiSettings: undefined;
-  /** Inserts an effect into channel, or else an instrument into the selected track. */
-  PluginBrowser: { channel: ChannelRef } | undefined;
+  /** Offers effects for channel, replacing slotId if given; or else the selected track's instrument. */
+  PluginBrowser: { channel: ChannelRef; slotId?: string } | undefined;
 };
 
 declare global {

@@ -1,7 +1,12 @@
 import { Linking } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 
-import { createAudioEngine, createExtractAudio, createPluginHost, createSampleTools } from '@polyrow/audio-engine';
+import {
+  createAudioEngine,
+  createExtractAudio,
+  createPluginHost,
+  createSampleTools,
+} from '@polyrow/audio-engine';
 import type { Services } from '@polyrow/contracts';
 
 import { createFetchAudio } from './create-fetch-audio';

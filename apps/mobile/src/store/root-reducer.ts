@@ -6,6 +6,7 @@ import { midiSlice } from '@/features/midi/midi-slice';
 import { persistenceSlice } from '@/features/persistence/persistence-slice';
 import { pianoRollSlice } from '@/features/piano-roll/piano-roll-slice';
 import { playbackSlice } from '@/features/playback/playback-slice';
+import { pluginsSlice } from '@/features/plugins/plugins-slice';
 import { presetsSlice } from '@/features/presets/presets-slice';
 import { projectSlice } from '@/features/project/project-slice';
 import { selectionSlice } from '@/features/selection/selection-slice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   persistenceSlice,
   pianoRollSlice,
   playbackSlice,
+  pluginsSlice,
   presetsSlice,
   projectSlice,
   selectionSlice,

@@ -23,7 +23,9 @@ class Engine final : public AudioSource {
   ~Engine() override;
 
   void applyUpdate(UpdateReader reader);
-  void setPluginRegistry(std::shared_ptr<PluginRegistry> registry) { pluginRegistry_ = std::move(registry); }
+  void setPluginRegistry(std::shared_ptr<PluginRegistry> registry) {
+    pluginRegistry_ = std::move(registry);
+  }
   void callWhenReady(GraphLoader::ReadyCallback callback);
   void startPlayback(const PlayRequest& request);
   void startNote(const StartNoteCommand& command);

@@ -91,7 +91,7 @@ struct Graph {
   int trackLatencyFrames = 0;
   int returnLatencyFrames = 0;
   std::vector<int> missingSampleKeys;
-  HostedPlugins plugins;  // Those that are not retired.
+  HostedPlugins plugins;          // Those that are not retired.
   std::exception_ptr buildError;  // Why a processor is missing from the graph, if one is.
 
   // Returns -1 for a bus, a retired track or an unknown key.

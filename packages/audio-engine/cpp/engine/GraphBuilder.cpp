@@ -93,7 +93,9 @@ class GraphBuilder {
 
   template <class Node>
   std::shared_ptr<HostedPlugin> buildPlugin(const PluginSettings& settings, const Node* previous) {
-    return graph_.plugins.emplace_back(loadPlugin(project_.pluginRegistry.get(), settings, {sampleRate_, isOffline_}, previous != nullptr ? previous->plugin : nullptr));
+    return graph_.plugins.emplace_back(
+        loadPlugin(project_.pluginRegistry.get(), settings, {sampleRate_, isOffline_},
+                   previous != nullptr ? previous->plugin : nullptr));
   }
 
   EffectNode buildPluginEffect(const EffectSettings& settings, const EffectNode* previous) {
@@ -101,7 +103,9 @@ class GraphBuilder {
     requireParameterCount(settings.type, count, settings.plugin->parameterIds.size());
     const auto plugin = buildPlugin(*settings.plugin, previous);
     const bool isReusable = previous != nullptr && previous->plugin == plugin;
-    auto instance = isReusable ? previous->instance : std::make_shared<EffectInstance>(std::make_unique<PluginEffect>(plugin), count);
+    auto instance = isReusable ? previous->instance
+                               : std::make_shared<EffectInstance>(
+                                     std::make_unique<PluginEffect>(plugin), count);
     return {settings, std::move(instance), -1, plugin};
   }
 
@@ -114,7 +118,8 @@ class GraphBuilder {
     auto instance = isReusable ? previous->instance
                                : std::make_shared<EffectInstance>(
                                      createEffect(settings.type, sampleRate_), count);
-    return {settings, std::move(instance), graph_.findTrackIndex(settings.sidechainTrackKey), nullptr};
+    return {settings, std::move(instance), graph_.findTrackIndex(settings.sidechainTrackKey),
+            nullptr};
   }
 
   ChannelNode buildChannel(const ChannelSettings& settings, const ChannelNode& previous) {
@@ -153,7 +158,9 @@ class GraphBuilder {
     node.settings = settings;
     node.plugin = buildPlugin(*settings->plugin, previous);
     const bool isReusable = previous != nullptr && previous->plugin == node.plugin;
-    node.instance = isReusable ? previous->instance : std::make_shared<InstrumentInstance>(std::make_unique<PluginInstrument>(node.plugin), count);
+    node.instance = isReusable ? previous->instance
+                               : std::make_shared<InstrumentInstance>(
+                                     std::make_unique<PluginInstrument>(node.plugin), count);
     return node;
   }
 
@@ -258,7 +265,8 @@ std::shared_ptr<const Graph> buildGraph(std::shared_ptr<const CompiledProject> p
   auto graph = std::make_shared<Graph>();
   graph->project = std::move(project);
   const Graph emptyGraph{};
-  GraphBuilder(*graph, sampleRate, isOffline).buildNodes(previous != nullptr ? *previous : emptyGraph);
+  GraphBuilder(*graph, sampleRate, isOffline)
+      .buildNodes(previous != nullptr ? *previous : emptyGraph);
   return graph;
 }
 

@@ -63,7 +63,8 @@ bool PluginInstrument::isActive() const {
 template <class Predicate>
 void PluginInstrument::releaseNotes(int frameOffset, Predicate isMatch) {
   for (const HeldNote& note : heldNotes_) {
-    if (isMatch(note)) plugin_->sendMidi(frameOffset, {kNoteOff, static_cast<uint8_t>(note.key), 0});
+    if (isMatch(note))
+      plugin_->sendMidi(frameOffset, {kNoteOff, static_cast<uint8_t>(note.key), 0});
   }
   heldNotes_.eraseItems(isMatch);
 }

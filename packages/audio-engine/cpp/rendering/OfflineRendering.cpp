@@ -44,7 +44,8 @@ RenderResult renderFiles(const RenderJob& job, const Graph& graph,
 
 RenderResult runRenderJob(const RenderJob& job, const std::atomic<bool>& isCancelled,
                           const ProgressCallback& reportProgress) {
-  const auto graph = buildGraph(job.project, static_cast<float>(job.sampleRate), nullptr, /*isOffline=*/true);
+  const auto graph =
+      buildGraph(job.project, static_cast<float>(job.sampleRate), nullptr, /*isOffline=*/true);
   if (graph->buildError) std::rethrow_exception(graph->buildError);
   try {
     const RenderResult result = renderFiles(job, *graph, isCancelled, reportProgress);

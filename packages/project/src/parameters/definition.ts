@@ -1,5 +1,18 @@
 /** A "percent" value is stored as a fraction, and a "pan" value from -1 to 1. */
-export const PARAMETER_UNITS = ['none', 'percent', 'db', 'hz', 'ms', 'seconds', 'semitones', 'cents', 'octaves', 'ratio', 'pan', 'bits'] as const;
+export const PARAMETER_UNITS = [
+  'none',
+  'percent',
+  'db',
+  'hz',
+  'ms',
+  'seconds',
+  'semitones',
+  'cents',
+  'octaves',
+  'ratio',
+  'pan',
+  'bits',
+] as const;
 export type ParameterUnit = (typeof PARAMETER_UNITS)[number];
 
 /** "exponential" requires min > 0; "cubic" gives similar resolution to a range that starts at 0. */

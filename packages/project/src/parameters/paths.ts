@@ -135,7 +135,8 @@ export function isUnlistedPluginPath(project: Project, track: Track, path: strin
   return listReachableChannels(track)
     .flatMap((channel) => getChannel(project, channel).fx)
     .some(
-      (slot) => path.startsWith(getEffectParameterPath(slot.id, '')) && isUnlisted(getSlotPlugin(slot)),
+      (slot) =>
+        path.startsWith(getEffectParameterPath(slot.id, '')) && isUnlisted(getSlotPlugin(slot)),
     );
 }
 

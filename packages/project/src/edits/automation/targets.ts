@@ -1,5 +1,10 @@
 import { createMacro, getById, type Project, type Track } from '../../model';
-import { findParameterTarget, isUnlistedPluginPath, setTargetValue, type ParameterTarget } from '../../parameters';
+import {
+  findParameterTarget,
+  isUnlistedPluginPath,
+  setTargetValue,
+  type ParameterTarget,
+} from '../../parameters';
 import { removeAutomationLane } from './lanes';
 
 export function getParameterTarget(project: Project, track: Track, path: string): ParameterTarget {
@@ -20,7 +25,9 @@ export function setParameterValue(
 /** Call after removing or replacing an effect or an instrument, in the same edit. */
 export function removeDanglingTargets(project: Project): void {
   for (const track of project.tracks) {
-    const isDangling = (path: string) => findParameterTarget(project, track, path) === null && !isUnlistedPluginPath(project, track, path);
+    const isDangling = (path: string) =>
+      findParameterTarget(project, track, path) === null &&
+      !isUnlistedPluginPath(project, track, path);
     for (const path of track.automation.map((lane) => lane.paramPath).filter(isDangling)) {
       removeAutomationLane(project, track.id, path);
     }

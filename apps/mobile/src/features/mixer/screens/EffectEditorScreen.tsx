@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
+import { PluginEffectEditor } from '@/features/plugins/components/PluginEffectEditor';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppDispatch } from '@/store/hooks';
-import { spacing } from '@polyrow/theme';
 import { EmptyView, PageHeader, ScreenLayout, Switch } from '@polyrow/ui';
 
 import { EffectActionsSheet } from '../components/chain/EffectActionsSheet';
@@ -68,14 +67,7 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
         }
       />
       {slot.type === 'plugin' ? (
-        <View style={styles.plugin}>
-          {chain}
-          <EmptyView
-            icon="cube-outline"
-            title={effectName}
-            detail="This plug-in’s settings are kept in the project. You can bypass, move or remove it."
-          />
-        </View>
+        <PluginEffectEditor slotId={slot.id} chain={chain} />
       ) : (
         <BuiltInEffectEditor
           channel={channel}
@@ -94,5 +86,3 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ plugin: { flex: 1, paddingHorizontal: spacing.md } });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
@@ -12,6 +13,7 @@ import { InstrumentPickerSheet } from './InstrumentPickerSheet';
 
 /** Chooses or creates the instrument of the selected track. */
 export function TrackInstrumentSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
+  const navigation = useNavigation();
   const { applyEdit } = useProjectEditor();
   const track = useAppSelector(selectCurrentTrack);
 
@@ -29,6 +31,11 @@ export function TrackInstrumentSheet({ isOpen, onClose }: Pick<SheetProps, 'isOp
       addInstrument(project, instrument);
       replaceTrackInstrument(project, track.id, instrument.id);
     });
+  }
+
+  function browsePlugins() {
+    onClose();
+    navigation.navigate('Workspace', { screen: 'PluginBrowser' });
   }
 
   return (
@@ -54,6 +61,12 @@ export function TrackInstrumentSheet({ isOpen, onClose }: Pick<SheetProps, 'isOp
           style={styles.button}
         />
       </View>
+      <LabelButton
+        label="Plug-ins"
+        icon="extension-puzzle-outline"
+        variant="secondary"
+        onPress={browsePlugins}
+      />
     </InstrumentPickerSheet>
   );
 }

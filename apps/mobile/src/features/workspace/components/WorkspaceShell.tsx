@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MidiInputEffects } from '@/features/midi/components/MidiInputEffects';
 import { SaveFailureBanner } from '@/features/persistence/components/SaveFailureBanner';
 import { useProjectSaving } from '@/features/persistence/hooks/useProjectSaving';
+import { PluginProblemBanner } from '@/features/plugins/components/PluginProblemBanner';
 import { tabSelected, type WorkspaceTab } from '@/features/selection/selection-slice';
 import { selectCurrentTab } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -68,6 +69,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
       </ProjectHeader>
       {isCompact && <TransportBar isEditingNotes={isEditingNotes} />}
       <SaveFailureBanner style={styles.banner} />
+      <PluginProblemBanner isPageOpen={isPageOpen} style={styles.banner} />
       <View style={styles.body}>
         {!isCompact && (
           <NavigationRail

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import MidiTrackScreen from '@/features/midi/screens/MidiTrackScreen';
+import PluginInstrumentScreen from '@/features/plugins/screens/PluginInstrumentScreen';
 import SamplerEditorScreen from '@/features/sampler/screens/SamplerEditorScreen';
 import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
@@ -18,6 +19,7 @@ export default function SoundScreen() {
   if (isMidiTrack) return <MidiTrackScreen />;
   if (instrumentType === 'sampler') return <SamplerEditorScreen />;
   if (instrumentType === 'synth') return <SynthEditorScreen />;
+  if (instrumentType === 'plugin') return <PluginInstrumentScreen />;
   return <NoInstrumentView />;
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
@@ -21,6 +22,7 @@ interface AddEffectButtonProps extends ChainProps {
 
 export function AddEffectButton({ channel, onOpen, appearance }: AddEffectButtonProps) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { name, color, slots } = useChannel(channel);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isAtLimit = slots.length >= LIMITS.effectCount;
@@ -45,6 +47,7 @@ export function AddEffectButton({ channel, onOpen, appearance }: AddEffectButton
         onClose={() => setIsPickerOpen(false)}
         detail={name}
         color={color}
+        onBrowsePlugins={() => navigation.navigate('PluginBrowser', { channel })}
         onSelect={(type) => {
           const slotId = dispatch(addSlot(channel, type));
           if (slotId !== null) onOpen(slotId);

@@ -35,7 +35,11 @@ function CategoryList({ category, color, onSelect }: EffectChoicesProps & { cate
   );
 }
 
-function EffectChoices(props: EffectChoicesProps) {
+interface PluginChoiceProps {
+  onBrowsePlugins: () => void;
+}
+
+function EffectChoices({ onBrowsePlugins, ...props }: EffectChoicesProps & PluginChoiceProps) {
   const [filter, setFilter] = useState('All');
   return (
     <>
@@ -53,6 +57,18 @@ function EffectChoices(props: EffectChoicesProps) {
           />
         ))}
       </ScrollView>
+      {filter === 'All' && (
+        <ListCard>
+          <ListItem
+            title="Plug-ins"
+            subtitle="Effects from other apps on this device"
+            accessibilityLabel="Plug-ins"
+            leading={<Glyph name={EFFECT_GLYPHS.plugin} color={props.color} />}
+            hasChevron
+            onPress={onBrowsePlugins}
+          />
+        </ListCard>
+      )}
       {EFFECT_CATEGORIES.filter((category) => filter === 'All' || category === filter).map(
         (category) => (
           <CategoryList key={category} category={category} {...props} />
@@ -62,9 +78,11 @@ function EffectChoices(props: EffectChoicesProps) {
   );
 }
 
-/** onSelect runs after onClose. */
-export function EffectPickerSheet(props: EffectChoicesProps & Omit<SheetProps, 'title'>) {
-  const { color, onSelect, ...sheetProps } = props;
+/** Both callbacks run after onClose. */
+export function EffectPickerSheet(
+  props: EffectChoicesProps & PluginChoiceProps & Omit<SheetProps, 'title'>,
+) {
+  const { color, onSelect, onBrowsePlugins, ...sheetProps } = props;
   return (
     <ModalSheet {...sheetProps} title="Add effect">
       <EffectChoices
@@ -72,6 +90,10 @@ export function EffectPickerSheet(props: EffectChoicesProps & Omit<SheetProps, '
         onSelect={(type) => {
           sheetProps.onClose();
           onSelect(type);
+        }}
+        onBrowsePlugins={() => {
+          sheetProps.onClose();
+          onBrowsePlugins();
         }}
       />
     </ModalSheet>
