@@ -34,6 +34,9 @@ assert.equal(
   'new PolyrowAudioEnginePackage()',
 );
 
+const entitlements = readProjectFile('ios/Polyrow/Polyrow.entitlements');
+assert.match(entitlements, /<key>inter-app-audio<\/key>\s*<true\/>/);
+
 const infoPlist = readProjectFile('ios/Polyrow/Info.plist');
 assert.match(infoPlist, /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>/);
 assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);

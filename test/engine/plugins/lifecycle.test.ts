@@ -65,13 +65,17 @@ describe('placeholders', () => {
   test('a missing instrument is silent', async () => {
     const instrument = buildOrgan({ componentId: 'aumu:gone:Demo' });
 
-    const { left } = await renderProject(buildProject({ tracks: [{ instrument, steps: [buildStep(0)] }] }));
+    const { left } = await renderProject(
+      buildProject({ tracks: [{ instrument, steps: [buildStep(0)] }] }),
+    );
 
     expect(measurePeak(left)).toBe(0);
   });
 
   test('an installed plug-in plays although the file marks it unavailable', async () => {
-    expect((await renderProject(buildTwoTracks({ available: false }))).left[ROW_FRAMES]).toBe(0.625);
+    expect((await renderProject(buildTwoTracks({ available: false }))).left[ROW_FRAMES]).toBe(
+      0.625,
+    );
   });
 
   test('a plug-in that rejects its state fails instead of playing its defaults', () =>

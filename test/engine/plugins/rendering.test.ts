@@ -38,7 +38,8 @@ const getRow = (signal: Float32Array, row: number) =>
   signal.subarray(row * ROW_FRAMES, (row + 1) * ROW_FRAMES);
 
 async function renderOrgan(steps: Step[]): Promise<Float32Array> {
-  return (await renderProject(buildProject({ tracks: [{ instrument: buildOrgan(), steps }] }))).left;
+  return (await renderProject(buildProject({ tracks: [{ instrument: buildOrgan(), steps }] })))
+    .left;
 }
 
 function buildChoppedTone(slot: FxSlot, swingPct = 0) {
@@ -47,14 +48,20 @@ function buildChoppedTone(slot: FxSlot, swingPct = 0) {
 }
 
 function buildPluginSong() {
-  const steps = [buildStep(0, { notes: [60, 64, 67], durationRows: 3 }), buildStep(5, {}, { RTRG: 3 })];
+  const steps = [
+    buildStep(0, { notes: [60, 64, 67], durationRows: 3 }),
+    buildStep(5, {}, { RTRG: 3 }),
+  ];
   const points = [
     { row: 0, value: 0.1 },
     { row: 15, value: 0.4 },
   ];
   const automation = [{ paramPath: 'instrument.level', points }];
   const fx = [buildChopper({ depth: 0.7, echo: 0.4 })];
-  return buildProject({ swingPct: 30, tracks: [{ instrument: buildOrgan(), steps, automation, fx }] });
+  return buildProject({
+    swingPct: 30,
+    tracks: [{ instrument: buildOrgan(), steps, automation, fx }],
+  });
 }
 
 describe('notes', () => {
@@ -94,25 +101,31 @@ describe('notes', () => {
   });
 
   test('Stop releases the held notes', () =>
-    runWithEngine(buildProject({ tracks: [{ instrument: buildOrgan(), steps: [buildStep(0)] }] }), (engine) => {
-      engine.playSong();
-      expect(measurePeak(engine.renderAudio(ROW_FRAMES).left)).toBeGreaterThan(0.2);
+    runWithEngine(
+      buildProject({ tracks: [{ instrument: buildOrgan(), steps: [buildStep(0)] }] }),
+      (engine) => {
+        engine.playSong();
+        expect(measurePeak(engine.renderAudio(ROW_FRAMES).left)).toBeGreaterThan(0.2);
 
-      engine.stopPlayback();
-      engine.renderAudio(ROW_FRAMES);
+        engine.stopPlayback();
+        engine.renderAudio(ROW_FRAMES);
 
-      expect(measurePeak(engine.renderAudio(ROW_FRAMES).left)).toBe(0);
-    }));
+        expect(measurePeak(engine.renderAudio(ROW_FRAMES).left)).toBe(0);
+      },
+    ));
 });
 
 describe('the transport', () => {
-  test.each([0, 60])('a tempo-synced plug-in stays on the straight grid at %d percent swing', async (swingPct) => {
-    const { left } = await renderProject(buildChoppedTone(buildChopper({ depth: 1 }), swingPct));
+  test.each([0, 60])(
+    'a tempo-synced plug-in stays on the straight grid at %d percent swing',
+    async (swingPct) => {
+      const { left } = await renderProject(buildChoppedTone(buildChopper({ depth: 1 }), swingPct));
 
-    const silence = left.map((value) => Number(value === 0));
-    const chopFrames = findOnsetFrames(silence).filter((frame) => frame > 0);
-    expect(chopFrames).toEqual([1, 3, 5, 7, 9, 11, 13, 15].map((row) => row * ROW_FRAMES));
-  });
+      const silence = left.map((value) => Number(value === 0));
+      const chopFrames = findOnsetFrames(silence).filter((frame) => frame > 0);
+      expect(chopFrames).toEqual([1, 3, 5, 7, 9, 11, 13, 15].map((row) => row * ROW_FRAMES));
+    },
+  );
 
   test('a tempo-synced plug-in follows the tempo', async () => {
     const project = { ...buildChoppedTone(buildChopper({ depth: 1 })), bpm: 60 };
@@ -127,23 +140,29 @@ describe('latency compensation', () => {
   const impulseTrack = () => ({ instrument: buildImpulseSampler(0.25), steps: buildSteps([1]) });
 
   test('a track without the effect is delayed to meet it', () =>
-    runWithEngine(buildProject({ tracks: [impulseTrack(), { ...impulseTrack(), fx: [buildChopper()] }] }), (engine) => {
-      engine.playSong();
+    runWithEngine(
+      buildProject({ tracks: [impulseTrack(), { ...impulseTrack(), fx: [buildChopper()] }] }),
+      (engine) => {
+        engine.playSong();
 
-      const { left } = engine.renderAudio(2 * ROW_FRAMES);
+        const { left } = engine.renderAudio(2 * ROW_FRAMES);
 
-      expect(findOnsetFrames(left)).toEqual([ROW_FRAMES + CHOPPER_LATENCY_FRAMES]);
-      expect(measurePeak(left)).toBeCloseTo(0.5, 5);
-    }));
+        expect(findOnsetFrames(left)).toEqual([ROW_FRAMES + CHOPPER_LATENCY_FRAMES]);
+        expect(measurePeak(left)).toBeCloseTo(0.5, 5);
+      },
+    ));
 
   test('other tracks are delayed to meet an instrument', () =>
-    runWithEngine(buildProject({ tracks: [impulseTrack(), { instrument: buildOrgan() }] }), (engine) => {
-      engine.playSong();
+    runWithEngine(
+      buildProject({ tracks: [impulseTrack(), { instrument: buildOrgan() }] }),
+      (engine) => {
+        engine.playSong();
 
-      const { left } = engine.renderAudio(2 * ROW_FRAMES);
+        const { left } = engine.renderAudio(2 * ROW_FRAMES);
 
-      expect(findOnsetFrames(left)).toEqual([ROW_FRAMES + ORGAN_LATENCY_FRAMES]);
-    }));
+        expect(findOnsetFrames(left)).toEqual([ROW_FRAMES + ORGAN_LATENCY_FRAMES]);
+      },
+    ));
 
   test('an exported note starts on its frame', async () => {
     const track = { instrument: buildOrgan(), steps: buildSteps([1]), fx: [buildChopper()] };
@@ -177,7 +196,13 @@ describe('parameters', () => {
 
   test('a macro sets a parameter', async () => {
     const project = buildProject({ tracks: [{ instrument: buildOrgan(), steps: [buildStep(0)] }] });
-    const macro = { ...createMacro(0), targetParam: 'instrument.level', min: 0, max: 1, value: 0.6 };
+    const macro = {
+      ...createMacro(0),
+      targetParam: 'instrument.level',
+      min: 0,
+      max: 1,
+      value: 0.6,
+    };
     project.tracks[0]!.macros[0] = macro;
 
     const { left } = await renderProject(project);
@@ -202,12 +227,15 @@ describe('rendering to a file', () => {
   );
 
   test('an export at another sample rate keeps the pitch', () =>
-    runWithEngine(buildProject({ tracks: [{ instrument: buildOrgan(), steps: [buildStep(0)] }] }), async (engine) => {
-      await engine.exportFiles({ sampleRate: 44100 });
+    runWithEngine(
+      buildProject({ tracks: [{ instrument: buildOrgan(), steps: [buildStep(0)] }] }),
+      async (engine) => {
+        await engine.exportFiles({ sampleRate: 44100 });
 
-      const spectrum = computeSpectrum(engine.readAudio(MIX_PATH).left, 44100);
-      expect(Math.abs(measurePitchErrorCents(spectrum, convertNoteToHz(60)))).toBeLessThan(2);
-    }));
+        const spectrum = computeSpectrum(engine.readAudio(MIX_PATH).left, 44100);
+        expect(Math.abs(measurePitchErrorCents(spectrum, convertNoteToHz(60)))).toBeLessThan(2);
+      },
+    ));
 
   test('"Include tail" holds the echoes', async () => {
     const track = {

@@ -1,6 +1,16 @@
 import { createProject, parseProject, type PluginParameter, type PluginRef } from '../../model';
-import { addAutomationLane, assignMacro, removeDanglingTargets, setParameterValue } from '../automation';
-import { addPluginPreset, insertPluginEffect, insertPluginInstrument, storePluginState } from '../plugins';
+import {
+  addAutomationLane,
+  assignMacro,
+  removeDanglingTargets,
+  setParameterValue,
+} from '../automation';
+import {
+  addPluginPreset,
+  insertPluginEffect,
+  insertPluginInstrument,
+  storePluginState,
+} from '../plugins';
 
 const CUTOFF: PluginParameter = {
   id: 'filter.cutoff',
@@ -46,7 +56,10 @@ test('the lanes and macros of a missing plug-in are not dangling', () => {
 
   removeDanglingTargets(project);
 
-  expect([track.automation[0]?.paramPath, track.macros[0]?.targetParam]).toEqual([CUTOFF_PATH, CUTOFF_PATH]);
+  expect([track.automation[0]?.paramPath, track.macros[0]?.targetParam]).toEqual([
+    CUTOFF_PATH,
+    CUTOFF_PATH,
+  ]);
 });
 
 test('the lanes of plug-ins that list no parameters are not dangling', () => {
@@ -64,10 +77,15 @@ test('the lanes of plug-ins that list no parameters are not dangling', () => {
 test('replacing an effect keeps its position and removes its lanes', () => {
   const { project, track } = buildSong();
   const channel = { kind: 'track', trackId: track.id } as const;
-  for (const slotId of ['first', 'second']) insertPluginEffect(project, { channel, slotId }, buildPlugin());
+  for (const slotId of ['first', 'second'])
+    insertPluginEffect(project, { channel, slotId }, buildPlugin());
   addAutomationLane(project, track.id, 'fx.first.filter.cutoff');
 
-  insertPluginEffect(project, { channel, slotId: 'first' }, buildPlugin({ name: 'New', parameters: [] }));
+  insertPluginEffect(
+    project,
+    { channel, slotId: 'first' },
+    buildPlugin({ name: 'New', parameters: [] }),
+  );
 
   expect(track.fx.map((slot) => slot.plugin?.name)).toEqual(['New', 'Keys']);
   expect(track.automation).toEqual([]);
@@ -93,7 +111,8 @@ test('a snapshot of a plug-in that has been replaced changes nothing', () => {
 test('a second preset with the same name gets a number', () => {
   const { project } = buildSong();
 
-  for (const id of ['a', 'b']) addPluginPreset(project, ADDRESS, { id, name: 'Warm', stateBlob: '' });
+  for (const id of ['a', 'b'])
+    addPluginPreset(project, ADDRESS, { id, name: 'Warm', stateBlob: '' });
 
   expect(project.pluginPresets.map(({ name }) => name)).toEqual(['Warm', 'Warm 2']);
 });
