@@ -40,6 +40,8 @@ function readHealth(engine: TestEngine): PluginHealth | undefined {
 
 /** Inverts the polarity in the plug-in's view, and resolves to the states before and after. */
 async function invertInView(engine: TestEngine) {
+  // A device renders all the time, which hands the stored values to the plug-in.
+  engine.renderAudio(ROW_FRAMES);
   const before = await engine.pluginHost.takeSnapshot(CHOPPER_INSTANCE_ID);
   const closed = engine.pluginHost.showView(CHOPPER_INSTANCE_ID);
   engine.pluginControls.setViewInverted(true);

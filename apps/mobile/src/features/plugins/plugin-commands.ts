@@ -136,6 +136,13 @@ export function loadPluginParameters(use: PluginUse) {
   });
 }
 
+/** Leaves out the unchanged parameters, whose knobs may be ahead of the plug-in. */
+function getSnapshotChanges(previous: PluginSnapshot, current: PluginSnapshot): PluginSnapshot {
+  const previousValues = new Map(previous.parameters.map(({ id, value }) => [id, value]));
+  const parameters = current.parameters.filter(({ id, value }) => value !== previousValues.get(id));
+  return { ...current, parameters };
+}
+
 /** Resolves to a function that stores the plug-in's state if it has changed since the last call. */
 function createStateRecorder(use: PluginUse): AppThunk<Promise<() => Promise<void>>> {
   return async (dispatch, getState, { pluginHost }) => {
@@ -146,8 +153,9 @@ function createStateRecorder(use: PluginUse): AppThunk<Promise<() => Promise<voi
       // A plug-in that has crashed or left has no state to add; the placeholder reports a crash.
       const snapshot = await pluginHost.takeSnapshot(use.instanceId).catch(() => previous);
       if (dequal(snapshot, previous) || getState().project.current?.id !== projectId) return;
+      const changes = getSnapshotChanges(previous, snapshot);
       previous = snapshot;
-      const storeState = (project: Project) => storePluginState(project, getAddress(use), snapshot);
+      const storeState = (project: Project) => storePluginState(project, getAddress(use), changes);
       dispatch(editChannel(`Edit ${use.plugin.name}`, use.channel, storeState, gestureId));
     };
   };

@@ -1,3 +1,4 @@
+import { changeParameter } from '@/features/parameters/parameter-commands';
 import { undoEdit } from '@/features/project/edit-project';
 import { projectClosed, projectOpened } from '@/features/project/project-slice';
 import { selectProject } from '@/features/project/selectors';
@@ -126,6 +127,17 @@ test('edits are stored while the view is open, as one undo step', async () => {
 
   app.dispatch(undoEdit());
   expect(app.getOvertone()).toBe(0);
+});
+
+test('an edit in the view keeps a knob value that has not reached the plug-in yet', async () => {
+  const app = await openSongWithOrgan();
+  const closeView = await app.openView();
+
+  app.dispatch(changeParameter({ trackId: 'track0', path: 'instrument.overtone' }, 0.5));
+  app.pluginControls.setViewInverted(true);
+  await closeView();
+
+  expect(app.getOvertone()).toBe(0.5);
 });
 
 test('a crash in the view keeps the stored state', async () => {
