@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
+import type { Services } from '@polyrow/contracts';
 import { listPluginUses, parseProject, type Project } from '@polyrow/project';
 
 import { buildProject, buildStep } from '../support/engine-projects';
-import { ROW_FRAMES } from '../support/engine-rendering';
+import { MIX_REQUEST } from '../support/engine-rendering';
 import { pressButton } from '../support/library-screen';
 import { buildChopper, buildOrgan } from '../support/plugin-projects';
 import { openProjectInApp, pressControl } from '../support/project-screen';
 import { renderApp } from '../support/render-app';
 import type { ScriptedFileSharing, TestFile } from '../support/scripted-file-exchange';
-import { measurePeak } from '../support/signal-analysis';
 import { createRealEngineTestServices } from '../support/test-services';
 
 const BANNER_TITLE = 'Plug-in not installed on this device';
@@ -54,10 +54,8 @@ async function transferProject() {
   return openOnDevice(await shareOpenProject(source.fileSharing), false);
 }
 
-async function playFirstRow({ audioEngine }: ReturnType<typeof createRealEngineTestServices>) {
-  await pressButton('Play');
-  await act(() => audioEngine.waitUntilReady());
-  return audioEngine.renderFrames(ROW_FRAMES);
+async function measureMixPeak({ audioEngine }: Pick<Services, 'audioEngine'>): Promise<number> {
+  return (await act(() => audioEngine.exportAudio(MIX_REQUEST))).peak;
 }
 
 test('a banner and a silent placeholder appear, without an undo step', async () => {
@@ -66,7 +64,7 @@ test('a banner and a silent placeholder appear, without an undo step', async () 
   expect(await screen.findByText(BANNER_TITLE)).toBeOnTheScreen();
   await pressControl('tab', 'Sound');
   expect(await screen.findByText('Missing')).toBeOnTheScreen();
-  expect(measurePeak(await playFirstRow(device))).toBe(0);
+  expect(await measureMixPeak(device)).toBe(0);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
@@ -80,6 +78,6 @@ test('re-sharing keeps the original plug-in state, which plays where the plug-in
   expect(listPluginUses(shared)).toEqual(listPluginUses(original));
   expect(shared.tracks[0]?.automation).toEqual(original.tracks[0]?.automation);
   expect(shared.pluginPresets).toEqual(original.pluginPresets);
-  expect(measurePeak(await playFirstRow(await openOnDevice(archive, true)))).toBeGreaterThan(0.4);
+  expect(await measureMixPeak(await openOnDevice(archive, true))).toBeGreaterThan(0.4);
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
