@@ -50,10 +50,8 @@ void PluginInstrument::renderVoices(const BlockContext& context, VoiceMixer& /*m
 
   StereoBlock block;
   plugin_->renderBlock(block, context);
-  for (int frame = 0; frame < kBlockFrames; ++frame) {
-    output.left[frame] += block.left[frame];
-    output.right[frame] += block.right[frame];
-  }
+  constexpr RampSegment kUnityGain{1, 0};
+  output.addStereoBlock(block.left, block.right, 0, kUnityGain, kUnityGain);
 }
 
 bool PluginInstrument::isActive() const {
