@@ -71,8 +71,11 @@ function AppEffects() {
   useEffect(() => {
     void dispatch(initializeLibrary());
     void dispatch(loadUserPresets());
-    void dispatch(initializeMidi());
     void dispatch(loadCrate());
+  }, [dispatch]);
+  useEffect(() => {
+    const initializing = dispatch(initializeMidi());
+    return () => void initializing.then((unsubscribe) => unsubscribe());
   }, [dispatch]);
   return null;
 }

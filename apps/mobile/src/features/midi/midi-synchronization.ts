@@ -3,14 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { parseStoredJson } from '@/features/persistence/storage/parse-stored-json';
 import type { AppStartListening, AppThunk, RootState } from '@/store/types';
+import type { Unsubscribe } from '@polyrow/contracts';
 
 import { endpointsChanged, midiSettingsLoaded, midiSettingsSchema } from './midi-slice';
 import { selectMidiSettings, selectOutputPorts, type ListedPort } from './selectors';
 
 const MIDI_SETTINGS_KEY = 'midiSettings';
 
-/** Loads the port settings, and then follows the ports for the life of the app. */
-export function initializeMidi(): AppThunk<Promise<void>> {
+/** Loads the port settings, and then follows the ports until the result is called. */
+export function initializeMidi(): AppThunk<Promise<Unsubscribe>> {
   return async (dispatch, _getState, { midiPort }) => {
     try {
       const text = await AsyncStorage.getItem(MIDI_SETTINGS_KEY);
@@ -19,7 +20,7 @@ export function initializeMidi(): AppThunk<Promise<void>> {
     } catch (error) {
       dispatch(reportFailure('Could not load your MIDI settings', error));
     }
-    midiPort.subscribeToEndpoints((endpoints) => dispatch(endpointsChanged(endpoints)));
+    return midiPort.subscribeToEndpoints((endpoints) => dispatch(endpointsChanged(endpoints)));
   };
 }
 

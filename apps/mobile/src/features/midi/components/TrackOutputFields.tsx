@@ -37,21 +37,26 @@ export function TrackOutputFields() {
           onChange={(id) => dispatch(changeMidiPort(id))}
           style={styles.port}
         />
-        <FieldButton
-          label="Channel"
-          valueText={String(midiChannel ?? 'Off')}
-          onPress={() => setOpenSheet('channel')}
-        />
-        <FieldButton
-          label="Bank"
-          valueText={String(midiBank ?? 'Off')}
-          onPress={() => setOpenSheet('program')}
-        />
-        <FieldButton
-          label="Program"
-          valueText={String(midiProgram ?? 'Off')}
-          onPress={() => setOpenSheet('program')}
-        />
+        <View style={styles.numbers}>
+          <FieldButton
+            label="Channel"
+            valueText={String(midiChannel ?? 'Off')}
+            onPress={() => setOpenSheet('channel')}
+            style={styles.number}
+          />
+          <FieldButton
+            label="Bank"
+            valueText={String(midiBank ?? 'Off')}
+            onPress={() => setOpenSheet('program')}
+            style={styles.number}
+          />
+          <FieldButton
+            label="Program"
+            valueText={String(midiProgram ?? 'Off')}
+            onPress={() => setOpenSheet('program')}
+            style={styles.number}
+          />
+        </View>
       </View>
       {midiChannel !== null && midiPortId === null && (
         <NoticeBanner title="This track has no port" detail="Choose one to send its notes." />
@@ -70,6 +75,8 @@ export function TrackOutputFields() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  port: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  port: { flexGrow: 1, flexBasis: 116 },
+  numbers: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  number: { flexGrow: 1 },
 });
