@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { HardwareKeyEvent, HardwareKeys } from '@polyrow/contracts';
 
@@ -35,6 +36,16 @@ describe('ModalSheet', () => {
     );
     fireEvent.press(screen.getByLabelText('Close sheet'));
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses the keyboard when it opens', () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    renderWithProvider(
+      <ModalSheet isOpen title="Export" onClose={jest.fn()}>
+        {null}
+      </ModalSheet>,
+    );
+    expect(dismiss).toHaveBeenCalledTimes(1);
   });
 
   it('closes only the topmost sheet on Escape', () => {

@@ -3,8 +3,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,6 +55,8 @@ function OpenSheet({
   const [hasOpened, setHasOpened] = useState(false);
   const topInset = insets.top + spacing.xxl;
   const isTopmost = useSheetRegistration(onClose);
+  // A sheet rises only for its own fields, so the keyboard of a field behind it would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
