@@ -81,7 +81,7 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
   }
 
   return (
-    <Card variant="inset" role="img" aria-label="Song overview" style={styles.card}>
+    <Card variant="inset" accessible role="img" aria-label="Song overview" style={styles.card}>
       <View onLayout={handleLayout} style={{ height }}>
         {width > 0 && (
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
