@@ -29,7 +29,7 @@ const DEFAULT_OPTIONS: ExportOptions = {
   sampleRate: 48000,
   bitDepth: 24,
   includeTail: false,
-  includeReturns: true,
+  includeReturns: false,
 };
 
 export function ExportSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
