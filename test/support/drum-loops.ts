@@ -6,7 +6,7 @@ export interface DrumLoop {
 }
 
 /** Returns a drum's level at a time, given white noise and that noise high-passed. */
-type DrumVoice = (seconds: number, noise: number, brightNoise: number) => number;
+export type DrumVoice = (seconds: number, noise: number, brightNoise: number) => number;
 
 const ROW_SECONDS = 0.125;
 const LEAD_IN_SECONDS = 0.25;
@@ -33,8 +33,10 @@ const DRUMS = {
   crash: (time, noise, brightNoise) => (0.1 * noise + 0.2 * brightNoise) * getDecay(time, 0.6),
 } satisfies Record<string, DrumVoice>;
 
+export type DrumRole = keyof typeof DRUMS;
+
 /** A linear congruential generator of values from 0 to 1. */
-function createRandomSource(seed: number): () => number {
+export function createRandomSource(seed: number): () => number {
   let state = seed;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
@@ -71,38 +73,42 @@ export function createHits(gains: readonly number[]): DrumLoop {
   return { signal, onsetFrames };
 }
 
-function listRowDrums(bar: number, row: number): DrumVoice[] {
+function listRowRoles(bar: number, row: number): DrumRole[] {
   const isFill = bar % 4 === 3 && row >= 13;
-  const candidates: [boolean, DrumVoice][] = [
-    [row === 0 || row === 10 || (row === 7 && bar % 2 === 1), DRUMS.kick],
-    [row === 4 || row === 12, DRUMS.snare],
-    [row === 0 && bar % 4 === 0, DRUMS.crash],
-    [isFill, DRUMS.tom],
-    [!isFill && row % 2 === 0, row === 14 ? DRUMS.openHat : DRUMS.closedHat],
+  const candidates: [boolean, DrumRole][] = [
+    [row === 0 || row === 10 || (row === 7 && bar % 2 === 1), 'kick'],
+    [row === 4 || row === 12, 'snare'],
+    [row === 0 && bar % 4 === 0, 'crash'],
+    [isFill, 'tom'],
+    [!isFill && row % 2 === 0, row === 14 ? 'openHat' : 'closedHat'],
   ];
-  return candidates.filter(([isPlayed]) => isPlayed).map(([, voice]) => voice);
+  return candidates.filter(([isPlayed]) => isPlayed).map(([, role]) => role);
 }
 
 /** A beat at 120 BPM with loose timing, cymbals that ring on, and ghost notes 18 to 24 dB down. */
-export function createDrumLoop(barCount: number, seed: number): DrumLoop {
+export function createDrumLoop(
+  barCount: number,
+  seed: number,
+  selectVoice = (role: DrumRole): DrumVoice => DRUMS[role],
+): DrumLoop {
   const drawRandom = createRandomSource(seed);
   const signal = new Float32Array((barCount * 16 * ROW_SECONDS + 1) * DRUM_SAMPLE_RATE);
   const onsetFrames: number[] = [];
   for (let row = 0; row < barCount * 16; row++) {
-    const drums = listRowDrums(Math.floor(row / 16), row % 16);
-    const isGhost = drums.length === 0;
+    const roles = listRowRoles(Math.floor(row / 16), row % 16);
+    const isGhost = roles.length === 0;
     if (isGhost && drawRandom() >= 0.5) continue;
     const seconds = LEAD_IN_SECONDS + row * ROW_SECONDS + (drawRandom() - 0.5) * 0.012;
     const startFrame = Math.round(seconds * DRUM_SAMPLE_RATE);
     onsetFrames.push(startFrame);
-    for (const voice of isGhost ? [DRUMS.snare] : drums) {
+    for (const role of isGhost ? (['snare'] as const) : roles) {
       const gainDb = isGhost ? -18 - 6 * drawRandom() : -4 * drawRandom();
       addHit(
         signal,
         startFrame,
         MAX_HIT_SECONDS * DRUM_SAMPLE_RATE,
         0.5 * 10 ** (gainDb / 20),
-        voice,
+        selectVoice(role),
         drawRandom,
       );
     }

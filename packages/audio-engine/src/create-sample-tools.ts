@@ -22,22 +22,22 @@ export function createSampleTools(
   rootDirectory: string,
 ): SampleTools {
   const resolvePath = (path: string) => `${rootDirectory}/${path}`;
-  let conversionCount = 0;
+  let operationCount = 0;
 
   return {
     async convertAudio(sourcePath, destinationPath, options) {
-      const conversionId = conversionCount++;
+      const operationId = operationCount++;
       const { info, isTruncated, rootNote, loop, cueFrames } = await runNativeOperation(
         {
           start: (reportProgress) =>
             hybridObject.convertAudio(
-              conversionId,
+              operationId,
               resolvePath(sourcePath),
               resolvePath(destinationPath),
               LIMITS.importSeconds,
               reportProgress,
             ),
-          cancel: () => hybridObject.cancelConversion(conversionId),
+          cancel: () => hybridObject.cancelOperation(operationId),
         },
         options,
       );
@@ -57,10 +57,24 @@ export function createSampleTools(
       return new Float32Array(buffer);
     },
 
-    detectTransients(path, sensitivity, maxCount, startFrame, endFrame) {
-      return hybridObject
-        .detectTransients(resolvePath(path), sensitivity, maxCount, startFrame, endFrame)
-        .catch(throwServiceError);
+    detectTransients(path, sensitivity, maxCount, startFrame, endFrame, options) {
+      const operationId = operationCount++;
+      return runNativeOperation(
+        {
+          start: (reportProgress) =>
+            hybridObject.detectTransients(
+              operationId,
+              resolvePath(path),
+              sensitivity,
+              maxCount,
+              startFrame,
+              endFrame,
+              reportProgress,
+            ),
+          cancel: () => hybridObject.cancelOperation(operationId),
+        },
+        options,
+      );
     },
 
     repairWav(path) {

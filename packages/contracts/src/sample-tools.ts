@@ -36,6 +36,7 @@ export interface SampleTools {
     maxCount: number,
     startFrame: number,
     endFrame: number,
+    options?: OperationOptions,
   ): Promise<number[]>;
   /** Corrects the header of a WAV file whose writer was interrupted. */
   repairWav(path: string): Promise<AudioFileInfo>;

@@ -1,7 +1,8 @@
+import type { OperationOptions } from '@polyrow/contracts';
 import { LIMITS } from '@polyrow/project';
 
 import { encodeWav } from '../../../dev/storage/encode-wav';
-import { createHits, DRUM_SAMPLE_RATE } from '../../support/drum-loops';
+import { createHits, createRandomSource, DRUM_SAMPLE_RATE } from '../../support/drum-loops';
 import { createSine } from '../../support/signal-analysis';
 import { SOURCE_PATH, storeSource } from './source-file';
 
@@ -27,6 +28,18 @@ async function detectHits(channels: Float32Array[], { sensitivity = 0.5, startFr
     startFrame,
     endFrame,
   );
+}
+
+async function prepareSilenceDetection(seconds: number) {
+  const silence = new Float32Array(seconds * DRUM_SAMPLE_RATE);
+  const { sampleTools } = await storeSource(encodeWav([silence], DRUM_SAMPLE_RATE));
+  return (options: OperationOptions) =>
+    sampleTools.detectTransients(SOURCE_PATH, 0.5, LIMITS.sliceCount, 0, silence.length, options);
+}
+
+function createNoise(gain: number, frameCount: number, seed: number): Float32Array {
+  const drawRandom = createRandomSource(seed);
+  return Float32Array.from({ length: frameCount }, () => gain * (2 * drawRandom() - 1));
 }
 
 function expectMarkersAt(markers: number[], onsetFrames: number[]): void {
@@ -92,6 +105,45 @@ describe('transients', () => {
     const signal = new Float32Array(DRUM_SAMPLE_RATE);
     signal.set(createSine(220, 20_000, DRUM_SAMPLE_RATE));
     expect(await detectHits([signal])).toEqual([0]);
+  });
+
+  test('a marker precedes the soft start of a hit', async () => {
+    const { signal, onsetFrames } = createHits([1]);
+    const softStartFrame = onsetFrames[0]! - 0.014 * DRUM_SAMPLE_RATE;
+    signal.set(createNoise(0.01, onsetFrames[0]! - softStartFrame, 1), softStartFrame);
+    expectMarkersAt(await detectHits([signal]), [softStartFrame]);
+  });
+
+  test('a repeat whose soft start is covered is cut like the clear hit', async () => {
+    const hit = [...createNoise(0.01, 672, 1), ...createNoise(0.5, 2400, 2)];
+    const signal = new Float32Array(DRUM_SAMPLE_RATE);
+    signal.set(createNoise(0.05, 24_000, 3), 24_000);
+    for (const startFrame of [6000, 36_000]) {
+      hit.forEach((level, frame) => (signal[startFrame + frame]! += level));
+    }
+    expectMarkersAt(await detectHits([signal]), [6000, 24_000, 36_000]);
+  });
+
+  test('a quiet hit under a ringing tone is found', async () => {
+    const { signal, onsetFrames } = createHits([0, 0.1]);
+    const tone = createSine(5000, signal.length, DRUM_SAMPLE_RATE);
+    const mix = signal.map((level, frame) => level + tone[frame]!);
+    expectMarkersAt(await detectHits([mix]), [0, onsetFrames[1]!]);
+  });
+
+  test('progress rises in steps', async () => {
+    const fractions: number[] = [];
+    const detectSilence = await prepareSilenceDetection(20);
+    await detectSilence({ onProgress: (fraction) => fractions.push(fraction) });
+    expect(fractions[0]).toBeLessThan(1);
+    expect(fractions).toEqual([...fractions].sort());
+  });
+
+  test('cancelling rejects', async () => {
+    const controller = new AbortController();
+    const detection = (await prepareSilenceDetection(120))(controller);
+    controller.abort();
+    await expect(detection).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   test('hits before the range are left out', async () => {

@@ -42,27 +42,32 @@ NativeConvertedAudio convertResult(const ::polyrow::ConversionResult& result) {
 
 }  // namespace
 
-std::shared_ptr<Promise<NativeConvertedAudio>> HybridSampleTools::convertAudio(
-    double conversionId, const std::string& sourcePath, const std::string& destinationPath,
-    double maxSeconds, const std::function<void(double)>& onProgress) {
-  std::erase_if(cancelFlagsByConversionId_,
+::polyrow::ProgressListener HybridSampleTools::registerOperation(
+    double operationId, const std::function<void(double)>& onProgress) {
+  std::erase_if(cancelFlagsByOperationId_,
                 [](const auto& entry) { return entry.second.expired(); });
   const auto isCancelled = std::make_shared<std::atomic<bool>>(false);
-  cancelFlagsByConversionId_[conversionId] = isCancelled;
+  cancelFlagsByOperationId_[operationId] = isCancelled;
+  return [isCancelled, onProgress, reportedFraction = 0.0](double fraction) mutable {
+    if (*isCancelled) throw ::polyrow::CodedError("cancelled", "the operation was cancelled");
+    if (fraction < reportedFraction + kProgressStep) return;
+    reportedFraction = fraction;
+    onProgress(fraction);
+  };
+}
+
+std::shared_ptr<Promise<NativeConvertedAudio>> HybridSampleTools::convertAudio(
+    double operationId, const std::string& sourcePath, const std::string& destinationPath,
+    double maxSeconds, const std::function<void(double)>& onProgress) {
+  const auto reportProgress = registerOperation(operationId, onProgress);
   return Promise<NativeConvertedAudio>::async([=] {
-    double reportedFraction = 0;
     return convertResult(
-        ::polyrow::convertAudioFile(sourcePath, destinationPath, maxSeconds, [&](double fraction) {
-          if (*isCancelled) throw ::polyrow::CodedError("cancelled", "path=" + sourcePath);
-          if (fraction < reportedFraction + kProgressStep) return;
-          reportedFraction = fraction;
-          onProgress(fraction);
-        }));
+        ::polyrow::convertAudioFile(sourcePath, destinationPath, maxSeconds, reportProgress));
   });
 }
 
-void HybridSampleTools::cancelConversion(double conversionId) {
-  if (const auto isCancelled = cancelFlagsByConversionId_[conversionId].lock()) *isCancelled = true;
+void HybridSampleTools::cancelOperation(double operationId) {
+  if (const auto isCancelled = cancelFlagsByOperationId_[operationId].lock()) *isCancelled = true;
 }
 
 std::shared_ptr<Promise<std::shared_ptr<ArrayBuffer>>> HybridSampleTools::readPeaks(
@@ -77,14 +82,15 @@ std::shared_ptr<Promise<std::shared_ptr<ArrayBuffer>>> HybridSampleTools::readPe
 }
 
 std::shared_ptr<Promise<std::vector<double>>> HybridSampleTools::detectTransients(
-    const std::string& path, double sensitivity, double maxCount, double startFrame,
-    double endFrame) {
+    double operationId, const std::string& path, double sensitivity, double maxCount,
+    double startFrame, double endFrame, const std::function<void(double)>& onProgress) {
+  const auto reportProgress = registerOperation(operationId, onProgress);
   return Promise<std::vector<double>>::async([=] {
     ::polyrow::AudioReader reader(path);
     reader.trimToRange(convertFrame("startFrame", startFrame), convertFrame("endFrame", endFrame));
     const auto frames = ::polyrow::detectTransientFrames(
         reader, requireInRange("sensitivity", sensitivity, 1),
-        static_cast<size_t>(requireInRange("maxCount", maxCount, kMaxResultCount)));
+        static_cast<size_t>(requireInRange("maxCount", maxCount, kMaxResultCount)), reportProgress);
     std::vector<double> fileFrames;
     for (const int64_t frame : frames)
       fileFrames.push_back(std::floor(startFrame) + static_cast<double>(frame));

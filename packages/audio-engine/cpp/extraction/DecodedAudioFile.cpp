@@ -31,7 +31,7 @@ std::vector<float> mixSide(const DecodedPacket& packet, int side, int frameCount
 }
 
 void copyPackets(MediaDecoder& decoder, const std::string& destinationPath, double maxSeconds,
-                 const ConversionListener& reportProgress) {
+                 const ProgressListener& reportProgress) {
   const double durationSeconds = decoder.getDurationSeconds();
   const double expectedSeconds =
       durationSeconds > 0 ? std::min(durationSeconds, maxSeconds) : maxSeconds;
@@ -75,7 +75,7 @@ void copyPackets(MediaDecoder& decoder, const std::string& destinationPath, doub
 }  // namespace
 
 void writeDecodedAudio(MediaDecoder& decoder, const std::string& destinationPath, double maxSeconds,
-                       const ConversionListener& reportProgress) {
+                       const ProgressListener& reportProgress) {
   try {
     copyPackets(decoder, destinationPath, maxSeconds, reportProgress);
   } catch (...) {

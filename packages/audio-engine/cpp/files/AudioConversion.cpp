@@ -51,7 +51,7 @@ SampleMetadata selectUsableMetadata(const SampleMetadata& stored, int64_t frameC
 }
 
 void copyFrames(AudioReader& reader, int64_t frameCount, const std::string& path,
-                const ConversionListener& reportProgress) {
+                const ProgressListener& reportProgress) {
   WavWriter writer(path, reader.getSampleRate(), reader.getChannelCount(),
                    selectEncoding(reader.getLayout().format));
   const auto requireWritten = [&](bool isWritten) {
@@ -68,7 +68,7 @@ void copyFrames(AudioReader& reader, int64_t frameCount, const std::string& path
 }  // namespace
 
 ConversionResult convertAudioFile(const std::string& sourcePath, const std::string& destinationPath,
-                                  double maxSeconds, const ConversionListener& reportProgress) {
+                                  double maxSeconds, const ProgressListener& reportProgress) {
   AudioReader reader(sourcePath);
   const auto maxFrameCount = static_cast<int64_t>(maxSeconds * reader.getSampleRate());
   const int64_t frameCount = std::min(reader.getFrameCount(), maxFrameCount);

@@ -23,14 +23,14 @@ export interface NativeConvertedAudio {
 /** Paths are absolute. The work runs on Nitro's thread pool. */
 export interface SampleTools extends HybridObject<{ ios: 'c++'; android: 'c++' }> {
   convertAudio(
-    conversionId: number,
+    operationId: number,
     sourcePath: string,
     destinationPath: string,
     maxSeconds: number,
     onProgress: (fraction: number) => void,
   ): Promise<NativeConvertedAudio>;
-  /** Does nothing when the conversion has ended. */
-  cancelConversion(conversionId: number): void;
+  /** Does nothing when the operation has ended. */
+  cancelOperation(operationId: number): void;
   /** Resolves to 32-bit floats: a minimum and a maximum for each bucket. */
   readPeaks(
     path: string,
@@ -39,11 +39,13 @@ export interface SampleTools extends HybridObject<{ ios: 'c++'; android: 'c++' }
     bucketCount: number,
   ): Promise<ArrayBuffer>;
   detectTransients(
+    operationId: number,
     path: string,
     sensitivity: number,
     maxCount: number,
     startFrame: number,
     endFrame: number,
+    onProgress: (fraction: number) => void,
   ): Promise<number[]>;
   repairWav(path: string): Promise<NativeAudioFileInfo>;
 }

@@ -1,3 +1,4 @@
+import { runOperation } from '@/features/library/run-operation';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { getSamplePath } from '@/features/project/project-paths';
@@ -5,7 +6,7 @@ import { selectProject } from '@/features/project/selectors';
 import { formatCount } from '@/features/samples/import/describe-import';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
-import type { SampleTools } from '@polyrow/contracts';
+import type { OperationOptions, SampleTools } from '@polyrow/contracts';
 import {
   findInstrument,
   getSamplerState,
@@ -20,9 +21,19 @@ import {
   type ZoneAddress,
 } from '@polyrow/project';
 
+/** A shorter range is analyzed before a progress sheet could be read. */
+const MIN_PROGRESS_SECONDS = 60;
+
 interface ZoneAnalysis<Result> {
   label: string;
-  analyzeFile: (sampleTools: SampleTools, path: string, trim: FrameRange) => Promise<Result>;
+  /** Set when analyzeFile reports progress and can be cancelled. */
+  progressTitle?: string;
+  analyzeFile: (
+    sampleTools: SampleTools,
+    path: string,
+    trim: FrameRange,
+    options?: OperationOptions,
+  ) => Promise<Result>;
   applyEdit: (project: Project, result: Result) => void;
 }
 
@@ -36,18 +47,32 @@ function findZoneSampleId(project: Project | null, address: ZoneAddress): string
 /** Drops the result when the zone has lost its sample meanwhile, for example to an undo. */
 function analyzeZone<Result>(
   address: ZoneAddress,
-  { label, analyzeFile, applyEdit }: ZoneAnalysis<Result>,
+  { label, progressTitle, analyzeFile, applyEdit }: ZoneAnalysis<Result>,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { sampleTools }) => {
     const project = selectProject(getState());
     const { zone, sample } = resolveZone(project, address);
     const path = getSamplePath(project.id, sample.fileName);
+    const trim = getZoneRange(zone, sample);
+    const isLong = trim.endFrame - trim.startFrame >= MIN_PROGRESS_SECONDS * sample.rate;
+    const failureTitle = `Could not analyze ${sample.name}`;
+    const runAnalysis = (options?: OperationOptions) =>
+      analyzeFile(sampleTools, path, trim, options);
     try {
-      const result = await analyzeFile(sampleTools, path, getZoneRange(zone, sample));
+      const result =
+        progressTitle && isLong
+          ? await dispatch(
+              runOperation(
+                { title: progressTitle, subject: sample.name, failureTitle },
+                runAnalysis,
+              ),
+            )
+          : await runAnalysis();
+      if (result === null) return false;
       if (findZoneSampleId(getState().project.current, address) !== sample.id) return false;
       return dispatch(editProject(label, (draft) => applyEdit(draft, result)));
     } catch (error) {
-      dispatch(reportFailure(`Could not analyze ${sample.name}`, error));
+      dispatch(reportFailure(failureTitle, error));
       return false;
     }
   };
@@ -61,8 +86,16 @@ export function sliceByTransients(
     { instrumentId, zoneIndex: 0 },
     {
       label: 'Slice by transient',
-      analyzeFile: (sampleTools, path, { startFrame, endFrame }) =>
-        sampleTools.detectTransients(path, sensitivity, LIMITS.sliceCount, startFrame, endFrame),
+      progressTitle: 'Finding hits',
+      analyzeFile: (sampleTools, path, { startFrame, endFrame }, options) =>
+        sampleTools.detectTransients(
+          path,
+          sensitivity,
+          LIMITS.sliceCount,
+          startFrame,
+          endFrame,
+          options,
+        ),
       applyEdit: (project, frames) => sliceAtTransients(project, instrumentId, frames),
     },
   );

@@ -31,6 +31,23 @@ test('Normalize sets the gain from the peak', async () => {
   expect(await screen.findByText('+6 dB')).toBeOnTheScreen();
 });
 
+test('slicing a long sample can be cancelled from the progress sheet', async () => {
+  const { sampleTools } = await openSamplerEditor([
+    { name: 'Long.wav', bytes: buildWav({ sampleRate: 8000, data: Buffer.alloc(2 * 8000 * 60) }) },
+  ]);
+  const detectTransients = jest
+    .spyOn(sampleTools, 'detectTransients')
+    .mockReturnValue(new Promise(() => {}));
+  await pressButton('Auto-slice');
+  expect(await screen.findByText('Finding hits')).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+  const options = detectTransients.mock.calls[0]?.[5];
+  options?.onProgress?.(0.5);
+
+  expect(options?.signal?.aborted).toBe(true);
+});
+
 test('a vintage character sets its bit depth', async () => {
   await openSamplerEditor([SLICED_FILE]);
   fireEvent.press(screen.getByRole('radio', { name: 'Vintage B' }));
