@@ -69,9 +69,11 @@ function AppEffects() {
   useNoticeToasts();
   useEffect(() => setHapticsEnabled(isHapticsEnabled), [isHapticsEnabled]);
   useEffect(() => {
-    void dispatch(initializeLibrary());
+    const librarySubscription = dispatch(initializeLibrary());
     void dispatch(loadUserPresets());
     void dispatch(loadCrate());
+    // Android can recreate its activity, and so App and the store, in the same JavaScript runtime.
+    return () => void librarySubscription.then((unsubscribe) => unsubscribe());
   }, [dispatch]);
   useEffect(() => {
     const initializing = dispatch(initializeMidi());

@@ -5,14 +5,14 @@ import { reportFailure } from '@/features/notices/notice-actions';
 import { autosaveRequested } from '@/features/persistence/persistence-slice';
 import { loadSettings } from '@/features/settings/settings-storage';
 import type { AppThunk } from '@/store/types';
-import { TEMPORARY_DIRECTORY } from '@polyrow/contracts';
+import { TEMPORARY_DIRECTORY, type Unsubscribe } from '@polyrow/contracts';
 
 import { loadLibrary } from './index-commands';
 
-/** Dispatched once, at launch. Its subscriptions last as long as the app. */
-export function initializeLibrary(): AppThunk<Promise<void>> {
+/** Dispatched once for each store, at launch. */
+export function initializeLibrary(): AppThunk<Promise<Unsubscribe>> {
   return async (dispatch, _getState, { fileStorage, fileSharing }) => {
-    AppState.addEventListener('change', (appState) => {
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') dispatch(autosaveRequested());
     });
     await Promise.all([
@@ -23,6 +23,12 @@ export function initializeLibrary(): AppThunk<Promise<void>> {
     ]);
     await dispatch(loadLibrary());
     // Last, because the document that launched the app arrives in the temporary directory.
-    fileSharing.subscribeToOpenedFiles((file) => dispatch(importProjectArchive(file)));
+    const unsubscribeFromFiles = fileSharing.subscribeToOpenedFiles((file) =>
+      dispatch(importProjectArchive(file)),
+    );
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFromFiles();
+    };
   };
 }
