@@ -1,4 +1,5 @@
 import {
+  applyPadName,
   createFactorySample,
   type FactoryManifest,
 } from '@/features/factory-sounds/factory-manifest';
@@ -64,7 +65,7 @@ export function createDemoProject(manifest: FactoryManifest): Project {
     swingPct: 12,
     instruments,
     samples: zones.map(({ sampleId }) =>
-      createFactorySample(getById(manifest.sounds, sampleId), sampleId),
+      createFactorySample(applyPadName(getById(manifest.sounds, sampleId)), sampleId),
     ),
     noteTables: NOTE_TABLES,
     tracks: TRACK_IDS.map((id) => createDemoTrack(id, instruments)),

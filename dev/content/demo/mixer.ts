@@ -37,8 +37,14 @@ const CHANNELS: Record<TrackId, Channel> = {
     sendA: 0.05,
     effects: [
       defineEffect('filter', { mode: 'High-pass', slope: '12 dB', cutoff: 20, resonance: 0.1 }),
+      defineEq({ highMidFrequency: 2800, highMidGain: 1.5 }),
     ],
-    macros: [['Thin out', 'fx.drums-filter.cutoff', 20, 900, 0]],
+    macros: [
+      ['Thin out', 'fx.drums-filter.cutoff', 20, 900, 0],
+      ['Ring', 'fx.drums-filter.resonance', 0.1, 0.8, 0],
+      ['Crush', 'instrument.rateHz', 48000, 4000, 0],
+      ['Dub', 'mixer.sendB', 0, 0.7, 0],
+    ],
   },
   break: {
     name: 'Break',
@@ -68,6 +74,8 @@ const CHANNELS: Record<TrackId, Channel> = {
     macros: [
       ['Growl', 'instrument.cutoff', 160, 3600, 0.45],
       ['Wobble', 'instrument.lfoDepth', 0, 0.55, 0],
+      ['Detune', 'instrument.detune', 0, 48, 0.5],
+      ['Dirt', 'fx.bass-saturation.drive', 8, 32, 0.25],
     ],
   },
   keys: {
@@ -80,7 +88,10 @@ const CHANNELS: Record<TrackId, Channel> = {
       defineEq({ lowCut: 170, lowMidGain: -2, highMidGain: 2 }),
       defineEffect('chorus', { depth: 0.35, mix: 0.35 }),
     ],
-    macros: [['Tines', 'instrument.control2', 0.3, 0.9, 0.7]],
+    macros: [
+      ['Tines', 'instrument.control2', 0.3, 0.9, 0.7],
+      ['Swirl', 'fx.keys-chorus.depth', 0, 1, 0.35],
+    ],
   },
   pad: {
     name: 'Pad',
@@ -90,7 +101,10 @@ const CHANNELS: Record<TrackId, Channel> = {
       defineEq({ lowCut: 190, lowMidFrequency: 420, lowMidGain: -3 }),
       createDucker(2.5, 160),
     ],
-    macros: [['Glow', 'instrument.cutoff', 450, 7000, 0.6]],
+    macros: [
+      ['Glow', 'instrument.cutoff', 450, 7000, 0.6],
+      ['Pump', 'fx.pad-compressor.threshold', -6, -36, 0.4],
+    ],
   },
   lead: {
     name: 'Lead',
@@ -101,6 +115,7 @@ const CHANNELS: Record<TrackId, Channel> = {
     macros: [
       ['Bright', 'instrument.cutoff', 500, 5000, 0.65],
       ['Echo', 'mixer.sendB', 0, 0.9, 0.33],
+      ['Vibrato', 'instrument.mod1Amount', 0, 0.14, 0.5],
     ],
   },
   bells: {
@@ -110,7 +125,7 @@ const CHANNELS: Record<TrackId, Channel> = {
     sendA: 0.35,
     sendB: 0.35,
     effects: [],
-    macros: [['Mute', 'instrument.damping', 0.1, 0.7, 0.25]],
+    macros: [['Damp', 'instrument.damping', 0.1, 0.7, 0.25]],
   },
   texture: {
     name: 'Texture',

@@ -14,7 +14,10 @@ export type Lane = Record<number, number>;
 export interface PatternScore {
   name: string;
   parts: Partial<Record<TrackId, Part>>;
-  /** Lanes by parameter path. "macro.0" is the track's first macro, from 0 to 1. */
+  /**
+   * Lanes by parameter path. "macro.0" is the track's first macro, from 0 to 1. Level changes use
+   * the EQ's output, so that no lane overrides a fader.
+   */
   lanes?: Partial<Record<TrackId, Record<string, Lane>>>;
   repeats?: number;
 }
@@ -30,14 +33,14 @@ const BUILD: Omit<PatternScore, 'name'> = {
     texture: TEXTURE.riser,
   },
   lanes: {
-    drums: { 'macro.0': { 0: 0.2, 64: 0.4, 119: 0.8, 122: 0 }, 'mixer.volumeDb': { 0: -6 } },
-    break: { 'macro.0': { 0: 0.5, 112: 1 }, 'mixer.volumeDb': { 0: -11, 112: -9 } },
+    drums: { 'macro.0': { 0: 0.2, 64: 0.4, 119: 0.8, 122: 0 }, 'fx.drums-eq.output': { 0: -2.5 } },
+    break: { 'macro.0': { 0: 0.5, 112: 1 }, 'fx.break-eq.output': { 0: -2.5, 112: -0.5 } },
     pad: { 'macro.0': { 0: 0.4, 119: 1 } },
     lead: { 'macro.0': { 0: 0.35, 119: 0.9 }, 'macro.1': { 96: 0.33, 119: 0.8 } },
   },
 };
 
-const QUIET_BASS_LANES = { 'mixer.volumeDb': { 0: -7 } };
+const QUIET_BASS_LANES = { 'fx.bass-eq.output': { 0: 1.5 } };
 
 const DROP_PARTS = {
   drums: DRUMS.drop,
@@ -69,7 +72,7 @@ export const SONG: readonly PatternScore[] = [
       texture: TEXTURE.rain,
     },
     lanes: {
-      break: { 'macro.0': { 0: 0.25, 16: 0.4, 31: 0.25 }, 'mixer.volumeDb': { 0: -11 } },
+      break: { 'macro.0': { 0: 0.25, 16: 0.4, 31: 0.25 }, 'fx.break-eq.output': { 0: -2.5 } },
       bass: QUIET_BASS_LANES,
       pad: { 'macro.0': { 0: 0.25, 127: 0.5 } },
       lead: { 'macro.0': { 0: 0.35 }, 'macro.1': { 0: 0.8 } },
@@ -88,13 +91,13 @@ export const SONG: readonly PatternScore[] = [
       texture: TEXTURE.rain,
     },
     lanes: {
-      break: { 'macro.0': { 0: 0.3, 127: 0.6 }, 'mixer.volumeDb': { 0: -11, 127: -10 } },
+      break: { 'macro.0': { 0: 0.3, 127: 0.6 }, 'fx.break-eq.output': { 0: -2.5, 127: -1.5 } },
       bass: QUIET_BASS_LANES,
       pad: { 'macro.0': { 0: 0.5, 127: 0.4 } },
       lead: {
         'macro.0': { 0: 0.2, 127: 0.4 },
         'macro.1': { 0: 0.55 },
-        'mixer.volumeDb': { 0: -8 },
+        'fx.lead-eq.output': { 0: -4 },
       },
     },
   },
@@ -157,7 +160,7 @@ export const SONG: readonly PatternScore[] = [
       lead: {
         'macro.0': { 0: 0.35, 80: 0.6, 127: 0.4 },
         'macro.1': { 0: 0.5 },
-        'mixer.volumeDb': { 0: -6 },
+        'fx.lead-eq.output': { 0: -2 },
       },
     },
   },
@@ -194,7 +197,7 @@ export const SONG: readonly PatternScore[] = [
       lead: LEAD.bridge,
       texture: TEXTURE.choir,
     },
-    lanes: { ...PEAK_LANES, texture: { 'mixer.volumeDb': { 0: -12 } } },
+    lanes: { ...PEAK_LANES, texture: { 'fx.texture-eq.output': { 0: -2 } } },
   },
   {
     name: 'Finale',
@@ -214,7 +217,7 @@ export const SONG: readonly PatternScore[] = [
       texture: TEXTURE.rain,
     },
     lanes: {
-      break: { 'macro.0': { 0: 0.9, 127: 0.1 }, 'mixer.volumeDb': { 0: -9, 127: -18 } },
+      break: { 'macro.0': { 0: 0.9, 127: 0.1 }, 'fx.break-eq.output': { 0: -0.5, 127: -10 } },
       bass: QUIET_BASS_LANES,
       pad: { 'macro.0': { 0: 0.75, 127: 0.4 } },
       lead: { 'macro.0': { 0: 0.4 }, 'macro.1': { 0: 0.8 } },
@@ -233,10 +236,10 @@ export const SONG: readonly PatternScore[] = [
     },
     lanes: {
       drums: { 'mixer.sendA': { 0: 0.6 } },
-      bass: { 'mixer.volumeDb': { 0: -4, 40: -28 } },
+      bass: { 'fx.bass-eq.output': { 0: 4, 40: -18 } },
       pad: { 'macro.0': { 0: 0.55, 88: 0 } },
       lead: { 'macro.0': { 0: 0.3 }, 'macro.1': { 0: 0.7 } },
-      texture: { 'mixer.volumeDb': { 48: -10, 120: -60 } },
+      texture: { 'fx.texture-eq.output': { 48: 0, 104: -18 } },
     },
   },
 ];

@@ -70,6 +70,7 @@ function writeSound(build: FactoryBuild, channels: Channels, details: SoundDetai
   writeFileSync(path.join(build.outputDirectory, fileName), file);
   const entry: FactorySoundEntry = {
     id,
+    padName: null,
     fileName,
     byteCount: file.length,
     frames: channels[0].length,
@@ -90,12 +91,13 @@ async function buildKit(build: FactoryBuild, kit: KitRecipe) {
   for (const role of KIT_ROLES) {
     const piece = kit.pieces[role];
     const { category } = ROLE_DETAILS[role];
-    const name = `${kit.prefix} ${piece.name ?? ROLE_DETAILS[role].name}`;
+    const padName = piece.name ?? ROLE_DETAILS[role].name;
+    const name = `${kit.prefix} ${padName}`;
     const effects = [...(piece.effects ?? []), ...kit.effects];
     const recipe = { ...piece, name, category, effects };
     const { channels } = await renderSound(build.renderProject, recipe);
     const chokeGroup = category === 'Hat' ? HAT_CHOKE_GROUP : null;
-    sounds.push(writeSound(build, channels, { name, category, chokeGroup }));
+    sounds.push(writeSound(build, channels, { name, padName, category, chokeGroup }));
   }
   return { id: kit.id, name: `${kit.prefix} Kit`, description: kit.description, sounds };
 }

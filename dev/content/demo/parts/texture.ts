@@ -28,5 +28,5 @@ export const TEXTURE = {
     'F4+Bb4:32@50',
     'G4+Bb4:32@50,duration=30',
   ),
-  lastRain: parseTexture(`${RAIN} F4+C5:127@50,duration=72`),
+  lastRain: parseTexture('C4@68,instrument=rain,duration=104 F4+C5:127@50,duration=72'),
 };

@@ -10,7 +10,7 @@ import {
 } from '@polyrow/project';
 
 import { FACTORY_KITS, type FactoryKit } from './factory-catalog';
-import { createFactorySample, type FactorySoundEntry } from './factory-manifest';
+import { applyPadName, createFactorySample, type FactorySoundEntry } from './factory-manifest';
 
 function createSampleSource(sound: FactorySoundEntry, sampleId: string): SampleSource {
   const { rootNote, loop, cueFrames } = sound;
@@ -56,7 +56,7 @@ export function applyFactoryKit(
   createId: IdGenerator,
 ): void {
   clearTrackKit(project, trackId);
-  const sources = kit.sounds.map((sound) => createSampleSource(sound, createId()));
+  const sources = kit.sounds.map((sound) => createSampleSource(applyPadName(sound), createId()));
   loadSamplesIntoTrack(project, trackId, sources, createId, { kitName: kit.name });
   findTrackSampler(project, trackId)?.state.zones.forEach((zone, index) => {
     zone.chokeGroup = kit.sounds[index]?.chokeGroup ?? null;

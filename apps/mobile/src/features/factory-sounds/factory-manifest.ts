@@ -21,6 +21,8 @@ export const FACTORY_CATEGORIES = [
 const soundEntrySchema = z.object({
   id: z.string(),
   name: z.string(),
+  /** A kit piece's name without its kit's, which fits on a pad. Null for other sounds. */
+  padName: z.string().nullable(),
   category: z.enum(FACTORY_CATEGORIES),
   /** The same in assets/factory and in a project's samples directory. */
   fileName: z.string(),
@@ -59,4 +61,8 @@ export type FactoryManifest = z.infer<typeof factoryManifestSchema>;
 export function createFactorySample(sound: FactorySoundEntry, sampleId: string): Sample {
   const { name, fileName, frames, rate, channels } = sound;
   return { id: sampleId, name, fileName, frames, rate, channels, origin: 'file', inCrate: true };
+}
+
+export function applyPadName(sound: FactorySoundEntry): FactorySoundEntry {
+  return { ...sound, name: sound.padName ?? sound.name };
 }

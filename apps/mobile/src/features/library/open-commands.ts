@@ -7,6 +7,7 @@ import {
   deleteRecoveryFiles,
   readUnsavedEntries,
 } from '@/features/persistence/storage/recovery-files';
+import { playModeChanged } from '@/features/playback/playback-slice';
 import { SAMPLES_DIRECTORY_NAME } from '@/features/project/project-paths';
 import { projectOpened } from '@/features/project/project-slice';
 import { selectIsProjectOpen } from '@/features/project/selectors';
@@ -63,15 +64,25 @@ export function openNewProject(): OpenThunk {
 
 /** sampleAssets maps each sample's file name to its bundled asset. */
 export function openDemoCopy(demo: Project, sampleAssets: Record<string, number>): OpenThunk {
-  return openPreparedProject('demo', 'Could not open the demo', (dispatch, _, { fileStorage }) =>
-    dispatch(
-      addProject(async (directory) => {
-        for (const [fileName, asset] of Object.entries(sampleAssets)) {
-          await fileStorage.copyAsset(asset, `${directory}/${SAMPLES_DIRECTORY_NAME}/${fileName}`);
-        }
-        return copyAsNewProject(demo);
-      }),
-    ),
+  return openPreparedProject(
+    'demo',
+    'Could not open the demo',
+    async (dispatch, _, { fileStorage }) => {
+      const copy = await dispatch(
+        addProject(async (directory) => {
+          for (const [fileName, asset] of Object.entries(sampleAssets)) {
+            await fileStorage.copyAsset(
+              asset,
+              `${directory}/${SAMPLES_DIRECTORY_NAME}/${fileName}`,
+            );
+          }
+          return copyAsNewProject(demo);
+        }),
+      );
+      // The first press of Play then plays the whole song instead of looping its intro.
+      dispatch(playModeChanged('song'));
+      return copy;
+    },
   );
 }
 

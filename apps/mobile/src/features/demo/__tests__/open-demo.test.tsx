@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { openDemoCopy } from '@/features/library/open-commands';
+import { selectPlayMode } from '@/features/playback/selectors';
 import { getSamplesDirectory } from '@/features/project/project-paths';
 import { selectProject } from '@/features/project/selectors';
 
@@ -8,6 +9,12 @@ import { runWithEngine, SAMPLE_RATE } from '../../../../../../test/support/engin
 import { launchStore } from '../../../../../../test/support/launch-store';
 import { measurePeak } from '../../../../../../test/support/signal-analysis';
 import { DEMO_SAMPLE_ASSETS, loadDemoProject } from '../bundled-demo';
+
+test('the demo opens in song mode', async () => {
+  const app = await launchStore();
+  await app.dispatch(openDemoCopy(loadDemoProject(), DEMO_SAMPLE_ASSETS));
+  expect(selectPlayMode(app.getState())).toBe('song');
+});
 
 test('the copy of the demo plays samples from its own directory', async () => {
   const app = await launchStore();

@@ -47,7 +47,7 @@ test('only the hats choke each other', async () => {
   const app = await openProjectWithKit();
   const zones = app.getSampler().zones.filter(({ chokeGroup }) => chokeGroup !== null);
   const names = zones.map(({ sampleId }) => getById(app.getProject().samples, sampleId).name);
-  expect(names).toEqual(['Club Closed Hat', 'Club Open Hat']);
+  expect(names).toEqual(['Closed Hat', 'Open Hat']);
 });
 
 test('one undo removes the kit and its track', async () => {
@@ -65,7 +65,9 @@ test('another kit replaces the pieces on the same notes', async () => {
   const dustyKit = getById(FACTORY_KITS, 'dusty');
   await app.dispatch(loadFactoryKit(app.getTrack().id, dustyKit));
   expect(listNotes()).toEqual(notes);
-  expect(app.getProject().samples).toMatchObject(dustyKit.sounds.map(({ name }) => ({ name })));
+  expect(app.getProject().samples).toMatchObject(
+    dustyKit.sounds.map(({ fileName }) => ({ fileName })),
+  );
 });
 
 test("another kit renames a track that has the first kit's name", async () => {
