@@ -6,16 +6,15 @@ import { TrackSoundPicker } from './TrackSoundPicker';
 
 interface CrateButtonProps {
   trackId: string;
-  label?: string;
 }
 
 /** Fills an empty sampler track from the Crate. */
-export function CrateButton({ trackId, label = 'Choose from the Crate' }: CrateButtonProps) {
+export function CrateButton({ trackId }: CrateButtonProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <LabelButton
-        label={label}
+        label="From the Crate"
         icon="file-tray-full-outline"
         variant="secondary"
         onPress={() => setIsPickerOpen(true)}

@@ -1,8 +1,6 @@
-import { CrateButton } from '@/features/crate/components/CrateButton';
-import { FactoryKitButton } from '@/features/factory-sounds/components/FactoryKitButton';
-import { loadDirectoryIntoTrack, loadFilesIntoTrack } from '@/features/samples/import-commands';
-import { useAppDispatch } from '@/store/hooks';
-import { EmptyView, LabelButton } from '@polyrow/ui';
+import { EmptyView } from '@polyrow/ui';
+
+import { SampleSourceButtons } from './SampleSourceButtons';
 
 interface EmptySamplerProps {
   trackId: string;
@@ -10,7 +8,6 @@ interface EmptySamplerProps {
 }
 
 export function EmptySampler({ trackId, color }: EmptySamplerProps) {
-  const dispatch = useAppDispatch();
   return (
     <EmptyView
       icon="pulse-outline"
@@ -18,20 +15,7 @@ export function EmptySampler({ trackId, color }: EmptySamplerProps) {
       title="No samples yet"
       detail="Start with a drum kit, or load a sound to play across the keys or slice."
     >
-      <FactoryKitButton trackId={trackId} />
-      <CrateButton trackId={trackId} />
-      <LabelButton
-        label="Load files"
-        icon="document-outline"
-        variant="secondary"
-        onPress={() => void dispatch(loadFilesIntoTrack(trackId))}
-      />
-      <LabelButton
-        label="Load a folder"
-        icon="folder-open-outline"
-        variant="secondary"
-        onPress={() => void dispatch(loadDirectoryIntoTrack(trackId))}
-      />
+      <SampleSourceButtons trackId={trackId} />
     </EmptyView>
   );
 }
