@@ -21,9 +21,9 @@ test('a key on the MIDI keyboard lights its input', async ({ page }) => {
   await openMidiSettings(page);
   await page.keyboard.press('F9');
 
-  await page.getByTestId('fake-midi-keyboard').getByLabel('F-4').tap();
+  await page.getByTestId('fake-midi-keyboard').getByLabel('F#4').tap();
 
-  await expect(page.getByText('USB · receiving F-4')).toBeVisible();
+  await expect(page.getByText('USB · receiving F#4')).toBeVisible();
 });
 
 test('a track keeps its output while the port is unplugged during playback', async ({ page }) => {
