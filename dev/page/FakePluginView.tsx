@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surfaceSelected,
+    backgroundColor: colors.surfaceMedium,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },

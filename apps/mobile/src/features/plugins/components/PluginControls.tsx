@@ -24,7 +24,7 @@ export function PluginControls({ entry }: PluginControlsProps) {
   const { plugin, channel, slot } = entry;
   const dispatch = useAppDispatch();
   const { color } = useChannel(channel);
-  const columnCount = useLayoutClass() === 'compact' ? 4 : 6;
+  const columnCount = useLayoutClass() === 'wide' ? 6 : 4;
   // The lane of an effect on a return or the master goes to the selected track.
   const trackId = useAppSelector((state) =>
     channel.kind === 'track' ? channel.trackId : selectCurrentTrack(state).id,

@@ -79,7 +79,7 @@ function ProblemNotice({ entries, firstEntry, isPageOpen, style }: ProblemNotice
         title="Silent plug-ins"
       >
         <AppText variant="paragraph" tone="muted">
-          Their settings stay in the project, also when you share it.
+          Their settings stay in the project.
         </AppText>
         {entries.map((entry, index) => (
           <PlaceholderCard
