@@ -28,7 +28,7 @@ export function decodeStatus(status: NativeStatus, keys: KeyRegistry): PlaybackS
     gainReductionsDb: Object.fromEntries(
       status.probedSlotKeys.map((key, index) => [keys.getId(key), status.gainReductionsDb[index]]),
     ),
-    scope: status.scope,
+    scope: new Float32Array(status.scope),
     spectrumDb: status.spectrumDb,
     dspLoad: status.dspLoad,
   };

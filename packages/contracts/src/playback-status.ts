@@ -30,8 +30,11 @@ export interface PlaybackStatus {
   masterPeak: StereoPeak;
   /** Positive decibels by slot id, for the effects on the probed channel. */
   gainReductionsDb: Readonly<Record<string, number>>;
-  /** The latest 1,024 mono frames of the probed channel; empty without a probe. */
-  scope: readonly number[];
+  /**
+   * The latest 1,024 mono frames of the probed channel; empty without a probe. A typed array
+   * reaches the UI thread as one buffer, where a plain array is copied number by number.
+   */
+  scope: Float32Array;
   /** Levels in dBFS of the probed channel, in 64 log-spaced bands from 20 Hz to 20 kHz. */
   spectrumDb: readonly number[];
   /** Render time divided by audio time. */
@@ -56,7 +59,7 @@ export const STOPPED_STATUS: PlaybackStatus = {
   returnPeaks: [SILENT_PEAK, SILENT_PEAK],
   masterPeak: SILENT_PEAK,
   gainReductionsDb: {},
-  scope: [],
+  scope: new Float32Array(),
   spectrumDb: [],
   dspLoad: 0,
 };

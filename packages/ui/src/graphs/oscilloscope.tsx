@@ -16,7 +16,7 @@ const WINDOW_FRACTION = 0.625;
 const MIN_FULL_SCALE = 0.1;
 
 /** The first rising zero crossing, which keeps a periodic signal still. */
-function findTriggerIndex(samples: readonly number[], searchLength: number): number {
+function findTriggerIndex(samples: Float32Array, searchLength: number): number {
   'worklet';
   for (let index = 1; index < searchLength; index++) {
     if ((samples[index - 1] ?? 0) < 0 && (samples[index] ?? 0) >= 0) return index;
@@ -24,7 +24,7 @@ function findTriggerIndex(samples: readonly number[], searchLength: number): num
   return 0;
 }
 
-function buildTracePath(samples: readonly number[], { width, height }: Size): string {
+function buildTracePath(samples: Float32Array, { width, height }: Size): string {
   'worklet';
   const windowLength = Math.floor(samples.length * WINDOW_FRACTION);
   const start = findTriggerIndex(samples, samples.length - windowLength);
@@ -42,7 +42,7 @@ function buildTracePath(samples: readonly number[], { width, height }: Size): st
 
 export interface OscilloscopeProps {
   /** The latest mono frames, from -1 to 1. An empty array draws a flat line. */
-  samples: DerivedValue<readonly number[]>;
+  samples: DerivedValue<Float32Array>;
   color?: string;
   /** The minimum: every graph grows to fill its parent. */
   height?: number;
