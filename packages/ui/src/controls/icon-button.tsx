@@ -26,13 +26,14 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  color = variant === 'primary' ? colors.onPrimary : colors.foreground,
+  color,
   backgroundColor,
   iconSize = sizes.icon,
   isSelected,
   style,
   ...pressableProps
 }: IconButtonProps) {
+  const defaultColor = variant === 'primary' ? colors.onPrimary : colors.foreground;
   return (
     <PressableBase
       {...pressableProps}
@@ -49,7 +50,7 @@ export function IconButton({
           backgroundColor !== undefined && { backgroundColor },
         ]}
       >
-        <Icon name={icon} size={iconSize} color={color} />
+        <Icon name={icon} size={iconSize} color={color ?? defaultColor} />
       </View>
     </PressableBase>
   );

@@ -4,6 +4,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '@polyrow/theme';
 
 import { SheetContext } from '../sheets/sheet-context';
+import { IncrementalMount } from './incremental-mount';
+
+/** Enough rows to fill a sheet, so that it opens at its final height. */
+const INITIAL_ROW_COUNT = 16;
+const ROW_BATCH_SIZE = 8;
 
 export interface CardProps extends ViewProps {
   /** `inset` is the dark well of graphs and displays; `dashed` marks something absent. */
@@ -21,13 +26,15 @@ export function Card({ variant = 'surface', isPadded = false, style, ...viewProp
 export function ListCard({ children, ...cardProps }: CardProps) {
   return (
     <Card {...cardProps}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <View key={child.key} style={index > 0 && styles.separated}>
-            {child}
-          </View>
-        ))}
+      <IncrementalMount initialCount={INITIAL_ROW_COUNT} batchSize={ROW_BATCH_SIZE}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((child, index) => (
+            <View key={child.key} style={index > 0 && styles.separated}>
+              {child}
+            </View>
+          ))}
+      </IncrementalMount>
     </Card>
   );
 }

@@ -1,25 +1,31 @@
 import { useState } from 'react';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { getSongTimeline, moveSection } from '@polyrow/project';
-import { EmptyView, ReorderableList } from '@polyrow/ui';
+import { moveSection } from '@polyrow/project';
+import { sizes } from '@polyrow/theme';
+import { EmptyView, ReorderableList, type ListScroll } from '@polyrow/ui';
 
+import { selectArrangement, selectSongTimeline } from '../selectors';
 import { SectionRow } from './SectionRow';
 import { SectionSheet } from './SectionSheet';
 
+/** A row's content and its card's border. */
+const ROW_HEIGHT = sizes.listItem + 2;
+
 interface SectionListProps {
+  scroll: ListScroll;
   onAddSection: () => void;
 }
 
-export function SectionList({ onAddSection }: SectionListProps) {
+export function SectionList({ scroll, onAddSection }: SectionListProps) {
   const { applyEdit } = useProjectEditor();
-  const project = useAppSelector(selectProject);
+  const arrangement = useAppSelector(selectArrangement);
+  const timeline = useAppSelector(selectSongTimeline);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const editedSection = project.arrangement.find(({ id }) => id === editedId);
+  const editedSection = arrangement.find(({ id }) => id === editedId);
 
-  if (project.arrangement.length === 0) {
+  if (arrangement.length === 0) {
     return (
       <EmptyView
         icon="layers-outline"
@@ -32,10 +38,12 @@ export function SectionList({ onAddSection }: SectionListProps) {
   return (
     <>
       <ReorderableList
-        items={getSongTimeline(project)}
+        items={timeline}
         getKey={({ section }) => section.id}
         getLabel={({ section }) => section.name}
         gap={6}
+        scroll={scroll}
+        estimatedItemSize={ROW_HEIGHT}
         onMove={(fromIndex, toIndex) =>
           applyEdit('Move section', (draft) => moveSection(draft, fromIndex, toIndex))
         }

@@ -13,7 +13,13 @@ import {
 } from '@/features/playback/selectors';
 import { selectInstruments, selectPatterns, selectTracks } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { formatDuration, formatListNumber, type Pattern, type Section } from '@polyrow/project';
+import {
+  formatDuration,
+  formatListNumber,
+  type Pattern,
+  type Section,
+  type Track,
+} from '@polyrow/project';
 import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Card, IconButton, PressableBase } from '@polyrow/ui';
 
@@ -115,8 +121,20 @@ export function SectionRow({
   );
 }
 
+const PREVIEWED_TRACK_FIELDS = ['id', 'colorIndex', 'lengthRows', 'instrumentId'] as const;
+
+/** A mute or a macro move changes a track, and no thumbnail. */
+function haveSamePreview(tracks: Track[], otherTracks: Track[]): boolean {
+  return (
+    tracks.length === otherTracks.length &&
+    tracks.every((track, index) =>
+      PREVIEWED_TRACK_FIELDS.every((field) => track[field] === otherTracks[index]?.[field]),
+    )
+  );
+}
+
 function SectionThumbnail({ pattern }: { pattern: Pattern }) {
-  const tracks = useAppSelector(selectTracks);
+  const tracks = useAppSelector(selectTracks, haveSamePreview);
   const instruments = useAppSelector(selectInstruments);
   return (
     <View style={styles.thumbnailFrame}>

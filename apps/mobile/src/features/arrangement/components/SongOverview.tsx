@@ -1,74 +1,82 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Rect, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
 import { selectPlayingSectionId } from '@/features/playback/selectors';
-import { selectProject, selectSongSeconds } from '@/features/project/selectors';
+import { selectSongSeconds, selectTracks } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
-import {
-  getSongTimeline,
-  getSteps,
-  getTrackLengthRows,
-  type TimedSection,
-  type Track,
-} from '@polyrow/project';
-import { colors, fontFamilies, getTrackColor, spacing } from '@polyrow/theme';
-import { Card, useMeasuredSize } from '@polyrow/ui';
+import type { Track } from '@polyrow/project';
+import { colors, fontFamilies, spacing, withOpacity } from '@polyrow/theme';
+import { Card, IncrementalMount, useMeasuredSize } from '@polyrow/ui';
+
+import { BLOCK_GAP, createLanePaths, getBlockWidth, type LaneGeometry } from '../overview-lane';
+import { selectSongTimeline } from '../selectors';
 
 const LABEL_HEIGHT = 20;
 const MIN_LABEL_WIDTH = 16;
 const MAX_LANE_HEIGHT = 20;
-const GAP = 2;
-
-/** From 0, for a track that is silent in the section, to 1, for a note on every fourth row. */
-function getNoteDensity({ section, pattern }: TimedSection, track: Track): number {
-  if (section.mutedTrackIds.includes(track.id)) return 0;
-  const lengthRows = getTrackLengthRows(pattern, track);
-  const noteCount = getSteps(pattern, track.id).filter(
-    (step) => step.row < lengthRows && step.notes.length > 0,
-  ).length;
-  return Math.min(1, (4 * noteCount) / lengthRows);
-}
+const LANE_BATCH_SIZE = 4;
 
 interface SongOverviewProps {
   maxHeight: number;
 }
 
+interface TimeScaleProps {
+  pointsPerSecond: number;
+}
+
 export function SongOverview({ maxHeight }: SongOverviewProps) {
-  const project = useAppSelector(selectProject);
+  const tracks = useAppSelector(selectTracks);
   const songSeconds = useAppSelector(selectSongSeconds);
-  const playingSectionId = useAppSelector(selectPlayingSectionId);
   const [{ width }, handleLayout] = useMeasuredSize();
   const pointsPerSecond = width / songSeconds;
-  const laneHeight = Math.min(MAX_LANE_HEIGHT, (maxHeight - LABEL_HEIGHT) / project.tracks.length);
-  const height = LABEL_HEIGHT + laneHeight * project.tracks.length;
+  const laneHeight = Math.min(MAX_LANE_HEIGHT, (maxHeight - LABEL_HEIGHT) / tracks.length);
+  const height = LABEL_HEIGHT + laneHeight * tracks.length;
 
-  function drawSection(entry: TimedSection, sectionIndex: number) {
-    const x = entry.startSeconds * pointsPerSecond;
-    const sectionWidth = Math.max(1, entry.durationSeconds * pointsPerSecond - GAP);
+  return (
+    <Card variant="inset" accessible role="img" aria-label="Song overview" style={styles.card}>
+      <View onLayout={handleLayout} style={{ height }}>
+        {width > 0 && (
+          <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+            <SectionNumbers pointsPerSecond={pointsPerSecond} />
+            <IncrementalMount batchSize={LANE_BATCH_SIZE}>
+              {tracks.map((track, trackIndex) => (
+                <TrackLane
+                  key={track.id}
+                  track={track}
+                  top={LABEL_HEIGHT + trackIndex * laneHeight}
+                  height={laneHeight}
+                  pointsPerSecond={pointsPerSecond}
+                />
+              ))}
+            </IncrementalMount>
+          </Svg>
+        )}
+        <IdleSectionShades pointsPerSecond={pointsPerSecond} />
+        <SongPlayhead pointsPerSecond={pointsPerSecond} />
+      </View>
+    </Card>
+  );
+}
+
+function TrackLane({ track, top, height, pointsPerSecond }: LaneGeometry & { track: Track }) {
+  const timeline = useAppSelector(selectSongTimeline);
+  return createLanePaths(timeline, track, { top, height, pointsPerSecond }).map((path) => (
+    <Path key={path.fillOpacity} {...path} />
+  ));
+}
+
+function SectionNumbers({ pointsPerSecond }: TimeScaleProps) {
+  const timeline = useAppSelector(selectSongTimeline);
+  const playingSectionId = useAppSelector(selectPlayingSectionId);
+  return timeline.map((entry, sectionIndex) => {
+    if (getBlockWidth(entry, pointsPerSecond) < MIN_LABEL_WIDTH) return null;
     const isDimmed = playingSectionId !== null && playingSectionId !== entry.section.id;
-    const lanes = project.tracks.map((track, trackIndex) => {
-      const density = getNoteDensity(entry, track);
-      return (
-        <Rect
-          key={`${sectionIndex} ${track.id}`}
-          x={x}
-          y={LABEL_HEIGHT + trackIndex * laneHeight}
-          width={sectionWidth}
-          height={laneHeight - Math.min(GAP, laneHeight / 4)}
-          rx={2}
-          fill={
-            density === 0 ? colors.foreground : getTrackColor(track.muted ? -1 : track.colorIndex)
-          }
-          fillOpacity={density === 0 ? 0.05 : (0.55 + 0.45 * density) * (isDimmed ? 0.6 : 1)}
-        />
-      );
-    });
-    const label = sectionWidth >= MIN_LABEL_WIDTH && (
+    return (
       <Text
-        key={sectionIndex}
-        x={x + GAP}
+        key={entry.section.id}
+        x={entry.startSeconds * pointsPerSecond + BLOCK_GAP}
         y={12}
         fontFamily={fontFamilies.mono}
         fontSize={11}
@@ -77,24 +85,26 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
         {sectionIndex + 1}
       </Text>
     );
-    return [label, ...lanes];
-  }
+  });
+}
 
+/** Dims the lanes before and after the playing section, so that playback redraws no lane. */
+function IdleSectionShades({ pointsPerSecond }: TimeScaleProps) {
+  const entry = useAppSelector((state) =>
+    selectSongTimeline(state).find(({ section }) => section.id === selectPlayingSectionId(state)),
+  );
+  if (entry === undefined) return null;
+  const start = entry.startSeconds * pointsPerSecond;
+  const end = start + getBlockWidth(entry, pointsPerSecond);
   return (
-    <Card variant="inset" accessible role="img" aria-label="Song overview" style={styles.card}>
-      <View onLayout={handleLayout} style={{ height }}>
-        {width > 0 && (
-          <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-            {getSongTimeline(project).flatMap(drawSection)}
-          </Svg>
-        )}
-        <SongPlayhead pointsPerSecond={pointsPerSecond} />
-      </View>
-    </Card>
+    <>
+      <View style={[styles.shade, { left: 0, width: start }]} />
+      <View style={[styles.shade, { left: end, right: 0 }]} />
+    </>
   );
 }
 
-function SongPlayhead({ pointsPerSecond }: { pointsPerSecond: number }) {
+function SongPlayhead({ pointsPerSecond }: TimeScaleProps) {
   const { status } = usePlaybackStatus();
   const animatedStyle = useAnimatedStyle(() => {
     const { isPlaying, sectionId, songSeconds } = status.get();
@@ -113,6 +123,12 @@ function SongPlayhead({ pointsPerSecond }: { pointsPerSecond: number }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  shade: {
+    position: 'absolute',
+    top: LABEL_HEIGHT,
+    bottom: 0,
+    backgroundColor: withOpacity(colors.backgroundInset, 0.4),
+  },
   playhead: { position: 'absolute', top: 6, bottom: -2, left: -6, width: 12, alignItems: 'center' },
   playheadTip: {
     borderTopWidth: 8,

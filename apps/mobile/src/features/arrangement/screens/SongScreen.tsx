@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { ExportSheet } from '@/features/export/components/ExportSheet';
 import { PatternList } from '@/features/patterns/components/PatternList';
@@ -23,6 +24,7 @@ import {
   PageHeader,
   ScreenLayout,
   useLayoutClass,
+  useListScroll,
 } from '@polyrow/ui';
 
 import { PerformanceDrawer, PerformancePanel } from '../components/PerformancePanel';
@@ -54,11 +56,7 @@ export default function SongScreen() {
       }
     >
       <View style={styles.columns}>
-        <ScrollView style={styles.mainColumn} contentContainerStyle={styles.content}>
-          <SongOverview maxHeight={layoutClass === 'wide' ? 180 : 102} />
-          {isCompact && <PlaybackOptions />}
-          <SectionList onAddSection={() => setOpenSheet('add')} />
-        </ScrollView>
+        <MainColumn onAddSection={() => setOpenSheet('add')} />
         {!isCompact && (
           <ScrollView
             style={styles.sideColumn}
@@ -80,6 +78,22 @@ export default function SongScreen() {
       </ModalSheet>
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
     </ScreenLayout>
+  );
+}
+
+function MainColumn({ onAddSection }: { onAddSection: () => void }) {
+  const layoutClass = useLayoutClass();
+  const { scroll, scrollViewProps } = useListScroll();
+  return (
+    <Animated.ScrollView
+      {...scrollViewProps}
+      style={styles.mainColumn}
+      contentContainerStyle={styles.content}
+    >
+      <SongOverview maxHeight={layoutClass === 'wide' ? 180 : 102} />
+      {layoutClass === 'compact' && <PlaybackOptions />}
+      <SectionList scroll={scroll} onAddSection={onAddSection} />
+    </Animated.ScrollView>
   );
 }
 

@@ -118,7 +118,10 @@ export function VelocityLane({ geometry, area, height, color, scrollOffset }: Ve
     });
 
   const laneArea = { ...area, y: 0, height };
-  const stemNotes = notes.filter((note, index) => notes[index - 1]?.row !== note.row);
+  const stemNotes = notes
+    .filter((note, index) => notes[index - 1]?.row !== note.row)
+    .filter(({ row }) => row * rowWidth < area.x + area.width)
+    .filter(({ row, lengthRows }) => (row + lengthRows) * rowWidth > area.x);
   return (
     <TimelineStrip
       testID="velocity-lane"

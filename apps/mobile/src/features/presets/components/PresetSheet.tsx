@@ -122,7 +122,7 @@ function PresetBrowser<Kind extends PresetKind>({
         </ListCard>
       )}
       {shownFactoryPresets.length > 0 && (
-        <ListCard>
+        <ListCard key={category}>
           {shownFactoryPresets.map((preset) => (
             <ListItem
               key={preset.name}

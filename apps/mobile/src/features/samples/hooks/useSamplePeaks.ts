@@ -46,8 +46,9 @@ export function useFilePeaks(request: PeakRequest): LoadedPeaks {
 export function useSamplePeaks(
   sample: Sample,
   bucketCount: number,
-  { startFrame, endFrame }: FrameRange = { startFrame: 0, endFrame: sample.frames },
+  range?: FrameRange,
 ): LoadedPeaks {
+  const { startFrame, endFrame } = range ?? { startFrame: 0, endFrame: sample.frames };
   const projectId = useAppSelector((state) => selectProject(state).id);
   const path = getSamplePath(projectId, sample.fileName);
   return useFilePeaks({ path, startFrame, endFrame, bucketCount });

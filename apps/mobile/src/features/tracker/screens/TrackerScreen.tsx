@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
@@ -24,7 +25,8 @@ export default function TrackerScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const layoutClass = useLayoutClass();
-  const isRollOpen = useAppSelector(selectIsRollOpen);
+  // Deferred, so that React renders the other editor in time slices.
+  const isRollOpen = useDeferredValue(useAppSelector(selectIsRollOpen));
   const hasNoteSelection = useAppSelector(selectHasNoteSelection);
   const isWide = layoutClass === 'wide';
   const isShort = layoutClass === 'short';

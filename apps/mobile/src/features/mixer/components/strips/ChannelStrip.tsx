@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -113,7 +114,8 @@ interface ChannelStripProps {
   onSelect: (trackId: string) => void;
 }
 
-export function ChannelStrip(props: ChannelStripProps) {
+// Memoized by hand: the row creates every strip anew, and a fader move must render only its own.
+export const ChannelStrip = memo(function ChannelStrip(props: ChannelStripProps) {
   const { track, trackIndex, width, detail, isSelected, isSilent, onSelect } = props;
   const dispatch = useAppDispatch();
   const color = isSilent ? colors.foregroundSubtle : getTrackColor(track.colorIndex);
@@ -181,7 +183,7 @@ export function ChannelStrip(props: ChannelStripProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

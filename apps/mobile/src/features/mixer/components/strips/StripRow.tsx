@@ -6,12 +6,13 @@ import { AddTrackSheet } from '@/features/tracks/components/AddTrackSheet';
 import { useAppSelector } from '@/store/hooks';
 import { clampValue, LIMITS } from '@polyrow/project';
 import { sizes, spacing } from '@polyrow/theme';
-import { TileButton, useMeasuredSize } from '@polyrow/ui';
+import { IncrementalMount, TileButton, useMeasuredSize } from '@polyrow/ui';
 
 import { ChannelStrip, STRIP_WIDTHS, type StripDetail } from './ChannelStrip';
 
 const GAP = spacing.xxs;
 const MARGIN = spacing.xs;
+const STRIP_BATCH_SIZE = 2;
 
 /** The strips share the width. When they do not fit, half a strip shows that the row scrolls. */
 function getStripWidth(rowWidth: number, trackCount: number, minWidth: number): number {
@@ -35,6 +36,28 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
   const minWidth = detail === 'full' ? STRIP_WIDTHS.minFull : STRIP_WIDTHS.min;
   const hasSolo = tracks.some((track) => track.solo);
 
+  const strips = tracks.map((track, trackIndex) => (
+    <ChannelStrip
+      key={track.id}
+      track={track}
+      trackIndex={trackIndex}
+      width={getStripWidth(size.width, tracks.length, minWidth)}
+      detail={detail}
+      isSelected={track.id === selectedTrackId}
+      isSilent={track.muted || (hasSolo && !track.solo)}
+      onSelect={onSelect}
+    />
+  ));
+  const addTile = tracks.length < LIMITS.trackCount && (
+    <TileButton
+      key="add"
+      label="Add track"
+      variant="add"
+      onPress={() => setIsAddingTrack(true)}
+      style={styles.addTile}
+    />
+  );
+
   return (
     <ScrollView
       horizontal
@@ -43,26 +66,7 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {tracks.map((track, trackIndex) => (
-        <ChannelStrip
-          key={track.id}
-          track={track}
-          trackIndex={trackIndex}
-          width={getStripWidth(size.width, tracks.length, minWidth)}
-          detail={detail}
-          isSelected={track.id === selectedTrackId}
-          isSilent={track.muted || (hasSolo && !track.solo)}
-          onSelect={onSelect}
-        />
-      ))}
-      {tracks.length < LIMITS.trackCount && (
-        <TileButton
-          label="Add track"
-          variant="add"
-          onPress={() => setIsAddingTrack(true)}
-          style={styles.addTile}
-        />
-      )}
+      <IncrementalMount batchSize={STRIP_BATCH_SIZE}>{[...strips, addTile]}</IncrementalMount>
       <AddTrackSheet isOpen={isAddingTrack} onClose={() => setIsAddingTrack(false)} />
     </ScrollView>
   );
