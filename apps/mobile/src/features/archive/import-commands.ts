@@ -1,5 +1,5 @@
 import { addProject } from '@/features/library/add-project';
-import { openProject } from '@/features/library/open-commands';
+import { openAddedProject } from '@/features/library/open-commands';
 import { runOperation } from '@/features/library/run-operation';
 import { noticeRaised, reportFailure, type Notice } from '@/features/notices/notice-actions';
 import { copyWithVersion, getVersionMs } from '@/features/persistence/storage/project-version';
@@ -60,7 +60,7 @@ export function importProjectArchive(file: PickedFile): AppThunk<Promise<void>> 
     );
     if (imported === null) return;
     dispatch(noticeRaised(describeImport(imported, !selectIsProjectOpen(getState()))));
-    await dispatch(openProject(imported.project.id));
+    await dispatch(openAddedProject(imported.project));
   };
 }
 

@@ -86,6 +86,11 @@ export function openDemoCopy(demo: Project, sampleAssets: Record<string, number>
   );
 }
 
+/** For a project that was just added, which needs no second validation and has no journal. */
+export function openAddedProject(project: Project): OpenThunk {
+  return openPreparedProject(project.id, 'Could not open the project', async () => project);
+}
+
 /** A project with unsaved edits opens only after the user recovers or discards them. */
 export function openProject(projectId: string): OpenThunk {
   return openPreparedProject(

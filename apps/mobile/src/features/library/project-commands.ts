@@ -1,6 +1,5 @@
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { replaceProjectFile } from '@/features/persistence/storage/project-file';
-import { serializeProject } from '@/features/persistence/storage/serialize-project';
 import { getProjectDirectory } from '@/features/project/project-paths';
 import type { AppThunk } from '@/store/types';
 import { LIMITS, projectNameSchema } from '@polyrow/project';
@@ -27,7 +26,7 @@ export function renameStoredProject(projectId: string, name: string): AppThunk<P
       const storedProject = await dispatch(loadListedProject(projectId));
       const project = { ...storedProject, name: projectNameSchema.parse(name) };
       const directory = getProjectDirectory(projectId);
-      await replaceProjectFile(fileStorage, directory, serializeProject(project));
+      await replaceProjectFile(fileStorage, directory, project);
       await dispatch(indexSavedProject(project));
     } catch (error) {
       dispatch(reportFailure(`Could not rename the project to “${name}”`, error));

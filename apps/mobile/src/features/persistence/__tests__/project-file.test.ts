@@ -12,7 +12,6 @@ import {
   FIXTURE_DIRECTORY,
 } from '../../../../../../test/support/stored-projects';
 import { loadProjectDirectory, replaceProjectFile } from '../storage/project-file';
-import { serializeProject } from '../storage/serialize-project';
 
 const fixtureText = readFileSync(`${FIXTURE_DIRECTORY}/project.json`, 'utf8');
 const { fileStorage } = createEmptyStorage();
@@ -42,7 +41,7 @@ test('the schemaVersion 1 fixture opens with every value intact', async () => {
 test('generated projects load as they were saved', () =>
   fc.assert(
     fc.asyncProperty(projectArbitrary, async (project) => {
-      await replaceProjectFile(fileStorage, project.id, serializeProject(project));
+      await replaceProjectFile(fileStorage, project.id, project);
       expect(await loadProjectDirectory(fileStorage, project.id)).toEqual(project);
     }),
     { seed: 1, numRuns: 50 },

@@ -1,6 +1,9 @@
+import { createProgressTracker } from '@/features/archive/zip/progress-tracker';
 import { PROJECT_FILE_NAME } from '@/features/project/project-paths';
 import { getErrorMessage, type FileStorage } from '@polyrow/contracts';
 import { InvalidProjectError, parseProject, type Project } from '@polyrow/project';
+
+import { generateProjectChunks } from './serialize-project';
 
 /** A save writes this file in full, then moves it over project.json. */
 export const NEXT_PROJECT_FILE_NAME = 'project.next.json';
@@ -40,17 +43,28 @@ export async function loadProjectDirectory(
   return parseProject(parseJson(await fileStorage.readText(path)));
 }
 
+/** Yields to the JavaScript thread between chunks, so that saving a long song delays no edit. */
+async function writeProjectChunks(fileStorage: FileStorage, path: string, project: Project) {
+  const advanceProgress = createProgressTracker(0, {});
+  let isFirstChunk = true;
+  for (const chunk of generateProjectChunks(project)) {
+    await (isFirstChunk ? fileStorage.writeText(path, chunk) : fileStorage.appendText(path, chunk));
+    isFirstChunk = false;
+    await advanceProgress(chunk.length);
+  }
+}
+
 /** Replaces an existing project's file. A complete version is on disk at every moment. */
 export async function replaceProjectFile(
   fileStorage: FileStorage,
   directory: string,
-  text: string,
+  project: Project,
 ): Promise<void> {
   const path = `${directory}/${PROJECT_FILE_NAME}`;
   const nextPath = `${directory}/${NEXT_PROJECT_FILE_NAME}`;
   if ((await findCompleteFile(fileStorage, directory)) === nextPath) {
     await fileStorage.moveEntry(nextPath, path);
   }
-  await fileStorage.writeText(nextPath, text);
+  await writeProjectChunks(fileStorage, nextPath, project);
   await fileStorage.moveEntry(nextPath, path);
 }

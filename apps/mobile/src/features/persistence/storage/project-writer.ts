@@ -6,7 +6,7 @@ import type { Project } from '@polyrow/project';
 import { JournalWriter } from './journal-writer';
 import { replaceProjectFile } from './project-file';
 import { copyWithVersion, getVersionMs } from './project-version';
-import { serializeProject, validateChangedProject } from './serialize-project';
+import { validateChangedProject } from './serialize-project';
 import { createTaskQueue } from './task-queue';
 
 /** Journals and saves one open project. */
@@ -50,7 +50,7 @@ export class ProjectWriter {
       validateChangedProject(project, this.lastSavedProject);
       await this.journal.recordSaveStart();
       const directory = getProjectDirectory(project.id);
-      await replaceProjectFile(this.fileStorage, directory, serializeProject(project));
+      await replaceProjectFile(this.fileStorage, directory, project);
       await this.journal.recordSaveEnd(getVersionMs(project));
       this.lastSavedProject = project;
     });

@@ -7,7 +7,7 @@ import type { Project } from '@polyrow/project';
 import { replaceProjectFile } from './project-file';
 import { copyWithVersion, getVersionMs } from './project-version';
 import { deleteRecoveryFiles, readUnsavedEntries, type JournalEntry } from './recovery-files';
-import { serializeProject, validateChangedProject } from './serialize-project';
+import { validateChangedProject } from './serialize-project';
 
 enablePatches();
 
@@ -51,7 +51,7 @@ export async function recoverProject(
   const versions = replayEntries(savedProject, entries);
   const index = versions.findLastIndex((version) => isValidVersion(version, savedProject));
   const project = versions[index] ?? savedProject;
-  await replaceProjectFile(fileStorage, getProjectDirectory(id), serializeProject(project));
+  await replaceProjectFile(fileStorage, getProjectDirectory(id), project);
   await deleteRecoveryFiles(fileStorage, id);
   return { project, lostEditCount: entries.length - (index + 1) };
 }

@@ -1,5 +1,7 @@
 import { parseProject, type Pattern, type Project } from '@polyrow/project';
 
+const CHUNK_LENGTH = 128 * 1024;
+
 const textByPattern = new WeakMap<Pattern, string>();
 
 /** The store's patterns are frozen, and an edit replaces only those that it changes. */
@@ -9,9 +11,21 @@ function serializePattern(pattern: Pattern): string {
   return text;
 }
 
-export function serializeProject({ patterns, ...otherFields }: Project): string {
-  const unclosedObject = JSON.stringify(otherFields).slice(0, -1);
-  return `${unclosedObject},"patterns":[${patterns.map(serializePattern).join(',')}]}`;
+/** The project's JSON in parts of about CHUNK_LENGTH, each serialized only when it is requested. */
+export function* generateProjectChunks({ patterns, ...otherFields }: Project): Generator<string> {
+  let chunk = `${JSON.stringify(otherFields).slice(0, -1)},"patterns":[`;
+  for (const [index, pattern] of patterns.entries()) {
+    if (chunk.length >= CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
+    chunk += (index === 0 ? '' : ',') + serializePattern(pattern);
+  }
+  yield `${chunk}]}`;
+}
+
+export function serializeProject(project: Project): string {
+  return Array.from(generateProjectChunks(project)).join('');
 }
 
 /**
