@@ -37,7 +37,6 @@ const LEAD = defineSynth('poly2', {
   osc2Wave: 'Pulse',
   osc2PulseWidth: 0.38,
   oscMix: 0.28,
-  level: -1,
   detune: 7,
   resonance: 0.22,
   keyTracking: 0.3,

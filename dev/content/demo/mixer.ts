@@ -108,7 +108,7 @@ const CHANNELS: Record<TrackId, Channel> = {
   },
   lead: {
     name: 'Lead',
-    volumeDb: -4,
+    volumeDb: -3.5,
     sendA: 0.28,
     sendB: 0.3,
     effects: [defineEq({ lowCut: 260 })],

@@ -42,6 +42,16 @@ const BUILD: Omit<PatternScore, 'name'> = {
 
 const QUIET_BASS_LANES = { 'fx.bass-eq.output': { 0: 1.5 } };
 
+const INTRO_PARTS = {
+  drums: DRUMS.ticking,
+  break: BREAK.twoBars,
+  bass: BASS.distant,
+  keys: KEYS.gentle,
+  pad: PAD.main,
+  lead: LEAD.hint,
+  bells: BELLS.fourteenRows,
+  texture: TEXTURE.rain,
+};
 const DROP_PARTS = {
   drums: DRUMS.drop,
   break: BREAK.rolling,
@@ -61,16 +71,7 @@ const PEAK_LANES = { pad: { 'macro.0': { 0: 0.7, 127: 0.85 } }, lead: { 'macro.0
 export const SONG: readonly PatternScore[] = [
   {
     name: 'Intro',
-    parts: {
-      drums: DRUMS.ticking,
-      break: BREAK.twoBars,
-      bass: BASS.distant,
-      keys: KEYS.gentle,
-      pad: PAD.main,
-      lead: LEAD.hint,
-      bells: BELLS.fourteenRows,
-      texture: TEXTURE.rain,
-    },
+    parts: INTRO_PARTS,
     lanes: {
       break: { 'macro.0': { 0: 0.25, 16: 0.4, 31: 0.25 }, 'fx.break-eq.output': { 0: -2.5 } },
       bass: QUIET_BASS_LANES,
@@ -80,16 +81,7 @@ export const SONG: readonly PatternScore[] = [
   },
   {
     name: 'Platform',
-    parts: {
-      drums: DRUMS.ticking,
-      break: BREAK.steady,
-      bass: BASS.distant,
-      keys: KEYS.gentle,
-      pad: PAD.main,
-      lead: LEAD.distant,
-      bells: BELLS.twentyTwoRows,
-      texture: TEXTURE.rain,
-    },
+    parts: { ...INTRO_PARTS, break: BREAK.steady, lead: LEAD.distant, bells: BELLS.twentyTwoRows },
     lanes: {
       break: { 'macro.0': { 0: 0.3, 127: 0.6 }, 'fx.break-eq.output': { 0: -2.5, 127: -1.5 } },
       bass: QUIET_BASS_LANES,
@@ -206,16 +198,7 @@ export const SONG: readonly PatternScore[] = [
   },
   {
     name: 'Outro',
-    parts: {
-      drums: DRUMS.outro,
-      break: BREAK.steady,
-      bass: BASS.distant,
-      keys: KEYS.gentle,
-      pad: PAD.main,
-      lead: LEAD.hint,
-      bells: BELLS.fourteenRows,
-      texture: TEXTURE.rain,
-    },
+    parts: { ...INTRO_PARTS, drums: DRUMS.outro, break: BREAK.steady },
     lanes: {
       break: { 'macro.0': { 0: 0.9, 127: 0.1 }, 'fx.break-eq.output': { 0: -0.5, 127: -10 } },
       bass: QUIET_BASS_LANES,
