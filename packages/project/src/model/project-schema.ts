@@ -11,6 +11,9 @@ export const projectNameSchema = z.string().min(1).max(LIMITS.nameLength);
 
 const timestampSchema = z.iso.datetime({ offset: true });
 
+// Patterns hold nearly all of a project's data, and a compiled schema validates them much faster.
+const compiledPatternSchema = z.compile(patternSchema);
+
 export const storedProjectSchema = z.object({
   id: z.guid(),
   name: projectNameSchema,
@@ -20,7 +23,7 @@ export const storedProjectSchema = z.object({
   updatedAt: timestampSchema,
   schemaVersion: z.literal(SCHEMA_VERSION),
   tracks: z.array(storedTrackSchema).min(1).max(LIMITS.trackCount),
-  patterns: z.array(patternSchema).min(1).max(LIMITS.patternCount),
+  patterns: z.array(compiledPatternSchema).min(1).max(LIMITS.patternCount),
   arrangement: z.array(sectionSchema),
   returns: z.tuple([storedBusSchema, storedBusSchema]),
   master: storedBusSchema,

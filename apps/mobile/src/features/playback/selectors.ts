@@ -4,7 +4,6 @@ export const selectIsPlaying = (state: RootState) => state.playback.isPlaying;
 export const selectPlayMode = (state: RootState) => state.playback.playMode;
 export const selectSongLoopMode = (state: RootState) => state.playback.songLoopMode;
 export const selectPlayingSectionId = (state: RootState) => state.playback.playingSectionId;
-export const selectPlayingPatternId = (state: RootState) => state.playback.playingPatternId;
 export const selectPendingCue = (state: RootState) => state.playback.pendingCue;
 export const selectIsRecordArmed = (state: RootState) => state.playback.isRecordArmed;
 export const selectIsMetronomeEnabled = (state: RootState) => state.playback.isMetronomeEnabled;

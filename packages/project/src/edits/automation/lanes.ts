@@ -22,10 +22,6 @@ export function findAutomationLane(track: Track, paramPath: string): AutoLane | 
   return track.automation.find((lane) => lane.paramPath === paramPath);
 }
 
-export function hasPatternPoints(pattern: Pattern, trackId: string, paramPath: string): boolean {
-  return (pattern.automationPoints[trackId]?.[paramPath]?.length ?? 0) > 0;
-}
-
 /** The points that play in pattern: its own, or else the track's. */
 export function getPlayedPoints(
   pattern: Pattern,
