@@ -13,6 +13,8 @@ import {
   type Zone,
 } from '@polyrow/project';
 
+import { selectCopyableSampleIds } from './octave-copy-budget';
+
 /** Stands for a missing sample, no choke group and the end of the sample. */
 const NONE = -1;
 
@@ -46,6 +48,7 @@ export function compileSamplerStructure(
 ): Pick<CompiledInstrument, 'structure' | 'sampleIds'> {
   const zoneSampleIds = new Set(state.zones.map((zone) => zone.sampleId));
   const sampleIds = samples.map((sample) => sample.id).filter((id) => zoneSampleIds.has(id));
+  const copyableSampleIds = selectCopyableSampleIds(samples);
   const structure = Float64Array.from([
     KEY_MODES.indexOf(state.keyMode),
     SAMPLER_MODES.indexOf(state.mode),
@@ -62,7 +65,10 @@ export function compileSamplerStructure(
       amount,
     ]),
     ...encodeList(state.slices, (startFrame) => [startFrame]),
-    ...encodeList(state.zones, (zone) => encodeZone(zone, state, sampleIds)),
+    ...encodeList(state.zones, (zone) => [
+      ...encodeZone(zone, state, sampleIds),
+      Number(copyableSampleIds.has(zone.sampleId)),
+    ]),
   ]);
   return { structure, sampleIds };
 }

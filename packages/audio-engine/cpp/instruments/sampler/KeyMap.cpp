@@ -23,7 +23,8 @@ KeyMap::KeyMap(const SamplerStructure& structure, const InstrumentSetup& setup)
   for (const SamplerZone& zone : structure.zones) {
     ZoneAudio& audio = zoneAudio_.emplace_back(loadZoneAudio(zone, setup));
     const int frameCount = audio.endFrame - audio.startFrame;
-    if (!needsCopies || frameCount <= 0 || frameCount > kMaximumCopiedFramesPerZone) continue;
+    if (!needsCopies || !zone.allowsCopies) continue;
+    if (frameCount <= 0 || frameCount > kMaximumCopiedFramesPerZone) continue;
     copiedFrameCount += frameCount;
     if (copiedFrameCount > kMaximumCopiedFramesPerInstrument) continue;
     audio.copies = audio.sample->acquireCopies(SampleTimeline(audio.sample->getAudio(),

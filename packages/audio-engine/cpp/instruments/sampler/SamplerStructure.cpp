@@ -65,7 +65,8 @@ SamplerZone readZone(StructureReader& reader) {
           .loop = {.startFrame = reader.readInteger(),
                    .endFrame = reader.readInteger(),
                    .crossfadeMs = reader.readFloat(0, 60000),
-                   .isPingPong = reader.readChoice(true)}};
+                   .isPingPong = reader.readChoice(true)},
+          .allowsCopies = reader.readChoice(true)};
 }
 
 }  // namespace

@@ -63,6 +63,7 @@ struct SamplerZone {
   int endFrame;    // Exclusive; -1 is the end of the sample.
   int chokeGroup;  // -1 for none.
   SampleLoop loop;
+  bool allowsCopies;  // The project's memory limit leaves room for octave copies of the sample.
 };
 
 struct SamplerStructure {

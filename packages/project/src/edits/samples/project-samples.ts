@@ -3,15 +3,18 @@ import { EditRefusedError } from '../edit-refused-error';
 
 const BYTES_PER_DECODED_SAMPLE = Float32Array.BYTES_PER_ELEMENT;
 
+export function countDecodedBytes(samples: readonly Pick<Sample, 'frames' | 'channels'>[]): number {
+  return samples.reduce(
+    (total, sample) => total + sample.frames * sample.channels * BYTES_PER_DECODED_SAMPLE,
+    0,
+  );
+}
+
 /** Names the limit that a project with these samples would pass, or returns null. */
 export function findSampleLimitProblem(samples: readonly Sample[]): string | null {
   if (samples.length > LIMITS.sampleCount)
     return `A project holds up to ${LIMITS.sampleCount} samples.`;
-  const decodedBytes = samples.reduce(
-    (total, sample) => total + sample.frames * sample.channels * BYTES_PER_DECODED_SAMPLE,
-    0,
-  );
-  return decodedBytes > LIMITS.decodedAudioBytes
+  return countDecodedBytes(samples) > LIMITS.decodedAudioBytes
     ? `A project holds up to ${LIMITS.decodedAudioBytes / 2 ** 30} GB of audio.`
     : null;
 }
