@@ -40,8 +40,9 @@ BlepBuffer::Tables BlepBuffer::buildTables() {
     for (int tap = 0; tap < kTapCount; ++tap) {
       const int point = std::min(tap * kPointsPerFrame + phase * kPointsPerPhase, kPointCount);
       const double naiveRamp = std::max(0.0, 1.0 * point / kPointsPerFrame - kDelayFrames);
-      tables.step[phase][tap] = static_cast<float>(step[point] / step.back() - 1);
-      tables.corner[phase][tap] = static_cast<float>(ramp[point] / step.back() - naiveRamp);
+      tables.step[phase][kLaneCount + tap] = static_cast<float>(step[point] / step.back() - 1);
+      tables.corner[phase][kLaneCount + tap] =
+          static_cast<float>(ramp[point] / step.back() - naiveRamp);
     }
   }
   return tables;
@@ -59,10 +60,14 @@ inline void BlepBuffer::addResidual(const ResidualTable& table, int firstFrame, 
   const int phase = static_cast<int>(position);
   const float upperWeight = scale * (position - static_cast<float>(phase));
   const float lowerWeight = scale - upperWeight;
-#pragma GCC unroll 8
-  for (int tap = 0; tap < kTapCount; tap += kLaneCount) {
-    addVector(&frames_[firstFrame + tap], loadVector(&table[phase][tap]) * lowerWeight +
-                                              loadVector(&table[phase + 1][tap]) * upperWeight);
+  const size_t lane = static_cast<size_t>(firstFrame) % kLaneCount;
+  const float* lowerTaps = &table[phase][kLaneCount - lane];
+  const float* upperTaps = &table[phase + 1][kLaneCount - lane];
+  float* frames = &frames_[firstFrame - lane];
+#pragma GCC unroll 9
+  for (int tap = 0; tap <= kTapCount; tap += kLaneCount) {
+    addToAlignedVector(frames + tap, loadVector(lowerTaps + tap) * lowerWeight +
+                                         loadVector(upperTaps + tap) * upperWeight);
   }
 }
 

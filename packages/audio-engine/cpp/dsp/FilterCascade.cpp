@@ -10,8 +10,35 @@ constexpr int kPairsPerBlock = kBlockFrames / 2;
 Float4 repeatPair(float first, float second) { return Float4{first, second, first, second}; }
 
 // Shuffling as integers lets SSE write to another register, which saves a copy.
-Float4 swapPairLanes(Float4 value) {
-  return (Float4)__builtin_shufflevector((Int4)value, (Int4)value, 1, 0, 3, 2);
+template <int... kLanes>
+Float4 selectLanes(Float4 value) {
+  return (Float4)__builtin_shufflevector((Int4)value, (Int4)value, kLanes...);
+}
+
+Float4 swapPairLanes(Float4 value) { return selectLanes<1, 0, 3, 2>(value); }
+Float4 swapPairs(Float4 value) { return selectLanes<2, 3, 0, 1>(value); }
+
+Float4 joinFirstPairs(Float4 first, Float4 second) {
+  return __builtin_shufflevector(first, second, 0, 1, 4, 5);
+}
+
+Float4 joinSecondPairs(Float4 first, Float4 second) {
+  return __builtin_shufflevector(first, second, 2, 3, 6, 7);
+}
+
+Float4 applyMatrix(const PairMatrix& matrix, Float4 pairs) {
+  return matrix.diagonal * pairs + matrix.antidiagonal * swapPairLanes(pairs);
+}
+
+PairMatrix multiplyMatrices(const PairMatrix& outer, const PairMatrix& inner) {
+  return {outer.diagonal * inner.diagonal + outer.antidiagonal * swapPairLanes(inner.antidiagonal),
+          outer.diagonal * inner.antidiagonal + outer.antidiagonal * swapPairLanes(inner.diagonal)};
+}
+
+// Applies first to the first pair of lanes, and second to the other.
+PairMatrix joinMatrices(const PairMatrix& first, const PairMatrix& second) {
+  return {joinFirstPairs(first.diagonal, second.diagonal),
+          joinFirstPairs(first.antidiagonal, second.antidiagonal)};
 }
 
 }  // namespace
@@ -30,14 +57,11 @@ FilterStage::Weights FilterStage::computeWeights(const FilterSection& section) {
   const float d = section.inputGain + section.bandGain * gain2 + section.lowGain * gain3;
 
   // Two frames: the second output has the terms CB and CA, and the state has AB, B and AA.
-  return {repeatPair(d, d),
-          repeatPair(0, c1 * b1 + c2 * b2),
-          repeatPair(c1, c1 * a12 + c2 * a22),
-          repeatPair(c2, c1 * a11 + c2 * a21),
-          repeatPair(a11 * b1 + a12 * b2, b2),
-          repeatPair(b1, a21 * b1 + a22 * b2),
-          repeatPair(a11 * a11 + a12 * a21, a21 * a12 + a22 * a22),
-          repeatPair(a12 * (a11 + a22), a21 * (a11 + a22))};
+  return {{{repeatPair(d, d), repeatPair(0, c1 * b1 + c2 * b2)},
+           {repeatPair(c1, c1 * a12 + c2 * a22), repeatPair(c2, c1 * a11 + c2 * a21)},
+           {repeatPair(a11 * b1 + a12 * b2, b2), repeatPair(b1, a21 * b1 + a22 * b2)},
+           {repeatPair(a11 * a11 + a12 * a21, a21 * a12 + a22 * a22),
+            repeatPair(a12 * (a11 + a22), a21 * (a11 + a22))}}};
 }
 
 // The norm of A is at most 1 for every section, so interpolated weights are stable too.
@@ -50,32 +74,24 @@ void FilterStage::setSection(const FilterSection& section) {
   section_ = section;
   if (!isRamping_) weights_ = target;
   for (size_t index = 0; index < target.size(); ++index) {
-    weightSteps_[index] = (target[index] - weights_[index]) * (1.f / kPairsPerBlock);
+    weightSteps_[index] = {
+        (target[index].diagonal - weights_[index].diagonal) * (1.f / kPairsPerBlock),
+        (target[index].antidiagonal - weights_[index].antidiagonal) * (1.f / kPairsPerBlock)};
   }
 }
 
-inline Float4 FilterStage::weighPairs(Term term, Float4 pairs) const {
-  return weights_[term] * pairs + weights_[term + 1] * swapPairLanes(pairs);
-}
-
 inline Float4 FilterStage::processFramePair(Float4 input, Float4& state) const {
-  const Float4 output = weighPairs(kInputToOutput, input) + weighPairs(kStateToOutput, state);
-  state = weighPairs(kInputToState, input) + weighPairs(kStateToState, state);
+  const Float4 output =
+      applyMatrix(weights_[kInputToOutput], input) + applyMatrix(weights_[kStateToOutput], state);
+  state = applyMatrix(weights_[kInputToState], input) + applyMatrix(weights_[kStateToState], state);
   return output;
 }
 
-// The right channel's lanes take the second pair of frames. The result equals the stereo one.
-inline Float4 FilterStage::processMonoFrames(Float4 input) {
-  const Float4 inputTerms = weighPairs(kInputToState, input);
-  const Float4 afterFirstPair = inputTerms + weighPairs(kStateToState, state_);
-  const Float4 states = __builtin_shufflevector(state_, afterFirstPair, 0, 1, 4, 5);
-  const Float4 afterEachPair = inputTerms + weighPairs(kStateToState, states);
-  state_ = __builtin_shufflevector(afterEachPair, afterEachPair, 2, 3, 2, 3);
-  return weighPairs(kInputToOutput, input) + weighPairs(kStateToOutput, states);
-}
-
 inline void FilterStage::stepWeights() {
-  for (size_t index = 0; index < weights_.size(); ++index) weights_[index] += weightSteps_[index];
+  for (size_t index = 0; index < weights_.size(); ++index) {
+    weights_[index].diagonal += weightSteps_[index].diagonal;
+    weights_[index].antidiagonal += weightSteps_[index].antidiagonal;
+  }
 }
 
 void FilterStage::finishRamp() {
@@ -91,8 +107,8 @@ void FilterStage::runStages(std::span<FilterStage* const> stages, StereoBlock& b
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
     const Float4 left = loadVector(&block.left[frame]);
     const Float4 right = loadVector(&block.right[frame]);
-    Float4 firstPair = __builtin_shufflevector(left, right, 0, 1, 4, 5);
-    Float4 secondPair = __builtin_shufflevector(left, right, 2, 3, 6, 7);
+    Float4 firstPair = joinFirstPairs(left, right);
+    Float4 secondPair = joinSecondPairs(left, right);
     for (FilterStage* stage : stages) {
       Float4 state = stage->state_;
       firstPair = stage->processFramePair(firstPair, state);
@@ -101,18 +117,34 @@ void FilterStage::runStages(std::span<FilterStage* const> stages, StereoBlock& b
       if constexpr (kIsRamping) stage->stepWeights();
       stage->state_ = state;
     }
-    storeVector(&block.left[frame], __builtin_shufflevector(firstPair, secondPair, 0, 1, 4, 5));
-    storeVector(&block.right[frame], __builtin_shufflevector(firstPair, secondPair, 2, 3, 6, 7));
+    storeVector(&block.left[frame], joinFirstPairs(firstPair, secondPair));
+    storeVector(&block.right[frame], joinSecondPairs(firstPair, secondPair));
   }
 }
 
-void FilterStage::runMonoStages(std::span<FilterStage* const> stages, StereoBlock& block) {
+// The right channel's lanes take the next pair of frames, so that a step covers four.
+void FilterStage::processMonoBlock(MonoBlock& block) {
+  const auto [inputToOutput, stateToOutput, inputToState, stateToState] = weights_;
+  const PairMatrix otherPairToOutput =
+      joinMatrices(PairMatrix(), multiplyMatrices(stateToOutput, inputToState));
+  const PairMatrix startToOutput =
+      joinMatrices(stateToOutput, multiplyMatrices(stateToOutput, stateToState));
+  const PairMatrix inputToEnd =
+      joinMatrices(multiplyMatrices(stateToState, inputToState), inputToState);
+  const PairMatrix startToEnd = multiplyMatrices(stateToState, stateToState);
+
+  Float4 state = state_;
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    Float4 frames = loadVector(&block.left[frame]);
-    for (FilterStage* stage : stages) frames = stage->processMonoFrames(frames);
-    storeVector(&block.left[frame], frames);
-    storeVector(&block.right[frame], frames);
+    const Float4 input = loadVector(&block[frame]);
+    const Float4 inputResponse =
+        applyMatrix(inputToOutput, input) + applyMatrix(otherPairToOutput, swapPairs(input));
+    storeVector(&block[frame], inputResponse + applyMatrix(startToOutput, state));
+    // The state's terms are added last, which shortens the recursion.
+    const Float4 inputTerms = applyMatrix(inputToEnd, input);
+    state = (inputTerms + swapPairs(inputTerms)) + startToEnd.diagonal * state +
+            startToEnd.antidiagonal * swapPairLanes(state);
   }
+  state_ = state;
 }
 
 void FilterStage::processStages(std::span<FilterStage* const> stages, StereoBlock& block) {
@@ -120,7 +152,8 @@ void FilterStage::processStages(std::span<FilterStage* const> stages, StereoBloc
     runStages<true>(stages, block);
     for (FilterStage* stage : stages) stage->finishRamp();
   } else if (std::ranges::all_of(stages, &FilterStage::hasMonoState) && hasEqualChannels(block)) {
-    runMonoStages(stages, block);
+    for (FilterStage* stage : stages) stage->processMonoBlock(block.left);
+    copyBlockFrames(block.left.data(), block.right.data());
   } else {
     runStages<false>(stages, block);
   }

@@ -71,7 +71,7 @@ void SawOscillator::addBlock(BlepBuffer& buffer, uint32_t increment, RampSegment
     const float correction = (lag - previousLag_) * scale.start / BlepBuffer::kDelayFrames;
     Float4 remainingFrames = float{BlepBuffer::kDelayFrames} - Float4{1, 2, 3, 4};
     for (int frame = 0; frame < BlepBuffer::kDelayFrames; frame += kLaneCount) {
-      addVector(frames + frame, remainingFrames * correction);
+      addToAlignedVector(frames + frame, remainingFrames * correction);
       remainingFrames -= float{kLaneCount};
     }
     previousLag_ = lag;

@@ -21,15 +21,26 @@ inline void blendBlock(OversampledBlock& block, const OversampledBlock& other, R
 template <int kHistoryFrames>
 class FrameHistory {
  public:
-  // The result points at block's first frame, and is valid from index -kHistoryFrames.
-  const float* appendBlock(const MonoBlock& block) {
-    std::memcpy(frames_.data(), &frames_[kBlockFrames], kHistoryFrames * sizeof(float));
-    copyBlockFrames(block.data(), &frames_[kHistoryFrames]);
-    return &frames_[kHistoryFrames];
+  // Lives on the stack, which all tracks share in the processor's cache.
+  struct alignas(16) Window {
+    std::array<float, kHistoryFrames + kBlockFrames> frames;
+
+    // Points at the block's first frame, and is valid from index -kHistoryFrames.
+    const float* getBlockFrames() const { return &frames[kHistoryFrames]; }
+  };
+
+  Window appendBlock(const MonoBlock& block) {
+    Window window;
+    storeVector(window.frames.data(), history_);
+    copyBlockFrames(block.data(), &window.frames[kHistoryFrames]);
+    history_ = loadVector<History>(&block[kBlockFrames - kHistoryFrames]);
+    return window;
   }
 
  private:
-  std::array<float, kHistoryFrames + kBlockFrames> frames_{};
+  using History = std::array<float, kHistoryFrames>;
+
+  History history_{};
 };
 
 // Doubles and halves the rate of one channel with a linear-phase half-band filter, which rejects
@@ -40,7 +51,8 @@ class Oversampler {
   static constexpr int kLatencyFrames = 15;
 
   void upsampleBlock(const MonoBlock& input, OversampledBlock& output) {
-    const float* frames = inputHistory_.appendBlock(input);
+    const auto window = inputHistory_.appendBlock(input);
+    const float* frames = window.getBlockFrames();
     copyBlockFrames(frames - kTapPairCount, output.even.data());
     for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
       storeVector(&output.odd[frame], interpolateMidpoints(frames + frame));
@@ -48,8 +60,10 @@ class Oversampler {
   }
 
   void downsampleBlock(const OversampledBlock& input, MonoBlock& output) {
-    const float* even = evenHistory_.appendBlock(input.even);
-    const float* odd = oddHistory_.appendBlock(input.odd);
+    const auto evenWindow = evenHistory_.appendBlock(input.even);
+    const auto oddWindow = oddHistory_.appendBlock(input.odd);
+    const float* even = evenWindow.getBlockFrames();
+    const float* odd = oddWindow.getBlockFrames();
     for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
       const Float4 centre = loadVector(even + frame - (kTapPairCount - 1));
       storeVector(&output[frame], 0.5f * (centre + interpolateMidpoints(odd + frame)));

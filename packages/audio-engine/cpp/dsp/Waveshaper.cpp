@@ -122,7 +122,8 @@ void Waveshaper::Channel::shapeBlock(MonoBlock& block, ShaperCurve targetCurve, 
 
   // Averaging loses 1 dB at 15 kHz, which three taps restore.
   constexpr float kSideTap = -0.046f;
-  const float* frames = outputHistory.appendBlock(block);
+  const auto window = outputHistory.appendBlock(block);
+  const float* frames = window.getBlockFrames();
   runWithRamp(gain, [&](auto getGain) {
     transformBlock(block, [frames, getGain](Float4 current, int frame) {
       const Float4 sides = current + loadVector(frames + frame - 2);

@@ -114,19 +114,18 @@ void mixBus(const Graph& graph, int busKey, int alignedLatencyFrames, Signal& de
   bus.peak = channel.state->fader.mixSignal(bus.signal, true, destination);
 }
 
-StereoPeak mixTrack(const TrackNode& track, TrackBlock& output, RenderBlock& block) {
+void mixTrack(const TrackNode& track, TrackBlock& output, RenderBlock& block) {
   Fader& fader = track.channel.state->fader;
   VoiceBus& voices = track.state->voices;
   Signal& masterInput = block.buses[kMasterKey].signal;
   fader.applyParameters();
   if (output.isDeferred && fader.hasSteadyGains()) {
-    const std::optional<StereoPeak> peak = fader.mixVoices(voices, masterInput);
-    if (!peak) silenceInstruments(track);
-    return peak.value_or(StereoPeak{});
+    if (!fader.mixVoices(voices, masterInput, output.peak)) silenceInstruments(track);
+    return;
   }
   if (output.isDeferred && !voices.takeBlock(output.signal)) silenceInstruments(track);
   const std::array returnInputs{&block.buses[0].signal, &block.buses[1].signal};
-  return fader.mixSignal(output.signal, track.isAudible, masterInput, returnInputs);
+  output.peak = fader.mixSignal(output.signal, track.isAudible, masterInput, returnInputs);
 }
 
 void mixTracks(const Graph& graph, RenderBlock& block) {
@@ -135,7 +134,7 @@ void mixTracks(const Graph& graph, RenderBlock& block) {
     TrackBlock& output = block.tracks[index];
     applyControls(track.mixBindings, output.controlValues);
     if (block.probedKey == track.settings->key) block.probe.copyFrom(output.signal);
-    output.peak = mixTrack(track, output, block);
+    mixTrack(track, output, block);
     block.isIdle &= output.isIdle;
     if (track.isRetired && output.signal.isSilent && !track.state->isFinished) {
       silenceInstruments(track);

@@ -22,8 +22,9 @@ class ParameterSmoother {
       : specs_(specs), values_(specs.size()), ramps_(specs.size()) {}
 
   void setTarget(int index, float value);
-  // Returns true if a value may have changed. skipsRamps moves every value to its target.
-  bool advanceBlock(bool skipsRamps);
+  bool isChanging() const { return isChanging_; }
+  // skipsRamps moves every value to its target.
+  void advanceBlock(bool skipsRamps);
   std::span<const float> getValues() const { return values_; }
 
  private:

@@ -45,8 +45,9 @@ void PolyphonicInstrument::queueEvent(const NoteEvent& event) {
 
 void PolyphonicInstrument::renderVoices(const BlockContext& context, VoiceMixer& mixer,
                                         VoiceAccumulator& output) {
-  const bool isSounding = !activePlayers_.empty() && activePlayers_.front()->hasStarted();
-  if (parameters_.advanceBlock(!isSounding)) {
+  if (parameters_.isChanging()) {
+    const bool isSounding = !activePlayers_.empty() && activePlayers_.front()->hasStarted();
+    parameters_.advanceBlock(!isSounding);
     settings_ = patch_->applyParameters(parameters_.getValues());
   }
   if (!events_.empty()) applyDueEvents(context.frame);

@@ -56,8 +56,7 @@ class SynthFilter {
     const float noteOctaves =
         (context.note - kCentreNote) * octavesPerNote_ + (context.velocity - 1) * velocityOctaves_;
     FilterSettings settings = settings_;
-    settings.cutoffHz *=
-        computeExp2(offsetOctaves + noteOctaves + envelopeLevel * envelopeOctaves_);
+    settings.cutoffOctaves = offsetOctaves + noteOctaves + envelopeLevel * envelopeOctaves_;
     return settings;
   }
 

@@ -14,9 +14,10 @@ enum class FilterType : uint8_t { kOff, kLowpass, kMultimode, kLadder };
 struct FilterSettings {
   FilterType type = FilterType::kOff;
   float cutoffHz = 20000;
-  float resonance = 0;  // From 0 to 1.
-  float morph = 0;      // kMultimode only: 0 is low-pass, 0.5 band-pass and 1 high-pass.
-  float drive = 0;      // From 0 to 1; saturates the filter's output, also with kOff.
+  float cutoffOctaves = 0;  // Added to cutoffHz by the mixer, for four voices at once.
+  float resonance = 0;      // From 0 to 1.
+  float morph = 0;          // kMultimode only: 0 is low-pass, 0.5 band-pass and 1 high-pass.
+  float drive = 0;          // From 0 to 1; saturates the filter's output, also with kOff.
 };
 
 struct VoiceContext {

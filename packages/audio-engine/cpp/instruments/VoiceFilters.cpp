@@ -44,9 +44,11 @@ struct LaneRamp {
 };
 
 LaneRamp createCutoffRamp(const Lane* lanes, float sampleRate) {
-  return LaneRamp(lanes, &FilterSettings::cutoffHz).mapEnds([sampleRate](Float4 hz) {
-    return computeWarpedCutoff(hz, sampleRate);
-  });
+  LaneRamp cutoff(lanes, &FilterSettings::cutoffHz);
+  const LaneRamp octaves(lanes, &FilterSettings::cutoffOctaves);
+  cutoff.start *= computeExp2(octaves.start);
+  cutoff.end *= computeExp2(octaves.end);
+  return cutoff.mapEnds([sampleRate](Float4 hz) { return computeWarpedCutoff(hz, sampleRate); });
 }
 
 struct LowpassKernel {

@@ -1,7 +1,6 @@
 #pragma once
 
 #include <array>
-#include <optional>
 #include <span>
 
 #include "mixer/ParameterSet.hpp"
@@ -29,9 +28,9 @@ class Fader {
 
   // True when this block needs no ramp and no send, as mixVoices requires.
   bool hasSteadyGains() const;
-  // Gives destination the same bits as takeBlock and then mixSignal, in one pass. Returns nothing
+  // Gives destination the same bits as takeBlock and then mixSignal, in one pass. Returns false
   // if a value is not finite, which silences destination.
-  std::optional<StereoPeak> mixVoices(VoiceBus& voices, Signal& destination);
+  bool mixVoices(VoiceBus& voices, Signal& destination, StereoPeak& peak);
 
  private:
   ParameterSet parameters_{kParameterCount};

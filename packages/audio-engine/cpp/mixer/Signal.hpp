@@ -50,7 +50,7 @@ inline float findLargestLane(Float4 value) {
 template <class MapVector>
 float sumBlock(const StereoBlock& block, MapVector mapVector) {
   std::array<Float4, 4> sums{};
-#pragma GCC unroll 16
+#pragma GCC unroll 2
   for (int frame = 0; frame < kBlockFrames; frame += 2 * kLaneCount) {
     sums[0] += mapVector(loadAlignedVector(&block.left[frame]));
     sums[1] += mapVector(loadAlignedVector(&block.left[frame + kLaneCount]));

@@ -18,7 +18,7 @@ ChannelLevels scanChannel(const float* values, ConsumeVector consumeVector) {
   };
   Float4 peaks{};
   Float4 sums{};
-#pragma GCC unroll 16
+#pragma GCC unroll 2
   for (int frame = 0; frame < kBlockFrames; frame += 2 * kLaneCount) {
     const Float4 first = scanVector(frame);
     const Float4 second = scanVector(frame + kLaneCount);
