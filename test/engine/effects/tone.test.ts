@@ -5,7 +5,15 @@ import {
   getSyncIndex,
 } from '@polyrow/project';
 
-import { createImpulse, createTone, measurePeakDb, measureResponseDb } from './effect-signals';
+import { measureLargestError } from '../../support/instrument-rendering';
+import {
+  createImpulse,
+  createNoise,
+  createSilence,
+  createTone,
+  measurePeakDb,
+  measureResponseDb,
+} from './effect-signals';
 import { renderEffect } from './render-effect';
 
 const FREQUENCIES_HZ = [30, 62, 150, 320, 700, 1000, 1800, 3500, 8000, 14000, 19000];
@@ -37,6 +45,18 @@ describe('program EQ', () => {
       expect(measureCurveErrorDb(left, createEqResponse(params))).toBeLessThan(0.1);
     },
   );
+
+  it('filters a mono signal as it filters one channel of a stereo signal', async () => {
+    const input = createNoise(0.1, 0.1);
+
+    const mono = await renderEffect('eq', extremeParams, input);
+    const stereo = await renderEffect('eq', extremeParams, input, {
+      rightInput: createSilence(0.1),
+    });
+
+    expect(measurePeakDb(mono.left, 0, 0.1)).toBeGreaterThan(-20);
+    expect(measureLargestError(mono.left, stereo.left)).toBeLessThan(1e-4);
+  });
 
   it('passes the input unchanged with every band at 0 dB', async () => {
     const input = createTone(440, 0.1, -6);

@@ -1,4 +1,4 @@
-import type { ParameterValues } from '@polyrow/project';
+import type { ParameterValues, Step } from '@polyrow/project';
 
 import {
   buildConstantSampler,
@@ -67,6 +67,22 @@ test('a note sounds the same wherever in a block it starts', async () => {
   const render = (row: number) =>
     renderInstrument(buildSynth(), { steps: [buildStep(row, { durationRows: 1 })] });
   expect(measureLargestError((await render(1)).subarray(ROW_FRAMES), await render(0))).toBe(0);
+});
+
+test('a panned note adds to a centred note that outlasts it', async () => {
+  const centred = buildStep(0, { durationRows: 4 });
+  const panned = buildStep(1, { notes: [67], durationRows: 1 }, { PAN: 0 });
+  const render = async (steps: Step[]) =>
+    (
+      await renderProject(
+        buildProject({ tracks: [{ instrument: buildSineSynth(), steps }], rows: 4 }),
+      )
+    ).right;
+
+  const expected = await render([centred]);
+
+  expect(measurePeak(expected)).toBeGreaterThan(0.01);
+  expect(measureLargestError(await render([centred, panned]), expected)).toBeLessThan(1e-6);
 });
 
 test('a track is bit-identical whichever tracks share its vectors', async () => {
