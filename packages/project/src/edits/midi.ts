@@ -9,7 +9,7 @@ import {
 } from '../model';
 import { normalizePoints } from './automation/lanes';
 import { EditRefusedError } from './edit-refused-error';
-import { setPatternTrackLength } from './structure';
+import { fitTrackToPatterns } from './structure';
 import { addTrack } from './tracks';
 
 export const CC_LANE_LIMIT_HINT = `A track holds up to ${LIMITS.ccLaneCount} control lanes.`;
@@ -41,9 +41,7 @@ export function addMidiTrack(
   const midiChannel = MIDI_CHANNELS.find((channel) => !usedChannels.includes(channel)) ?? 1;
   const name = createUniqueName('MIDI', project.tracks);
   addTrack(project, { ...fields, name, kind: 'midi', midiChannel });
-  for (const { id, rows } of project.patterns) {
-    if (rows !== fields.lengthRows) setPatternTrackLength(project, id, fields.id, rows);
-  }
+  fitTrackToPatterns(project, fields.id);
 }
 
 export function setTrackMidiOutput(

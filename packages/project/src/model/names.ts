@@ -18,3 +18,8 @@ export function formatListNumber(index: number): string {
 export function isDefaultName(name: string): boolean {
   return /^(Track|Synth|Sampler|Instrument)( \d+)?$/.test(name);
 }
+
+/** "1 row", "2 rows". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
-import { formatCount } from '@/features/samples/import/describe-import';
 import type { AppThunk } from '@/store/types';
 import { TEMPORARY_DIRECTORY } from '@polyrow/contracts';
+import { formatCount } from '@polyrow/project';
 
 import { crateLoaded, crateLoadFailed, soundDeleted, soundStored } from './crate-slice';
 import { isCopyOfSound, type Sound, type SoundDetails } from './sound';

@@ -4,13 +4,13 @@ import { selectCurrentTrack } from '@/features/selection/selectors';
 import { moveCursorToRow } from '@/features/tracker/commands/cursor-commands';
 import { selectCurrentTrackLength, selectCursorAddress } from '@/features/tracker/selectors';
 import { blockCopied, velocityEntered } from '@/features/tracker/tracker-slice';
-import { formatCount } from '@/features/tracker/value-format';
 import type { AppThunk } from '@/store/types';
 import {
   addStepNote,
   clampValue,
   clearCoveredNoteOffs,
   duplicateNotes,
+  formatCount,
   LIMITS,
   moveNotes,
   removeStepNote,

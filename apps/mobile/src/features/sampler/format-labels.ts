@@ -1,11 +1,11 @@
 import {
+  formatCount,
   formatDuration,
   SAMPLER_BEATS_PER_BAR,
   type FrameRange,
   type Sample,
 } from '@polyrow/project';
 
-import { formatCount } from '../samples/import/describe-import';
 import { getTrimmedSeconds, type SamplerView } from './sampler-view';
 
 /** Whole bars where the length has them; otherwise beats. */

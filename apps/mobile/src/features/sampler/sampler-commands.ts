@@ -3,12 +3,12 @@ import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { getSamplePath } from '@/features/project/project-paths';
 import { selectProject } from '@/features/project/selectors';
-import { formatCount } from '@/features/samples/import/describe-import';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
 import type { OperationOptions, SampleTools } from '@polyrow/contracts';
 import {
   findInstrument,
+  formatCount,
   getSamplerState,
   getZoneRange,
   LIMITS,

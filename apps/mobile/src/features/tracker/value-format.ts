@@ -14,7 +14,3 @@ export function formatFieldValue(value: number, format: ValueFormat): string {
 export function formatRow(row: number): string {
   return String(row).padStart(2, '0');
 }
-
-export function formatCount(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
-}

@@ -1,5 +1,5 @@
-import { formatCount } from '@/features/tracker/value-format';
 import {
+  formatCount,
   formatListNumber,
   type Instrument,
   type Project,

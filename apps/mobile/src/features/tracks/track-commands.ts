@@ -12,7 +12,7 @@ import {
   createSynthInstrument,
   createUniqueName,
   duplicateTrack,
-  setPatternTrackLength,
+  fitTrackToPatterns,
   type Instrument,
   type Project,
 } from '@polyrow/project';
@@ -26,7 +26,6 @@ export function createBlankInstrument(project: Project, type: NewInstrumentType)
     : createSamplerInstrument({ id, name: createUniqueName('Sampler', project.instruments) });
 }
 
-/** The track is lengthRows long, and as long as the pattern in patterns of another length. */
 function appendInstrumentTrack(
   project: Project,
   trackId: string,
@@ -37,9 +36,7 @@ function appendInstrumentTrack(
   addInstrument(project, instrument);
   const name = createUniqueName(instrument.name, project.tracks);
   addTrack(project, { id: trackId, name, instrumentId: instrument.id, lengthRows });
-  for (const { id, rows } of project.patterns) {
-    if (rows !== lengthRows) setPatternTrackLength(project, id, trackId, rows);
-  }
+  fitTrackToPatterns(project, trackId);
 }
 
 /**

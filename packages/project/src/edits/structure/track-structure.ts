@@ -45,6 +45,14 @@ export function setPatternTrackLength(
   else lengthRowsByTrackId[trackId] = constrainRowCount(rowCount);
 }
 
+/** Makes the track as long as each pattern. */
+export function fitTrackToPatterns(project: Project, trackId: string): void {
+  const { lengthRows } = getById(project.tracks, trackId);
+  for (const { id, rows } of project.patterns) {
+    setPatternTrackLength(project, id, trackId, rows === lengthRows ? null : rows);
+  }
+}
+
 function listTrackRecords(pattern: Pattern): Record<string, unknown>[] {
   return [pattern.cells, pattern.lengthRowsByTrackId, pattern.automationPoints, pattern.ccPoints];
 }

@@ -13,9 +13,8 @@ import { selectPlayingSectionId } from '@/features/playback/selectors';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject, selectSongSeconds } from '@/features/project/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
-import { formatCount } from '@/features/tracker/value-format';
 import { useAppSelector } from '@/store/hooks';
-import { addSection, formatDuration } from '@polyrow/project';
+import { addSection, formatCount, formatDuration } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import {
   IconButton,

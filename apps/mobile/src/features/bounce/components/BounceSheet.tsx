@@ -3,10 +3,15 @@ import { useState } from 'react';
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { selectProject, selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
-import { formatCount } from '@/features/tracker/value-format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { BounceRequest } from '@polyrow/contracts';
-import { getRowSeconds, getTrackLengthRows, LIMITS, TRACK_LIMIT_HINT } from '@polyrow/project';
+import {
+  formatCount,
+  getRowSeconds,
+  getTrackLengthRows,
+  LIMITS,
+  TRACK_LIMIT_HINT,
+} from '@polyrow/project';
 import {
   ListCard,
   ListItem,

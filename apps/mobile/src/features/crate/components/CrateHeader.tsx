@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { formatByteCount } from '@/features/library/format-labels';
-import { formatCount } from '@/features/samples/import/describe-import';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { formatCount } from '@polyrow/project';
 import { IconButton, OptionSheet, PageHeader } from '@polyrow/ui';
 
 import { soundOrderChanged } from '../crate-slice';

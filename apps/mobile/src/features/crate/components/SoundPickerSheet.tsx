@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FactoryKit } from '@/features/factory-sounds/factory-catalog';
-import { formatCount } from '@/features/samples/import/describe-import';
 import { useAppSelector } from '@/store/hooks';
+import { formatCount } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import { LabelButton, ModalSheet, SearchField, useLayoutClass, type SheetProps } from '@polyrow/ui';
 

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@/features/samples/import/describe-import';
 import { isWebUrl } from '@/services/audio-links';
 import { useServices } from '@/services/ServicesContext';
 import type { WebPageState, WebViewHandle } from '@polyrow/contracts';
+import { formatCount } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
 import { ErrorView, IconButton, LabelButton, ProgressBar } from '@polyrow/ui';
 

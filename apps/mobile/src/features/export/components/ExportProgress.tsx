@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@/features/tracker/value-format';
+import { formatCount } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import { AppText, Card, LabelButton, ProgressBar } from '@polyrow/ui';
 

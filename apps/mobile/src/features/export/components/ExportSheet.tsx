@@ -4,9 +4,8 @@ import { formatByteCount } from '@/features/library/format-labels';
 import { selectMissingSampleIds } from '@/features/playback/selectors';
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
-import { formatCount } from '@/features/tracker/value-format';
 import { useAppSelector } from '@/store/hooks';
-import { formatDuration, type Project } from '@polyrow/project';
+import { formatCount, formatDuration, type Project } from '@polyrow/project';
 import { LabelButton, ModalSheet, NoticeBanner, SheetButtons, type SheetProps } from '@polyrow/ui';
 
 import {

@@ -10,7 +10,7 @@ const HINTS_BY_TAB: Partial<Record<WorkspaceTab, string>> = {
   pattern:
     'Keys write at the cursor. Hold a row and drag to select. Tap the selected track for its settings.',
   song: 'While the song plays, a section’s button queues it. Tap it again to cancel.',
-  sound: 'Double-tap a knob to reset it. Hold it to automate it.',
+  sound: 'Double-tap a knob to reset it, or hold it to automate.',
 };
 
 interface TabHintProps {

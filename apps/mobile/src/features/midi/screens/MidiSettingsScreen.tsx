@@ -2,10 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@/features/tracker/value-format';
 import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { BluetoothPairingResult } from '@polyrow/contracts';
+import { formatCount } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import {
   LabelButton,

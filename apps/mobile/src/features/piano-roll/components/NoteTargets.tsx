@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@/features/tracker/value-format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
-import { formatNote } from '@polyrow/project';
+import { formatCount, formatNote } from '@polyrow/project';
 
 import { getNoteRectangle, type RollGeometry, type RollNote } from '../geometry';
 import * as commands from '../note-commands';

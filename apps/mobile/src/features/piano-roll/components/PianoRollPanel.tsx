@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectCurrentInstrument } from '@/features/selection/selectors';
 import { selectCurrentTrackLength } from '@/features/tracker/selectors';
-import { formatCount } from '@/features/tracker/value-format';
 import { TrackHeader } from '@/features/tracks/components/TrackHeader';
 import { useAppSelector } from '@/store/hooks';
+import { formatCount } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
 import { useLayoutClass, useMeasuredSize } from '@polyrow/ui';
 

@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { selectProject } from '@/features/project/selectors';
-import { formatCount } from '@/features/samples/import/describe-import';
 import { useAppSelector } from '@/store/hooks';
-import { SAMPLER_BEATS_PER_BAR } from '@polyrow/project';
+import { formatCount, SAMPLER_BEATS_PER_BAR } from '@polyrow/project';
 import { colors } from '@polyrow/theme';
 import { Card } from '@polyrow/ui';
 

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { formatCount } from '@/features/samples/import/describe-import';
 import {
   addSamplerModulation,
   defineParameter,
+  formatCount,
   getInstrumentParameterPath,
   removeSamplerModulation,
   SAMPLER_MODULATION_LIMIT,

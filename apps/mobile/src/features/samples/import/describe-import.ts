@@ -1,13 +1,9 @@
 import type { Notice } from '@/features/notices/notice-actions';
-import { LIMITS } from '@polyrow/project';
+import { formatCount, LIMITS } from '@polyrow/project';
 
 import type { BatchResult } from './import-audio-files';
 
 export const TRUNCATION_MESSAGE = `Import stopped at ${LIMITS.importSeconds / 60} minutes of audio.`;
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function describeFailure({ skipped, stopReason }: BatchResult): Notice {
   if (stopReason !== null) return { tone: 'error', title: stopReason };

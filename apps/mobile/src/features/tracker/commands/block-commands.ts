@@ -8,6 +8,7 @@ import {
   copyBlock,
   deleteRows,
   fillBlock,
+  formatCount,
   getIndexById,
   humanizeBlock,
   insertRows,
@@ -32,7 +33,6 @@ import {
   selectSelectionBounds,
 } from '../selectors';
 import { blockCopied, selectionChanged, sheetOpened } from '../tracker-slice';
-import { formatCount } from '../value-format';
 import { moveCursorByRows } from './cursor-commands';
 import { clearCursorField } from './field-commands';
 

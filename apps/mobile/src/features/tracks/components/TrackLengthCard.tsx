@@ -3,9 +3,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
-import { formatCount } from '@/features/tracker/value-format';
 import { useAppSelector } from '@/store/hooks';
 import {
+  formatCount,
   getSteps,
   getTrackLengthRows,
   LIMITS,

@@ -4,7 +4,7 @@ import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
 import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { clampValue, formatListNumber } from '@polyrow/project';
+import { clampValue, formatCount, formatListNumber } from '@polyrow/project';
 import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
 import { AppText, IconButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
 
@@ -15,7 +15,6 @@ import {
   selectPanelMode,
 } from '../../selectors';
 import { macrosOpened, panelToggled, rollVisibilityChanged } from '../../tracker-slice';
-import { formatCount } from '../../value-format';
 import { EditToolsButton } from './EditToolsButton';
 import { EntryControls } from './EntryControls';
 import { NoteKeypad } from './NoteKeypad';

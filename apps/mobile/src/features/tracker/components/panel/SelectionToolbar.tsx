@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { formatCount } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
 import { AppText, Icon, LabelButton, PressableBase, type IconName } from '@polyrow/ui';
 
@@ -13,7 +14,6 @@ import {
 } from '../../commands/block-commands';
 import { selectHasClipboard, selectSelectionBounds } from '../../selectors';
 import { selectionChanged } from '../../tracker-slice';
-import { formatCount } from '../../value-format';
 import { TransposeButtons } from './TransposeButtons';
 
 interface ToolProps {

@@ -9,7 +9,7 @@ import {
 } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
-import { formatNote, LIMITS, listFillHits, type FillRhythm } from '@polyrow/project';
+import { formatCount, formatNote, LIMITS, listFillHits, type FillRhythm } from '@polyrow/project';
 import { getTrackColor } from '@polyrow/theme';
 import { FilterChip, ModalSheet, NumberStepper, SegmentedControl, SheetButtons } from '@polyrow/ui';
 
@@ -18,7 +18,6 @@ import { findUsualRhythm } from '../../fill-presets';
 import { useTrackerSheet } from '../../hooks/useTrackerSheet';
 import { isKit, PADS_PER_BANK, type Pad } from '../../pads';
 import { selectCursorStep, selectOctaveStartNote, selectPads } from '../../selectors';
-import { formatCount } from '../../value-format';
 import { FillPreview } from './FillPreview';
 import { RhythmControls } from './RhythmControls';
 
