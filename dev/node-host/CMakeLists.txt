@@ -2,6 +2,7 @@ cmake_minimum_required(VERSION 3.22)
 project(PolyrowNodeHost CXX)
 
 set(POLYROW_SANITIZER "" CACHE STRING "A value for -fsanitize, such as address,undefined")
+option(POLYROW_PRECOMPILE_HEADERS "Halves the compile time, but hides a missing #include")
 
 set(CMAKE_CXX_STANDARD 20)
 set(CMAKE_CXX_STANDARD_REQUIRED ON)
@@ -10,7 +11,7 @@ set(CMAKE_EXPORT_COMPILE_COMMANDS ON)
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
 
 if(POLYROW_SANITIZER)
-  add_compile_options(-fsanitize=${POLYROW_SANITIZER} -fno-sanitize-recover=all -g)
+  add_compile_options(-fsanitize=${POLYROW_SANITIZER} -fno-sanitize-recover=all -g1)
   add_link_options(-fsanitize=${POLYROW_SANITIZER})
 endif()
 
@@ -21,6 +22,14 @@ set(generated_directory ${engine_directory}/nitrogen/generated/shared/c++)
 
 include(nitro.cmake)
 add_subdirectory(${engine_directory}/cpp core)
+if(POLYROW_SANITIZER)
+  # Instrumented code takes several times as long to compile at -O3.
+  target_compile_options(polyrow_core PUBLIC -O1)
+endif()
+if(POLYROW_PRECOMPILE_HEADERS)
+  target_precompile_headers(polyrow_core PRIVATE
+    <algorithm> <array> <atomic> <cmath> <functional> <memory> <mutex> <span> <string> <vector>)
+endif()
 
 file(GLOB addon_sources CONFIGURE_DEPENDS
   cpp/*.cpp ${engine_directory}/cpp/binding/*.cpp ${generated_directory}/*.cpp)
@@ -46,3 +55,5 @@ else()
   # Binds operator new to AllocationCounter.cpp instead of the library that node has loaded.
   target_link_options(polyrow PRIVATE LINKER:-Bsymbolic-functions)
 endif()
+
+add_subdirectory(${repository_directory}/test/robustness/cpp drivers EXCLUDE_FROM_ALL)

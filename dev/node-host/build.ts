@@ -3,13 +3,20 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { BUILD_DIRECTORY, ENGINE_DIRECTORY, NODE_HOST_DIRECTORY, SANITIZER } from './paths';
+import { BUILD_DIRECTORY, ENGINE_DIRECTORY, NODE_HOST_DIRECTORY, PRESET } from './paths';
 
 const SPECS_DIRECTORY = path.join(ENGINE_DIRECTORY, 'src/specs');
 const SPEC_HASH_PATH = path.join(ENGINE_DIRECTORY, 'nitrogen/spec-hash');
-/** Prints the tools' output only when one fails. */
-const IS_QUIET = process.argv.includes('--quiet');
+
+const { values: options } = parseArgs({
+  options: {
+    /** Prints the tools' output only when one fails. */
+    quiet: { type: 'boolean' },
+    target: { type: 'string', multiple: true, default: ['polyrow'] },
+  },
+});
 
 const PREREQUISITES = [
   { command: 'cmake', description: 'CMake 3.22 or later' },
@@ -31,7 +38,7 @@ function checkPrerequisites(): void {
 function runCommand(command: string, commandArguments: string[]): void {
   const { status, output } = spawnSync(command, commandArguments, {
     cwd: ENGINE_DIRECTORY,
-    stdio: IS_QUIET ? 'pipe' : 'inherit',
+    stdio: options.quiet ? 'pipe' : 'inherit',
     encoding: 'utf8',
   });
   if (status === 0) return;
@@ -57,19 +64,18 @@ function generateBinding(): void {
   writeFileSync(SPEC_HASH_PATH, specHash);
 }
 
-function compileAddon(): void {
+function compileTargets(): void {
   // CMake writes this file last, and afterwards reconfigures by itself when an input changes.
   if (!existsSync(path.join(BUILD_DIRECTORY, 'compile_commands.json'))) {
-    runCommand('cmake', [
-      ...['-S', NODE_HOST_DIRECTORY, '-B', BUILD_DIRECTORY],
-      `-DCMAKE_BUILD_TYPE=${process.env.CMAKE_BUILD_TYPE ?? 'Release'}`,
-      `-DPOLYROW_SANITIZER=${SANITIZER}`,
-    ]);
+    runCommand('cmake', ['-S', NODE_HOST_DIRECTORY, '--preset', PRESET]);
   }
   const jobCount = process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? String(availableParallelism());
-  runCommand('cmake', ['--build', BUILD_DIRECTORY, '--parallel', jobCount]);
+  runCommand('cmake', [
+    ...['--build', BUILD_DIRECTORY, '--parallel', jobCount],
+    ...['--target', ...options.target],
+  ]);
 }
 
 checkPrerequisites();
 generateBinding();
-compileAddon();
+compileTargets();

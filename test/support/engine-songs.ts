@@ -1,4 +1,15 @@
-import { BUILT_IN_EFFECT_TYPES, SYNTH_PARAMETERS, type SynthEngine } from '@polyrow/project';
+import {
+  BUILT_IN_EFFECT_TYPES,
+  FILTER_MODELS,
+  INTERPOLATIONS,
+  LFO_SHAPES,
+  MODULATION_DESTINATIONS,
+  SAMPLER_MODES,
+  STRETCH_MODES,
+  SYNTH_PARAMETERS,
+  type SamplerState,
+  type SynthEngine,
+} from '@polyrow/project';
 
 import {
   buildEffect,
@@ -11,6 +22,33 @@ import {
 } from './engine-projects';
 import { createTestSample } from './engine-samples';
 import { createSine } from './signal-analysis';
+
+/** One sampler setting for each of its code paths. They suit a sample of at least 4,000 frames. */
+export const SAMPLER_VARIANTS: readonly { name: string; state: Partial<SamplerState> }[] = [
+  ...SAMPLER_MODES.map((mode) => ({ name: mode, state: { mode, bitDepth: 12, rateHz: 26000 } })),
+  ...INTERPOLATIONS.map((interp) => ({ name: `${interp} interpolation`, state: { interp } })),
+  ...FILTER_MODELS.map((model) => ({
+    name: `${model} filter`,
+    state: { filter: { model, cutoff: 900, res: 0.6, morph: 0.4 } },
+  })),
+  ...STRETCH_MODES.map((stretchMode) => ({
+    name: `${stretchMode} stretch`,
+    state: { stretchMode, stretchBars: 0.25 },
+  })),
+  ...[false, true].map((pingPong) => ({
+    name: pingPong ? 'ping-pong loop' : 'forward loop',
+    state: { loop: { start: 500, end: 3000, xfadeMs: 5, pingPong } },
+  })),
+  ...LFO_SHAPES.map((shape) => ({
+    name: `${shape} LFO`,
+    state: {
+      lfo: { shape, rateHz: 15, syncRows: null },
+      mods: MODULATION_DESTINATIONS.map((dest) => ({ source: 'lfo' as const, dest, amount: 0.2 })),
+    },
+  })),
+  { name: 'reverse', state: { reverse: true } },
+  { name: 'slices', state: { keyMode: 'slices', slices: [0, 1000, 2000, 3000] } },
+];
 
 /** Every instrument and effect, with random commands, a groove, lanes, sends and a sidechain. */
 export function buildBusyProject() {
