@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 export interface IncrementalMountProps {
   /** Keyed elements, in the order in which they mount. */
@@ -14,7 +14,9 @@ export function IncrementalMount({ children, batchSize, initialCount }: Incremen
   const [mountedCount, setMountedCount] = useState(initialCount ?? batchSize);
   const isComplete = mountedCount >= children.length;
   useEffect(() => {
-    if (!isComplete) startTransition(() => setMountedCount(mountedCount + batchSize));
+    // Not a transition: during playback, time slices would spread one batch over many frames.
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- each commit starts the next batch.
+    if (!isComplete) setMountedCount(mountedCount + batchSize);
   }, [isComplete, mountedCount, batchSize]);
   return children.slice(0, mountedCount);
 }

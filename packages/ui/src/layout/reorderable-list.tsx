@@ -13,7 +13,7 @@ import type { ListScroll } from './use-list-scroll';
 export type { ReorderControls };
 
 const UNBOUNDED_SPAN = { start: -Infinity, end: Infinity };
-const SCROLLED_BATCH_SIZE = 2;
+const SCROLLED_BATCH_SIZE = 4;
 
 export interface ReorderableListProps<Item> {
   items: readonly Item[];

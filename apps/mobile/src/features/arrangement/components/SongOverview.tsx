@@ -16,7 +16,7 @@ import { selectSongTimeline } from '../selectors';
 const LABEL_HEIGHT = 20;
 const MIN_LABEL_WIDTH = 16;
 const MAX_LANE_HEIGHT = 20;
-const LANE_BATCH_SIZE = 4;
+const LANE_BATCH_SIZE = 8;
 
 interface SongOverviewProps {
   maxHeight: number;

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
@@ -25,8 +24,7 @@ export default function TrackerScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const layoutClass = useLayoutClass();
-  // Deferred, so that React renders the other editor in time slices.
-  const isRollOpen = useDeferredValue(useAppSelector(selectIsRollOpen));
+  const isRollOpen = useAppSelector(selectIsRollOpen);
   const hasNoteSelection = useAppSelector(selectHasNoteSelection);
   const isWide = layoutClass === 'wide';
   const isShort = layoutClass === 'short';

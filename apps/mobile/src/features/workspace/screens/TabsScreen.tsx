@@ -1,4 +1,4 @@
-import { useDeferredValue, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 
 import SongScreen from '@/features/arrangement/screens/SongScreen';
 import CrateScreen from '@/features/crate/screens/CrateScreen';
@@ -21,8 +21,7 @@ const SCREENS_BY_TAB: Record<WorkspaceTab, ComponentType> = {
 };
 
 export default function TabsScreen() {
-  // Deferred, so that the tab bar answers at once and React renders the screen in time slices.
-  const tab = useDeferredValue(useAppSelector(selectCurrentTab));
+  const tab = useAppSelector(selectCurrentTab);
   const TabScreen = SCREENS_BY_TAB[tab];
   return (
     <ScreenErrorBoundary key={tab}>

@@ -12,7 +12,7 @@ import { ChannelStrip, STRIP_WIDTHS, type StripDetail } from './ChannelStrip';
 
 const GAP = spacing.xxs;
 const MARGIN = spacing.xs;
-const STRIP_BATCH_SIZE = 2;
+const STRIP_BATCH_SIZE = 4;
 
 /** The strips share the width. When they do not fit, half a strip shows that the row scrolls. */
 function getStripWidth(rowWidth: number, trackCount: number, minWidth: number): number {

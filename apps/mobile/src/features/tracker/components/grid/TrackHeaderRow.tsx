@@ -15,7 +15,7 @@ import { TrackColumnHeader } from './TrackColumnHeader';
 import { TrackListButton } from './TrackListButton';
 
 const { trackHeaderHeight, trackWidthWide } = gridSizes;
-const HEADER_BATCH_SIZE = 4;
+const HEADER_BATCH_SIZE = 8;
 const SWIPE_DISTANCE = 10;
 const LABELLED_BUTTON_WIDTH = 96;
 

@@ -6,7 +6,7 @@ import { selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { colors, gridSizes } from '@polyrow/theme';
-import { IncrementalMount, useMeasuredSize } from '@polyrow/ui';
+import { useMeasuredSize } from '@polyrow/ui';
 
 import { getColumnsWidth, layOutColumns } from '../../grid-layout';
 import { useGridGesture } from '../../hooks/useGridGesture';
@@ -22,7 +22,6 @@ import { TrackHeaderRow } from './TrackHeaderRow';
 const { rowHeight, gutterWidth, trackWidth, trackHeaderHeight } = gridSizes;
 const OVERSCAN_WIDTH = 2 * trackWidth;
 const OVERSCAN_ROWS = 1.5 * ROW_CHUNK_SIZE;
-const COLUMN_BATCH_SIZE = 1;
 // Until its first layout, the grid renders a phone's worth of cells.
 const UNMEASURED_VIEWPORT = { width: 360, height: 16 * rowHeight };
 
@@ -85,22 +84,20 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
         >
           <GestureDetector gesture={gesture} touchAction="manipulation">
             <View collapsable={false} style={{ width: contentWidth }}>
-              <IncrementalMount batchSize={COLUMN_BATCH_SIZE}>
-                {tracks.flatMap((track, index) => {
-                  const layout = columns[index];
-                  if (layout === undefined || !isInView(index, OVERSCAN_WIDTH)) return [];
-                  return (
-                    <TrackColumn
-                      key={track.id}
-                      track={track}
-                      trackIndex={index}
-                      layout={layout}
-                      rowWindow={rowWindow}
-                      isSelected={index === selectedIndex}
-                    />
-                  );
-                })}
-              </IncrementalMount>
+              {tracks.map((track, index) => {
+                const layout = columns[index];
+                if (layout === undefined || !isInView(index, OVERSCAN_WIDTH)) return null;
+                return (
+                  <TrackColumn
+                    key={track.id}
+                    track={track}
+                    trackIndex={index}
+                    layout={layout}
+                    rowWindow={rowWindow}
+                    isSelected={index === selectedIndex}
+                  />
+                );
+              })}
             </View>
           </GestureDetector>
           <GridCursor
