@@ -40,7 +40,8 @@ export function SoundGrid(props: SoundGridProps) {
       data={rows}
       keyExtractor={(_row, rowIndex) => String(rowIndex)}
       initialNumToRender={5}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
