@@ -25,7 +25,7 @@ const PIPE = defineEffect('delay', {
   highCut: 9000,
   mix: 0.4,
 });
-const FOLDER = defineEffect('saturation', { curve: 'Fold', drive: 16, mix: 0.45 });
+const WAVEFOLDER = defineEffect('saturation', { curve: 'Fold', drive: 16, mix: 0.45 });
 
 function createTom(name: string, hz: number): PieceRecipe {
   return {
@@ -41,7 +41,7 @@ function createTom(name: string, hz: number): PieceRecipe {
         gainDb: -3,
       }),
     ],
-    effects: [FOLDER],
+    effects: [WAVEFOLDER],
   };
 }
 
@@ -64,7 +64,7 @@ export const METAL_KIT: KitRecipe = {
           gainDb: -8,
         }),
       ],
-      effects: [FOLDER],
+      effects: [WAVEFOLDER],
     },
     snare: {
       seconds: 0.4,
@@ -126,7 +126,7 @@ export const METAL_KIT: KitRecipe = {
         createModalLayer({ hz: 523, material: 'bell', brightness: 1, decayMs: 1800, gainDb: -6 }),
         createMetalLayer({ hz: 139, noise: 0.15, tone: 0, decayMs: 2600 }),
       ],
-      effects: [FOLDER, defineEffect('phaser', { rate: 0.7, center: 2400, feedback: 0.7 })],
+      effects: [WAVEFOLDER, defineEffect('phaser', { rate: 0.7, center: 2400, feedback: 0.7 })],
     },
     ride: {
       name: 'Anvil',
@@ -147,7 +147,7 @@ export const METAL_KIT: KitRecipe = {
       name: 'Zap',
       seconds: 0.2,
       layers: [createToneLayer({ hz: 196, decayMs: 190, sweepSemitones: 48, sweepMs: 130 })],
-      effects: [FOLDER],
+      effects: [WAVEFOLDER],
     },
   },
 };

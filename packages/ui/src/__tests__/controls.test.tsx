@@ -58,7 +58,10 @@ describe('LabelButton', () => {
 });
 
 describe('NumberStepper', () => {
-  function Stepper({ value: initialValue = 1, ...props }: Partial<NumberStepperProps>) {
+  function ControlledNumberStepper({
+    value: initialValue = 1,
+    ...props
+  }: Partial<NumberStepperProps>) {
     const [value, setValue] = useState(initialValue);
     return (
       <NumberStepper label="Rows" min={0} max={4} value={value} onChange={setValue} {...props} />
@@ -72,27 +75,27 @@ describe('NumberStepper', () => {
   }
 
   it('adds fractional steps without rounding error', () => {
-    render(<Stepper value={0.2} step={0.1} />);
+    render(<ControlledNumberStepper value={0.2} step={0.1} />);
     fireEvent.press(screen.getByLabelText('Increase Rows'));
     expect(screen.getByLabelText('Rows')).toHaveAccessibilityValue({ text: '0.3' });
   });
 
   it('reports a press past the maximum', () => {
     const onLimit = jest.fn();
-    render(<Stepper value={4} onLimit={onLimit} />);
+    render(<ControlledNumberStepper value={4} onLimit={onLimit} />);
     fireEvent.press(screen.getByLabelText('Increase Rows'));
     expect(onLimit).toHaveBeenCalledTimes(1);
   });
 
   it('repeats up to the maximum while held', () => {
-    render(<Stepper />);
+    render(<ControlledNumberStepper />);
     holdIncrease();
     expect(screen.getByLabelText('Rows')).toHaveAccessibilityValue({ text: '4' });
   });
 
   it('reports a hold as one gesture', () => {
     const boundaries = { onChangeStart: jest.fn(), onChangeEnd: jest.fn() };
-    render(<Stepper {...boundaries} />);
+    render(<ControlledNumberStepper {...boundaries} />);
     holdIncrease();
     expect(boundaries.onChangeStart).toHaveBeenCalledTimes(1);
     expect(boundaries.onChangeEnd).toHaveBeenCalledTimes(1);
