@@ -125,4 +125,5 @@ test('a track is made by touch, exported, and sounds the same on a second device
   for (const [name, stem] of Object.entries(stems))
     expect(Buffer.compare(stem, secondStems[name]), name).toBe(0);
   expect(secondProblems).toEqual([]);
+  await secondPage.context().close();
 });

@@ -62,3 +62,17 @@ test('a capture ends when the engine is disposed', () =>
 
     expect((await capturing).frameCount).toBe(1280);
   }));
+
+test('a bar-aligned capture that is requested while stopped starts with the first note', () =>
+  runWithEngine(project, async (engine) => {
+    const channel = { kind: 'master' } as const;
+    const capturing = engine.captureChannel({ channel, path: CAPTURE_PATH, isBarAligned: true });
+    engine.renderFrames(1280);
+    engine.playSong(LOOP);
+    engine.renderFrames(8 * ROW_FRAMES);
+    engine.stopCapture();
+    engine.renderFrames(16 * ROW_FRAMES);
+
+    expect((await capturing).frameCount).toBe(16 * ROW_FRAMES);
+    expect(findOnsetFrames(engine.readAudio(CAPTURE_PATH).left)).toEqual([0]);
+  }));

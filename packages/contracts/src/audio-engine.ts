@@ -31,7 +31,7 @@ export interface LiveNote {
 export interface CaptureRequest {
   channel: ChannelRef;
   path: string;
-  /** Starts and stops on a bar line while the transport plays. */
+  /** Waits for a bar line of the playing transport to start, and stops on one while it plays. */
   isBarAligned: boolean;
 }
 

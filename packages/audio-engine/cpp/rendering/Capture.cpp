@@ -16,6 +16,7 @@ constexpr std::chrono::milliseconds kDrainInterval{10};
 void Capture::recordBlock(const Graph& graph, const RenderBlock& block) {
   if (isFinished_) return;
   const TransportBlock& transport = block.transport;
+  if (isBarAligned_ && !hasStarted_ && !transport.isRunning) return;
   if (transport.beat && transport.beat->isBarStart && !transport.beat->isCountIn) {
     barFrame_ = transport.beat->frame + graph.getLatencyFrames(channelKey_);
   }

@@ -97,10 +97,9 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
 
   async function streamTake(input: InputSession, take: Take, settings: RecorderSettings) {
     const needsPlayback = !isInputSource(settings.source) && !getState().playback.isPlaying;
-    // An aligned capture must find the transport running; a free one must not miss the first note.
-    if (needsPlayback && settings.isBarAligned) dispatch(startPlayback());
+    // The capture comes first, or a block rendered in between would take the first bar line.
     const recording = input.recordFile(getSoundPath(take.id));
-    if (needsPlayback && !settings.isBarAligned) dispatch(startPlayback());
+    if (needsPlayback) dispatch(startPlayback());
 
     const startTimer = setInterval(() => void detectStart(take), START_POLL_INTERVAL_MS);
     const limitTimer = setTimeout(
