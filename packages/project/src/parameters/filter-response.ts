@@ -1,5 +1,6 @@
 import type { SamplerState } from '../model';
 import { clampValue } from './definition';
+import { warpFrequency } from './effects/filter-sections';
 
 export type VoiceFilter = SamplerState['filter'];
 
@@ -21,9 +22,8 @@ const FORMANT_GAINS: Formants = [1, 0.7, 0.4];
 const FORMANT_NEUTRAL_CUTOFF_HZ = 2000;
 
 /** The frequency relative to the cutoff, as a trapezoidal filter warps it. */
-function warpFrequency(hz: number, cutoffHz: number, sampleRate: number): number {
-  const warp = (value: number) => Math.tan(Math.PI * Math.min(value / sampleRate, 0.49));
-  return warp(hz) / warp(cutoffHz);
+function computeWarpedRatio(hz: number, cutoffHz: number, sampleRate: number): number {
+  return warpFrequency(hz, sampleRate) / warpFrequency(cutoffHz, sampleRate);
 }
 
 function computeMultimodeGain(ratio: number, resonance: number, morph: number): number {
@@ -71,7 +71,7 @@ function computeFormantGain({ cutoff, res, morph }: VoiceFilter, hz: number, sam
   const peakGain = 2 * 2 ** res;
   const sum = FORMANT_GAINS.reduce<Complex>(
     ([real, imaginary], gain, formantIndex) => {
-      const ratio = warpFrequency(
+      const ratio = computeWarpedRatio(
         hz,
         interpolateFormantHz(morph, formantIndex) * shift,
         sampleRate,
@@ -86,7 +86,7 @@ function computeFormantGain({ cutoff, res, morph }: VoiceFilter, hz: number, sam
 }
 
 function computeFilterGain(filter: VoiceFilter, hz: number, sampleRate: number): number {
-  const ratio = warpFrequency(hz, filter.cutoff, sampleRate);
+  const ratio = computeWarpedRatio(hz, filter.cutoff, sampleRate);
   switch (filter.model) {
     case 'off':
       return 1;

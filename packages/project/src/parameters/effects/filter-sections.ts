@@ -17,7 +17,7 @@ export interface SectionSettings {
   gainDb?: number;
 }
 
-function warpFrequency(hz: number, sampleRate: number): number {
+export function warpFrequency(hz: number, sampleRate: number): number {
   return Math.tan(Math.PI * Math.min(hz / sampleRate, 0.49));
 }
 
