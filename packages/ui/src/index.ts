@@ -48,6 +48,7 @@ export * from './layout/reorderable-list';
 export * from './layout/use-list-scroll';
 export * from './layout/screen-layout';
 export * from './layout/section-label';
+export * from './layout/switch-item';
 export * from './layout/title-bar';
 export * from './layout/use-layout-class';
 export * from './sheets/action-list-sheet';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { ListItem, SegmentedControl, Switch, type IconName } from '@polyrow/ui';
+import { ListItem, SegmentedControl, SwitchItem, type IconName } from '@polyrow/ui';
 
 import { settingsChanged, type Settings } from '../settings-slice';
 import { SettingsSection } from './SettingsSection';
@@ -16,26 +16,21 @@ type BooleanSettingKey = {
   [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never;
 }[keyof Settings];
 
-interface SwitchItemProps {
+interface SettingSwitchProps {
   settingKey: BooleanSettingKey;
   icon: IconName;
   title: string;
   subtitle: string;
 }
 
-function SwitchItem({ settingKey, ...itemProps }: SwitchItemProps) {
+function SettingSwitch({ settingKey, ...itemProps }: SettingSwitchProps) {
   const dispatch = useAppDispatch();
   const value = useAppSelector((state) => state.settings[settingKey]);
   return (
-    <ListItem
+    <SwitchItem
       {...itemProps}
-      trailing={
-        <Switch
-          label={itemProps.title}
-          value={value}
-          onChange={(isOn) => dispatch(settingsChanged({ [settingKey]: isOn }))}
-        />
-      }
+      value={value}
+      onChange={(isOn) => dispatch(settingsChanged({ [settingKey]: isOn }))}
     />
   );
 }
@@ -67,13 +62,13 @@ export function PreferenceSections() {
             />
           }
         />
-        <SwitchItem
+        <SettingSwitch
           settingKey="isFollowingPlayhead"
           icon="arrow-down-outline"
           title="Follow the playhead"
           subtitle="Scroll the grid while it plays"
         />
-        <SwitchItem
+        <SettingSwitch
           settingKey="isRecordingQuantized"
           icon="magnet-outline"
           title="Quantize recording"
@@ -81,7 +76,7 @@ export function PreferenceSections() {
         />
       </SettingsSection>
       <SettingsSection title="Feedback">
-        <SwitchItem
+        <SettingSwitch
           settingKey="isHapticsEnabled"
           icon="phone-portrait-outline"
           title="Haptics"
