@@ -1,39 +1,29 @@
-// Exports both phone bundles into the directory given, and fails if one holds development code.
+// Exports both phone bundles into the directory given, and checks which code they hold.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpoTool } from './run-expo';
+import shippedLicenses from '../apps/mobile/assets/licenses.json';
+import { collectLicenses } from '../dev/bundles/collect-licenses';
+import { exportPhoneBundles } from '../dev/bundles/export-bundles';
 
-const PLATFORMS = ['ios', 'android'];
-// Source paths start at the repository's root.
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|test|bench|__mocks__)\/|^\/(apps|packages)\/.*\/__tests__\//;
 const DEVICE_SERVICES_SOURCE = '/apps/mobile/src/services/create-device-services.ts';
 
-function listSources(bundleDirectory: string): string[] {
-  return readdirSync(bundleDirectory)
-    .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => JSON.parse(readFileSync(path.join(bundleDirectory, name), 'utf8')).sources);
-}
+const bundles = exportPhoneBundles(path.resolve(process.argv[2] ?? 'dist'));
 
-const outputDirectory = path.resolve(process.argv[2] ?? 'dist');
-runExpoTool('expo', [
-  'export',
-  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-  ...['--output-dir', outputDirectory],
-  '--source-maps',
-  // Hermes ships no compiler for Linux on ARM.
-  ...(process.arch === 'x64' ? [] : ['--no-bytecode']),
-]);
-
-for (const platform of PLATFORMS) {
-  const sources = listSources(path.join(outputDirectory, '_expo/static/js', platform));
+for (const { platform, sourcePaths } of bundles) {
   assert(
-    sources.includes(DEVICE_SERVICES_SOURCE),
+    sourcePaths.includes(DEVICE_SERVICES_SOURCE),
     `The ${platform} bundle lacks ${DEVICE_SERVICES_SOURCE}`,
   );
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
-  assert.deepEqual(developmentSources, [], `The ${platform} bundle holds development code`);
-  console.log(`${platform}: ${sources.length} modules, none for development`);
+  const developmentPaths = sourcePaths.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  assert.deepEqual(developmentPaths, [], `The ${platform} bundle holds development code`);
+  console.log(`${platform}: ${sourcePaths.length} modules, none for development`);
 }
+
+const licensedNames = new Set(shippedLicenses.map(({ name }) => name));
+const unlicensedNames = collectLicenses(bundles)
+  .map(({ name }) => name)
+  .filter((name) => !licensedNames.has(name));
+assert.deepEqual(unlicensedNames, [], 'licenses.json lacks packages: run npm run build:licenses');

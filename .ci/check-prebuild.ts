@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_DIRECTORY, runExpoTool } from './run-expo';
+import { APP_DIRECTORY, runExpoTool } from '../dev/bundles/run-expo';
 
 function readProjectFile(relativePath: string): string {
   return readFileSync(path.join(APP_DIRECTORY, relativePath), 'utf8');

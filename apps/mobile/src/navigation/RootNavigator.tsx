@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import ProjectBrowserScreen from '@/features/library/screens/ProjectBrowserScreen';
+import LicensesScreen from '@/features/settings/screens/LicensesScreen';
 import SettingsScreen from '@/features/settings/screens/SettingsScreen';
 import { useAppSelector } from '@/store/hooks';
 
@@ -24,11 +25,10 @@ export function RootNavigator() {
       ) : (
         <Stack.Screen name="Workspace" component={WorkspaceNavigator} navigationKey={projectId} />
       )}
-      <Stack.Screen
-        name="Settings"
-        component={SettingsScreen}
-        navigationKey={projectId ?? 'browser'}
-      />
+      <Stack.Group navigationKey={projectId ?? 'browser'}>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import { colors } from '@polyrow/theme';
 export type RootRoutes = {
   ProjectBrowser: undefined;
   Settings: undefined;
+  Licenses: undefined;
   Workspace: NavigatorScreenParams<WorkspaceRoutes> | undefined;
 };
 

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -76,11 +77,15 @@ const TOAST_CONFIG: ToastConfig = {
   success: () => null,
 };
 
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
       topOffset={insets.top + sizes.header + sizes.transportBar + spacing.sm}
       bottomOffset={insets.bottom + sizes.tabBar + spacing.md}
     />

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const APP_DIRECTORY = path.resolve(__dirname, '../apps/mobile');
+export const APP_DIRECTORY = path.resolve(__dirname, '../../apps/mobile');
 
 /** Runs a local Expo tool in the phone app's directory and returns its standard output. */
 export function runExpoTool(tool: string, toolArguments: string[]): string {
