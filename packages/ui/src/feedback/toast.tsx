@@ -18,9 +18,9 @@ export interface ToastContent {
   detail?: string;
 }
 
-/** An info toast without `detail` is a small capsule that lets touches through. */
+/** A confirmation without `detail` is a small capsule that covers no keys and lets touches through. */
 export function presentToast({ tone, title, detail }: ToastContent): void {
-  const isBrief = tone === 'info' && !detail;
+  const isBrief = (tone === 'info' || tone === 'success') && !detail;
   if (tone !== 'info') triggerHaptic(tone);
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
   Toast.show({
@@ -30,16 +30,18 @@ export function presentToast({ tone, title, detail }: ToastContent): void {
     props: { tone },
     // A sheet's buttons are at the bottom of the screen.
     position: isBrief || hasOpenSheet() ? 'top' : 'bottom',
-    visibilityTime: isBrief ? motion.briefToastMs : motion.toastMs,
+    visibilityTime: isBrief && tone === 'info' ? motion.briefToastMs : motion.toastMs,
   });
 }
 
 type ToastProps = ToastConfigParams<{ tone?: NoticeTone }>;
 
-function BriefToast({ text1, isVisible }: ToastProps) {
+function BriefToast({ text1, props, isVisible }: ToastProps) {
+  const { color, icon } = NOTICE_TONES.success;
   return (
     <View aria-hidden={!isVisible} style={[styles.capsule, styles.untouchable]}>
-      <AppText variant="label" isDense>
+      {props.tone === 'success' && <Icon name={icon} size={sizes.iconSmall} color={color} />}
+      <AppText variant="label" isDense numberOfLines={2} style={styles.capsuleText}>
         {text1}
       </AppText>
     </View>
@@ -94,7 +96,10 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   capsule: {
-    maxWidth: '80%',
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 7,
     backgroundColor: colors.surfaceSelected,
@@ -102,6 +107,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outlineStrong,
   },
+  capsuleText: { flexShrink: 1 },
   card: {
     width: '94%',
     maxWidth: sizes.sheetMaxWidth,
