@@ -2,13 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTab } from '@/features/selection/selection-slice';
 import { settingsChanged } from '@/features/settings/settings-slice';
+import { selectIsRollOpen } from '@/features/tracker/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { colors, sizes, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Icon, IconButton, useLayoutClass } from '@polyrow/ui';
 
-const HINTS_BY_TAB: Partial<Record<WorkspaceTab, string>> = {
+const HINTS_BY_ID: Partial<Record<WorkspaceTab | 'roll', string>> = {
   pattern:
     'Keys write at the cursor. Hold a row and drag to select. Tap the selected track for its settings.',
+  roll: 'Drag a note to move it, or its right edge to change its length. The lane below sets velocity.',
   song: 'While the song plays, a section’s button queues it. Tap it again to cancel.',
   sound: 'Double-tap a knob to reset it, or hold it to automate.',
 };
@@ -21,9 +23,11 @@ interface TabHintProps {
 export function TabHint({ tab }: TabHintProps) {
   const dispatch = useAppDispatch();
   const dismissedHintIds = useAppSelector((state) => state.settings.dismissedHintIds);
-  const hasRoom = useLayoutClass() !== 'short';
-  const text = HINTS_BY_TAB[tab];
-  if (text === undefined || !hasRoom || dismissedHintIds.includes(tab)) return null;
+  const layoutClass = useLayoutClass();
+  const isGridReplaced = useAppSelector(selectIsRollOpen) && layoutClass === 'compact';
+  const id = tab === 'pattern' && isGridReplaced ? 'roll' : tab;
+  const text = HINTS_BY_ID[id];
+  if (text === undefined || layoutClass === 'short' || dismissedHintIds.includes(id)) return null;
   return (
     <View style={styles.hint}>
       <Icon name="bulb-outline" size={sizes.iconSmall} color={colors.primaryText} />
@@ -35,7 +39,7 @@ export function TabHint({ tab }: TabHintProps) {
         iconSize={sizes.iconSmall}
         label="Dismiss tip"
         color={colors.foregroundMuted}
-        onPress={() => dispatch(settingsChanged({ dismissedHintIds: [...dismissedHintIds, tab] }))}
+        onPress={() => dispatch(settingsChanged({ dismissedHintIds: [...dismissedHintIds, id] }))}
       />
     </View>
   );
