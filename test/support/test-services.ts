@@ -108,6 +108,8 @@ export function createTestServices({
   rootDirectory = createTemporaryDirectory(),
 }: TestServicesOptions = {}): TestServices {
   const fileStorage = createTestFileStorage(rootDirectory);
+  // Otherwise a pending autosave would create the deleted directory again.
+  cleanupTasks.push(() => fileStorage.failAtWrite(1));
   return {
     rootDirectory,
     audioEngine: createSilentAudioEngine(fileStorage),
