@@ -111,6 +111,12 @@ describe('PianoKeyboard', () => {
     expect(callbacks.onNoteOff.mock.calls).toEqual([[61]]);
   });
 
+  it("plays a key on VoiceOver's double tap", () => {
+    renderControl(createKeyboard(48));
+    fireEvent(screen.getByLabelText('50'), 'accessibilityTap');
+    expect(callbacks.onNoteOn.mock.calls).toEqual([[50]]);
+  });
+
   it('releases the original note when the octave changes under a held key', () => {
     renderControl(createKeyboard(48));
     performAccessibilityAction('48', 'activate');
@@ -185,6 +191,7 @@ describe('BreakpointGraph', () => {
         label="Lane"
         points={[FIRST_POINT]}
         xMax={10}
+        formatY={String}
         maxPointCount={maxPointCount}
         {...callbacks}
       />,

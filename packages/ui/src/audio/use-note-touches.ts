@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@polyrow/theme';
 
+import { getActionProps } from '../foundation/accessibility-actions';
 import { triggerHaptic } from '../foundation/haptics';
 
 const SLIDE_TOLERANCE = 200;
@@ -61,19 +62,21 @@ export function useNoteTouches(label: string, handlers: NoteTouchHandlers) {
       scheduleOnRN(release);
     });
 
+  function pressBriefly() {
+    startPress();
+    setTimeout(release, ACTIVATION_HOLD_MS);
+  }
+
   const viewProps: ViewProps = {
     accessible: true,
     role: 'button',
     'aria-label': label,
-    accessibilityActions: [
-      { name: 'activate' },
-      ...(onLongPress ? [{ name: 'longpress', label: 'More options' }] : []),
-    ],
-    onAccessibilityAction: ({ nativeEvent }) => {
-      if (nativeEvent.actionName === 'longpress') return onLongPress?.();
-      startPress();
-      setTimeout(release, ACTIVATION_HOLD_MS);
-    },
+    ...getActionProps([
+      { name: 'activate', label: 'Play', onPerform: pressBriefly },
+      ...(onLongPress
+        ? [{ name: 'longpress', label: 'More options', onPerform: onLongPress }]
+        : []),
+    ]),
   };
 
   return { gesture, isHeld, viewProps };

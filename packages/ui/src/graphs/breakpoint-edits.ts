@@ -32,16 +32,13 @@ export function insertPoint(points: readonly Point[], point: Point): Point[] {
   return drawSegment(points, point, point);
 }
 
-/** The drawn line: level before the first point and after the last, and stepped if requested. */
-export function tracePoints(points: readonly Point[], xMax: number, isStepped: boolean): Point[] {
+/** The drawn line: level before the first point and after the last. */
+export function tracePoints(points: readonly Point[], xMax: number): Point[] {
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) return [];
-  const corners = points.flatMap((point, index) => {
-    const previous = points[index - 1];
-    return isStepped && previous ? [{ x: point.x, y: previous.y }, point] : [point];
-  });
-  return [{ x: 0, y: first.y }, ...corners, { x: Math.max(xMax, last.x), y: last.y }];
+
+  return [{ x: 0, y: first.y }, ...points, { x: Math.max(xMax, last.x), y: last.y }];
 }
 
 /** A point at half height, in the middle of the widest span that has none. */

@@ -10,6 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, motion } from '@polyrow/theme';
 
+import { getActionProps } from '../foundation/accessibility-actions';
 import {
   commitChange,
   getAdjustableProps,
@@ -25,7 +26,7 @@ import {
 } from './breakpoint-edits';
 import { AxisLabel, FilledCurve, GraphCanvas, GraphHandle, graphStyles } from './graph-parts';
 import { findNearestPoint, type Point } from './point';
-import { HANDLE_REACH, useHandleDrag } from './use-handle-drag';
+import { useHandleDrag } from './use-handle-drag';
 
 const PADDING = 12;
 const AXIS_HEIGHT = 12;
@@ -39,8 +40,7 @@ interface BreakpointCurveProps {
   /** In ascending x, from 0 to `xMax`; y is from 0 to 1. */
   points: readonly Point[];
   xMax: number;
-  /** Holds each value until the next point. */
-  isStepped?: boolean;
+
   color?: string;
   height?: number;
 }
@@ -50,8 +50,8 @@ export interface BreakpointGraphProps extends BreakpointCurveProps, ChangeBounda
   onChange: (points: Point[]) => void;
   /** Edited points snap to multiples of this. */
   xStep?: number;
-  /** `edit`: tap adds, drag moves, long press deletes. `draw`: drag paints. `erase`: tap deletes. */
-  mode?: 'edit' | 'draw' | 'erase';
+  /** `edit`: tap adds, drag moves, long press deletes. `draw`: drag paints. */
+  mode?: 'edit' | 'draw';
   minPointCount?: number;
   maxPointCount?: number;
   /** Called instead of `onChange` for an edit that would pass either count. */
@@ -60,7 +60,7 @@ export interface BreakpointGraphProps extends BreakpointCurveProps, ChangeBounda
   onSelect?: (index: number) => void;
   /** Labels the x axis. */
   formatX?: (x: number) => string;
-  formatY?: (y: number) => string;
+  formatY: (y: number) => string;
   /** In x units; negative hides the playhead. */
   playhead?: DerivedValue<number>;
 }
@@ -74,12 +74,7 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
     onChangeEnd,
     onLimit,
   } = props;
-  const {
-    isStepped = false,
-    color = colors.primary,
-    height = 124,
-    formatY = formatPercent,
-  } = props;
+  const { color = colors.primary, height = 124, formatY, onSelect } = props;
   const [size, handleLayout] = useMeasuredSize();
   const plotWidth = size.width - 2 * PADDING;
   const plotHeight = size.height - 2 * PADDING - (formatX ? AXIS_HEIGHT : 0);
@@ -98,6 +93,11 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
     if (nextPoints.length < minPointCount || nextPoints.length > maxPointCount) onLimit?.();
     else commitChange(props, () => onChange(nextPoints));
   };
+  const addPoint = (point: Point) => {
+    const nextPoints = insertPoint(points, point);
+    commitPoints(nextPoints);
+    if (nextPoints.length <= maxPointCount) onSelect?.(nextPoints.indexOf(point));
+  };
   const deletePoint = (index: number) => {
     if (index !== -1) commitPoints(points.filter((_, pointIndex) => pointIndex !== index));
   };
@@ -108,7 +108,7 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
     positions,
     onChangeStart,
     onChangeEnd,
-    onGrab: props.onSelect,
+    onGrab: onSelect,
     onDrag: (index, position) => onChange(movePoint(points, index, toPoint(position), xStep)),
   });
 
@@ -119,9 +119,7 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
     .runOnJS(true)
     .maxDistance(8)
     .onStart((event) => {
-      if (mode === 'erase') deletePoint(findNearestPoint(positions, event, HANDLE_REACH));
-      else if (findNearestPoint(positions, event, TAP_REACH) === -1)
-        commitPoints(insertPoint(points, toPoint(event)));
+      if (findNearestPoint(positions, event, TAP_REACH) === -1) addPoint(toPoint(event));
     });
 
   const longPress = Gesture.LongPress()
@@ -160,7 +158,7 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
           gridXs={GRID_FRACTIONS.map((fraction) => toX(fraction * xMax))}
         >
           <FilledCurve
-            points={tracePoints(points, xMax, isStepped).map(toPosition)}
+            points={tracePoints(points, xMax).map(toPosition)}
             color={color}
             baselineY={baselineY}
           />
@@ -185,10 +183,13 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
           accessible
           role="button"
           aria-label={`${label}, add a point`}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() =>
-            commitPoints(insertPoint(points, findWidestGapPoint(points, xMax, xStep)))
-          }
+          {...getActionProps([
+            {
+              name: 'activate',
+              label: 'Add',
+              onPerform: () => addPoint(findWidestGapPoint(points, xMax, xStep)),
+            },
+          ])}
           style={styles.addTarget}
         />
         {points.map((point, index) => (
@@ -203,10 +204,6 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
       </View>
     </GestureDetector>
   );
-}
-
-function formatPercent(y: number): string {
-  return `${Math.round(y * 100)}%`;
 }
 
 /** Freehand drawing. The stroke keeps its own points, because `points` lags behind the touch. */
@@ -265,13 +262,13 @@ export interface BreakpointPreviewProps extends BreakpointCurveProps {
 export function BreakpointPreview({
   points,
   xMax,
-  isStepped = false,
+
   color = colors.primary,
   height = 28,
   style,
 }: BreakpointPreviewProps) {
   const [size, handleLayout] = useMeasuredSize();
-  const positions = tracePoints(points, xMax, isStepped).map(({ x, y }) => ({
+  const positions = tracePoints(points, xMax).map(({ x, y }) => ({
     x: (xMax > 0 ? x / xMax : 0) * size.width,
     y: 2 + (1 - y) * (height - 4),
   }));

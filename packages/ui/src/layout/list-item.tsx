@@ -12,6 +12,8 @@ export interface ListItemProps extends AvailabilityProps {
   titleTone?: TextTone;
   subtitle?: string;
   subtitleTone?: TextTone;
+  /** Truncates a subtitle that holds a user's text. By default it wraps in full. */
+  subtitleLineCount?: number;
   icon?: IconName;
   iconColor?: string;
   leading?: ReactNode;
@@ -32,6 +34,7 @@ export function ListItem({
   titleTone,
   subtitle,
   subtitleTone = 'muted',
+  subtitleLineCount,
   icon,
   iconColor,
   leading,
@@ -60,7 +63,7 @@ export function ListItem({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" tone={subtitleTone}>
+          <AppText variant="caption" tone={subtitleTone} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

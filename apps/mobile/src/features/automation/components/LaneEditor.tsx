@@ -31,10 +31,7 @@ const SCOPE_OPTIONS = [
   { value: 'pattern', label: 'This pattern' },
   { value: 'track', label: 'All patterns' },
 ] as const;
-const TOOLS = [
-  { mode: 'draw', icon: 'pencil-outline', label: 'Draw' },
-  { mode: 'erase', icon: 'backspace-outline', label: 'Erase points' },
-] as const;
+const TOOLS = [{ mode: 'draw', icon: 'pencil-outline', label: 'Draw' }] as const;
 
 interface LaneEditorProps extends ChangeBoundaryProps {
   label: string;
@@ -92,7 +89,7 @@ export function LaneEditor(props: LaneEditorProps) {
           }))}
           xMax={rowCount}
           xStep={1}
-          isStepped={definition.curve === 'stepped'}
+
           mode={mode}
           color={getTrackColor(track.colorIndex)}
           height={isWide ? 280 : 132}
