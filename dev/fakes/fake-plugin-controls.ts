@@ -10,6 +10,8 @@ export interface FakePluginControls {
   /** Plug-ins that are started from now on fail. */
   setStartFailing(isFailing: boolean): void;
   setRenderFailing(isFailing: boolean): void;
+  /** Plug-ins that are started from now on have one input and one output channel. */
+  setMono(isMono: boolean): void;
   /** Ends the plug-ins that run now. */
   crashPlugins(): void;
 

@@ -28,6 +28,7 @@ FakePlugin::FakePlugin(const FakePluginType& type,
       environment_(std::move(environment)),
       sampleRate_(sampleRate),
       initialCrashCount_(environment_->crashCount),
+      channelCount_(environment_->isMono ? 1 : 2),
       values_(type.parameters.size()),
       latencyLeft_(type.latencyFrames),
       latencyRight_(type.latencyFrames) {
@@ -78,7 +79,9 @@ void FakePlugin::showView(ViewClosedCallback onClosed) {
 
 bool FakePlugin::renderBlock(StereoBlock& block, const BlockContext& context) {
   if (environment_->isRenderFailing) return false;
+  if (channelCount_ == 1) block.right = block.left;
   processBlock(block, context);
+  if (channelCount_ == 1) block.right = {};
   const float sign = isInverted ? -1 : 1;
   for (int frame = 0; frame < kBlockFrames; ++frame) {
     block.left[frame] = sign * std::exchange(latencyLeft_[latencyPosition_], block.left[frame]);

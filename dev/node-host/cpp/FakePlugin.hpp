@@ -29,6 +29,7 @@ class FakePlugin;
 struct FakePluginEnvironment {
   std::atomic<int> crashCount = 0;
   std::atomic<bool> isRenderFailing = false;
+  std::atomic<bool> isMono = false;
 
   std::mutex viewMutex;  // Guards the members below. One view is open at a time.
   FakePlugin* viewedPlugin = nullptr;
@@ -47,6 +48,7 @@ class FakePlugin : public Plugin {
   ~FakePlugin() override { environment_->closeView(this); }
 
   const std::vector<PluginParameter>& getParameters() const override { return type_.parameters; }
+  PluginChannelCounts getChannelCounts() const override { return {channelCount_, channelCount_}; }
   bool hasView() const override { return true; }
   bool isInvalidated() const override { return environment_->crashCount != initialCrashCount_; }
 
@@ -83,6 +85,7 @@ class FakePlugin : public Plugin {
   const std::shared_ptr<FakePluginEnvironment> environment_;
   const float sampleRate_;
   const int initialCrashCount_;
+  const int channelCount_;
   std::vector<std::atomic<float>> values_;
   std::vector<float> latencyLeft_;
   std::vector<float> latencyRight_;

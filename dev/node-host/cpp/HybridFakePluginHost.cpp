@@ -41,6 +41,7 @@ void HybridFakePluginHost::loadHybridMethods() {
     prototype.registerHybridMethod("setPluginsRemoved", &HybridFakePluginHost::setPluginsRemoved);
     prototype.registerHybridMethod("setStartFailing", &HybridFakePluginHost::setStartFailing);
     prototype.registerHybridMethod("setRenderFailing", &HybridFakePluginHost::setRenderFailing);
+    prototype.registerHybridMethod("setMono", &HybridFakePluginHost::setMono);
     prototype.registerHybridMethod("crashPlugins", &HybridFakePluginHost::crashPlugins);
     prototype.registerHybridMethod("readView", &HybridFakePluginHost::readView);
     prototype.registerHybridMethod("setViewParameter", &HybridFakePluginHost::setViewParameter);
@@ -68,6 +69,8 @@ void HybridFakePluginHost::setStartFailing(bool isFailing) {
 void HybridFakePluginHost::setRenderFailing(bool isFailing) {
   getFakeProvider().environment->isRenderFailing = isFailing;
 }
+
+void HybridFakePluginHost::setMono(bool isMono) { getFakeProvider().environment->isMono = isMono; }
 
 void HybridFakePluginHost::crashPlugins() {
   ++getFakeProvider().environment->crashCount;

@@ -28,6 +28,7 @@ class HybridFakePluginHost final : public margelo::nitro::polyrow::HybridPluginH
   void setPluginsRemoved(bool isRemoved);
   void setStartFailing(bool isFailing);
   void setRenderFailing(bool isFailing);
+  void setMono(bool isMono);
   void crashPlugins();
 
   std::optional<ViewContent> readView();

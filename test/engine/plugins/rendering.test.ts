@@ -6,6 +6,7 @@ import {
   buildConstantSampler,
   buildImpulseSampler,
   buildProject,
+  buildSampler,
   buildStep,
   buildSteps,
   PATTERN_ID,
@@ -20,6 +21,7 @@ import {
   SAMPLE_RATE,
   sampleRowCentres,
 } from '../../support/engine-rendering';
+import { createTestSample } from '../../support/engine-samples';
 import {
   buildChopper,
   buildOrgan,
@@ -291,3 +293,18 @@ test('the audio thread does not allocate for plug-ins', () =>
 
     expect(countRenderAllocations(4 * ROW_FRAMES)).toBe(0);
   }));
+
+test('a mono effect gets the mean of both channels, and its output is centered', () => {
+  const channels = [0.5, 0.25].map((level) => new Float32Array(ROW_FRAMES).fill(level));
+  const instrument = buildSampler(createTestSample(channels));
+  const project = buildProject({ tracks: [{ instrument, steps: [buildStep(0)] }] });
+  return runWithEngine(project, async (engine) => {
+    engine.pluginControls.setMono(true);
+    await engine.editProject((draft) => void draft.tracks[0]!.fx.push(buildChopper()));
+    engine.playSong();
+
+    const { left, right } = engine.renderAudio(ROW_FRAMES);
+
+    expect([left[ROW_FRAMES / 2], right[ROW_FRAMES / 2]]).toEqual([0.375, 0.375]);
+  });
+});

@@ -23,6 +23,19 @@ int convertToFrames(double seconds, double minSeconds, double maxSeconds, float 
   return static_cast<int>(std::lround(boundedSeconds * sampleRate));
 }
 
+// Mixes down for a mono input, and centers a mono output.
+bool renderInStereo(Plugin& plugin, StereoBlock& block, const BlockContext& context) {
+  const PluginChannelCounts channelCounts = plugin.getChannelCounts();
+  if (channelCounts.input == 1) {
+    for (int frame = 0; frame < kBlockFrames; ++frame) {
+      block.left[frame] = 0.5f * (block.left[frame] + block.right[frame]);
+    }
+  }
+  const bool isRendered = plugin.renderBlock(block, context);
+  if (channelCounts.output == 1) block.right = block.left;
+  return isRendered;
+}
+
 }  // namespace
 
 HostedPlugin::HostedPlugin(PluginProvider* provider, const PluginSettings& settings,
@@ -175,7 +188,7 @@ void HostedPlugin::renderBlock(StereoBlock& block, const BlockContext& context) 
   if (context.isPlaying || sumMagnitudes(block) > 0) isDiscardingTail_ = false;
   sendPendingValues();
   const bool isValid =
-      plugin_->renderBlock(block, context) && isUsableMagnitude(sumMagnitudes(block));
+      renderInStereo(*plugin_, block, context) && isUsableMagnitude(sumMagnitudes(block));
   if (!isValid) block = kSilentBlock;
   consecutiveErrorCount_ = isValid ? 0 : consecutiveErrorCount_ + 1;
   if (consecutiveErrorCount_ >= kMaxConsecutiveErrorCount) health_ = PluginHealth::kFailed;

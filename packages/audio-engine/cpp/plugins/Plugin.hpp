@@ -35,6 +35,12 @@ enum class PluginStateScope : uint8_t { kDocument, kPreset };
 
 using PluginMidiBytes = std::array<uint8_t, 3>;
 
+// Each is 1 or 2. A single channel is the left one of a block.
+struct PluginChannelCounts {
+  int input = 2;
+  int output = 2;
+};
+
 // One running instance. It is never destroyed on the audio thread.
 class Plugin {
  public:
@@ -45,6 +51,7 @@ class Plugin {
 
   // Any thread. These do not change, except that isInvalidated can become true.
   virtual const std::vector<PluginParameter>& getParameters() const = 0;
+  virtual PluginChannelCounts getChannelCounts() const = 0;
   virtual bool hasView() const = 0;
   virtual bool isInvalidated() const = 0;
 
