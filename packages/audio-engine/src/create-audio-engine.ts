@@ -21,6 +21,8 @@ export interface NativeAudioEngine extends AudioEngine {
   renderFrames(frameCount: number): Float32Array;
   /** What a status listener would get now. */
   readStatus(): PlaybackStatus;
+  /** Calls the status listeners now. */
+  reportStatus(): void;
   /** For createPluginHost. */
   connectPluginHost(pluginHost: PluginHostSpec): void;
   /** Stops the engine's threads and cancels its jobs. Later calls throw. */
@@ -99,6 +101,7 @@ export function createAudioEngine(
 
     subscribeToStatus: poller.addListener,
     readStatus: () => pollStatus().status,
+    reportStatus: poller.reportStatus,
     setProbe: (channel) =>
       getPolledNative().setProbe(channel === null ? NO_KEY : keys.getChannelKey(channel)),
     stopCapture: () => getNative().stopCapture(),

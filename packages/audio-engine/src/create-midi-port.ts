@@ -61,7 +61,11 @@ export function createMidiPort(hybridObject: MidiPortSpec, keys: KeyRegistry): M
         target?.notesByKey ?? UNCHANGED_NOTES,
       ),
     sendPanic: () => hybridObject.sendPanic(),
-    pairBluetoothDevice: async () =>
-      (await hybridObject.showBluetoothPairing()) ? 'closed' : 'unavailable',
+    async pairBluetoothDevice() {
+      if (hybridObject.isBluetoothDenied()) return 'permissionDenied';
+      if (!(await hybridObject.showBluetoothPairing())) return 'unavailable';
+      // The list asks for the permission when it first opens.
+      return hybridObject.isBluetoothDenied() ? 'permissionDenied' : 'closed';
+    },
   };
 }

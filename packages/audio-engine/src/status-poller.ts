@@ -8,6 +8,8 @@ export interface StatusPoller {
   addListener(listener: StatusListener): Unsubscribe;
   /** Reports until the engine is idle again. */
   startPolling(): void;
+  /** Reports once, without waiting for the timer. */
+  reportStatus(): void;
   removeAllListeners(): void;
 }
 
@@ -34,6 +36,7 @@ export function createStatusPoller(
 
   return {
     startPolling,
+    reportStatus,
     addListener(listener) {
       listeners.add(listener);
       startPolling();

@@ -78,4 +78,9 @@ std::shared_ptr<Promise<bool>> HybridMidiPort::showBluetoothPairing() {
   return promise;
 }
 
+bool HybridMidiPort::isBluetoothDenied() {
+  const auto hub = hub_.lock();
+  return hub && hub->getBackend().isBluetoothDenied();
+}
+
 }  // namespace margelo::nitro::polyrow

@@ -26,6 +26,7 @@ class HybridMidiPort final : public HybridMidiPortSpec {
   void setOutputOptions(const std::vector<NativeMidiOutputOptions>& options) override;
   void sendPanic() override;
   std::shared_ptr<Promise<bool>> showBluetoothPairing() override;
+  bool isBluetoothDenied() override;
 
  private:
   std::weak_ptr<::polyrow::MidiHub> hub_;

@@ -37,6 +37,8 @@ class MidiBackend {
   // Shows the system's device list. Calls back once: when it closes, or with false at once when
   // Bluetooth is unavailable.
   virtual void showBluetoothPairing(std::function<void(bool wasShown)> onFinished) = 0;
+  // For a platform whose device list asks for the permission by itself.
+  virtual bool isBluetoothDenied() const { return false; }
 };
 
 // Defined once per platform.

@@ -27,4 +27,6 @@ export interface MidiPort extends HybridObject<{ ios: 'c++'; android: 'c++' }> {
   sendPanic(): void;
   /** Resolves to true when the list closes, or to false when Bluetooth is unavailable. */
   showBluetoothPairing(): Promise<boolean>;
+  /** Always false on Android, where the app requests the permissions before pairing. */
+  isBluetoothDenied(): boolean;
 }
