@@ -36,6 +36,7 @@ export function createPreviewServices(host: HostConnection): PreviewServices {
     fileSharing: createBrowserFileSharing(fileStorage),
     fileStorage,
     hardwareKeys: browserHardwareKeys,
+    isSecondaryPress: () => false,
     midiPort: host.getService<Services['midiPort']>('midiPort'),
     microphone: createFakeMicrophone(fileStorage, { isFreeRunning: true }),
     networkStatus: createFakeNetworkStatus(),

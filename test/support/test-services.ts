@@ -121,6 +121,7 @@ export function createTestServices({
     fileSharing: createScriptedFileSharing(fileStorage),
     fileStorage,
     hardwareKeys: createScriptedHardwareKeys(),
+    isSecondaryPress: () => false,
     midiPort: createEmptyMidiPort(),
     microphone: createFakeMicrophone(fileStorage),
     networkStatus: createFakeNetworkStatus(),

@@ -21,6 +21,11 @@ export interface Services {
   fileSharing: FileSharing;
   fileStorage: FileStorage;
   hardwareKeys: HardwareKeys;
+  /**
+   * True when the latest press was a secondary click on iPad or Mac, where Gesture Handler reports
+   * it as a tap. Elsewhere it is always false, because Gesture Handler tells the buttons apart.
+   */
+  isSecondaryPress: () => boolean;
   midiPort: MidiPort;
   microphone: Microphone;
   networkStatus: NetworkStatus;

@@ -10,12 +10,14 @@ import {
 import type { Services } from '@polyrow/contracts';
 
 import { createFetchAudio } from './create-fetch-audio';
+import { observeBackgroundPlayback } from './device-background-playback';
 import { deviceFilePicker } from './device-file-picker';
 import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileStorage } from './device-file-storage';
 import { deviceHardwareKeys } from './device-hardware-keys';
 import { deviceMicrophone } from './device-microphone';
 import { createDeviceNetworkStatus, downloadFile } from './device-network';
+import { isSecondaryPress } from './device-pointer-buttons';
 import { deviceSamplePreview } from './device-sample-preview';
 import { DeviceVideoView } from './DeviceVideoView';
 import { DeviceWebView } from './DeviceWebView';
@@ -25,6 +27,7 @@ import { getStorageRootPath } from './storage-locations';
 export function createDeviceServices(): Services {
   const rootPath = getStorageRootPath();
   const audioEngine = createAudioEngine(NitroModules.createHybridObject('AudioEngine'), rootPath);
+  observeBackgroundPlayback(audioEngine);
   return {
     audioEngine,
     extractAudio: createExtractAudio(
@@ -36,6 +39,7 @@ export function createDeviceServices(): Services {
     fileSharing: deviceFileSharing,
     fileStorage: deviceFileStorage,
     hardwareKeys: deviceHardwareKeys,
+    isSecondaryPress,
     midiPort: createDeviceMidiPort(audioEngine.openMidiPort()),
     microphone: deviceMicrophone,
     networkStatus: createDeviceNetworkStatus(),
