@@ -5,6 +5,7 @@ import { Gesture, MouseButton, PointerType } from 'react-native-gesture-handler'
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { triggerHaptic, type Point } from '@polyrow/ui';
 
@@ -47,6 +48,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const { context, horizontal, vertical, isFollowSuspended } = options;
   const { geometry, notes, tool } = context;
   const dispatch = useAppDispatch();
+  const { isSecondaryPress } = useServices();
   const [drag, setDrag] = useState<NoteDrag | null>(null);
   const touch = useSharedValue({ origin: { x: 0, y: 0 }, isScrolling: false });
   const hoverPoint = useSharedValue<Point | null>(null);
@@ -103,11 +105,11 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     .runOnJS(true)
     .onStart(({ x, y }) => {
       triggerHaptic('selection');
-      dispatch(applyToolAt(tool, geometry, { x, y }));
+      dispatch(applyToolAt(isSecondaryPress() ? 'erase' : tool, geometry, { x, y }));
     });
 
   const secondaryClick = Gesture.Tap()
-    // On iOS, Gesture Handler does not tell mouse buttons apart.
+    // On iOS, Gesture Handler reports every button as a tap.
     .enabled(Platform.OS !== 'ios')
     .runOnJS(true)
     .mouseButton(MouseButton.RIGHT)

@@ -3,6 +3,7 @@ import { Gesture, MouseButton, PointerType } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
 import { motion } from '@polyrow/theme';
 import { triggerHaptic, type Point } from '@polyrow/ui';
@@ -22,6 +23,7 @@ const POINTER_DRAG_DISTANCE = 6;
 /** One gesture for the whole grid, which finds the cell from the position of the touch. */
 export function useGridGesture(columns: ColumnLayout[], rowCount: number) {
   const dispatch = useAppDispatch();
+  const { isSecondaryPress } = useServices();
   const hoverPoint = useSharedValue<Point | null>(null);
 
   function locatePoint(x: number, y: number) {
@@ -45,11 +47,12 @@ export function useGridGesture(columns: ColumnLayout[], rowCount: number) {
     .maxDistance(TAP_SLOP)
     .onStart(({ x, y, pointerType }) => {
       const { cell, field } = locatePoint(x, y);
-      dispatch(tapCell(cell, field, pointerType === PointerType.MOUSE));
+      if (isSecondaryPress()) dispatch(openToolsAt(cell, field));
+      else dispatch(tapCell(cell, field, pointerType === PointerType.MOUSE));
     });
 
   const secondaryClick = Gesture.Tap()
-    // On iOS, Gesture Handler does not tell mouse buttons apart.
+    // On iOS, Gesture Handler reports every button as a tap.
     .enabled(Platform.OS !== 'ios')
     .runOnJS(true)
     .mouseButton(MouseButton.RIGHT)
