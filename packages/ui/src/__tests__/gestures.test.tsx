@@ -114,6 +114,7 @@ describe('PianoKeyboard', () => {
   it("plays a key on VoiceOver's double tap", () => {
     renderControl(createKeyboard(48));
     fireEvent(screen.getByLabelText('50'), 'accessibilityTap');
+    act(() => jest.runOnlyPendingTimers());
     expect(callbacks.onNoteOn.mock.calls).toEqual([[50]]);
   });
 
