@@ -12,6 +12,10 @@ function formatSigned(value: number, definition: ParameterDefinition): string {
   return definition.min < 0 && value > 0 && text !== '0' ? `+${text}` : text;
 }
 
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 function formatPan(pan: number): string {
   const percent = Math.round(Math.abs(pan) * 100);
   if (percent === 0) return 'C';

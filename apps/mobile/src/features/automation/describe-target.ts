@@ -21,6 +21,14 @@ export function describeTargetOwner({ owner }: ParameterTarget): string {
   }
 }
 
+/** Names a parameter among all of a track's: "Cutoff", "Delay mix". */
+export function describeTarget(target: ParameterTarget): string {
+  const { label } = target.definition;
+  return target.owner.kind === 'effect'
+    ? `${describeTargetOwner(target)} ${label.toLowerCase()}`
+    : label;
+}
+
 /** Two effects of one type have the same name but different keys. */
 export function getTargetOwnerKey({ owner }: ParameterTarget): string {
   return owner.kind === 'effect' ? `fx.${owner.slot.id}` : owner.kind;

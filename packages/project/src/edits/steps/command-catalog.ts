@@ -34,7 +34,7 @@ export interface CommandDefinition {
 const CENTER_VALUE = 128;
 const FULL_RANGE = [0, LIMITS.maxCommandValue] as const;
 
-function formatPercent(fraction: number): string {
+function formatExactPercent(fraction: number): string {
   const percent = fraction * 100;
   // Only the ends of the range may read as 0% or 100%.
   const isNearEnd = percent % 100 !== 0 && Math.round(percent) % 100 === 0;
@@ -47,7 +47,7 @@ function formatAmount(amount: number, unit: string): string {
 
 function formatDistanceFromCenter(value: number): string {
   const span = value < CENTER_VALUE ? CENTER_VALUE : LIMITS.maxCommandValue - CENTER_VALUE;
-  return formatPercent(Math.abs(value - CENTER_VALUE) / span);
+  return formatExactPercent(Math.abs(value - CENTER_VALUE) / span);
 }
 
 function describeRandomPick(value: number, unit: string): CommandMeaning {
@@ -86,7 +86,7 @@ function defineMacroCommand(macroIndex: number): CommandDefinition {
     needsNote: false,
     describeValue: (value, { macros }) => [
       `Sets ${macros[macroIndex]?.name ?? name} to `,
-      formatPercent(value / 255),
+      formatExactPercent(value / 255),
       '',
     ],
   });
@@ -107,7 +107,7 @@ export const COMMAND_DEFINITIONS: Readonly<Record<CommandCode, CommandDefinition
     group: 'Timing',
     summary: 'Plays the step only some of the time',
     defaultValue: 128,
-    describeValue: (value) => ['Plays ', formatPercent(value / 255), ' of the time'],
+    describeValue: (value) => ['Plays ', formatExactPercent(value / 255), ' of the time'],
   }),
   GLID: defineCommand({
     name: 'Glide',
@@ -122,7 +122,7 @@ export const COMMAND_DEFINITIONS: Readonly<Record<CommandCode, CommandDefinition
     group: 'Sample',
     summary: 'Starts later in the sample or slice',
     defaultValue: 64,
-    describeValue: (value) => ['Starts ', formatPercent(value / 256), ' into the sample'],
+    describeValue: (value) => ['Starts ', formatExactPercent(value / 256), ' into the sample'],
   }),
   SLIC: defineCommand({
     name: 'Slice',
@@ -162,7 +162,7 @@ export const COMMAND_DEFINITIONS: Readonly<Record<CommandCode, CommandDefinition
     summary: 'Sets the level until the next note',
     defaultValue: 192,
     needsNote: false,
-    describeValue: (value) => ['Plays at ', formatPercent(value / 255), ' level'],
+    describeValue: (value) => ['Plays at ', formatExactPercent(value / 255), ' level'],
   }),
   PAN: defineCommand({
     name: 'Pan',
@@ -180,7 +180,7 @@ export const COMMAND_DEFINITIONS: Readonly<Record<CommandCode, CommandDefinition
     group: 'Timing',
     summary: 'Plays the step a part of a row late',
     defaultValue: 128,
-    describeValue: (value) => ['Plays ', formatPercent(value / 256), ' of a row late'],
+    describeValue: (value) => ['Plays ', formatExactPercent(value / 256), ' of a row late'],
   }),
   CUT: defineCommand({
     name: 'Cut',

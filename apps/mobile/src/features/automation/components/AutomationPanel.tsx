@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
@@ -12,25 +12,17 @@ import {
   findParameterTarget,
   LANE_LIMIT_HINT,
   LIMITS,
-  type ParameterTarget,
 } from '@polyrow/project';
-import { colors, spacing } from '@polyrow/theme';
-import { AppText, Card, FilterChip, IconButton, LabelButton, SectionLabel } from '@polyrow/ui';
+import { colors, sizes, spacing } from '@polyrow/theme';
+import { AppText, Card, Icon, LabelButton, SectionLabel, useLayoutClass } from '@polyrow/ui';
 
-import { describeTargetOwner } from '../describe-target';
 import { AutomationLane } from './AutomationLane';
+import { LaneChips, LaneList } from './LaneSelectors';
 import { TargetPickerSheet } from './TargetPickerSheet';
 
 interface AutomationPanelProps {
   selectedPath: string | undefined;
   onSelectPath: (path: string) => void;
-}
-
-function getLaneLabel(target: ParameterTarget): string {
-  const { label } = target.definition;
-  return target.owner.kind === 'effect'
-    ? `${describeTargetOwner(target)} ${label.toLowerCase()}`
-    : label;
 }
 
 /** The automation lanes of the selected track. */
@@ -40,6 +32,8 @@ export function AutomationPanel({ selectedPath, onSelectPath }: AutomationPanelP
   const project = useAppSelector(selectProject);
   const track = useAppSelector(selectCurrentTrack);
   const patternId = useAppSelector((state) => selectCurrentPattern(state).id);
+  const isWide = useLayoutClass() === 'wide';
+  const LaneSelector = isWide ? LaneList : LaneChips;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const entries = track.automation.flatMap((lane) => {
@@ -66,38 +60,25 @@ export function AutomationPanel({ selectedPath, onSelectPath }: AutomationPanelP
         detail={`${track.automation.length} of ${LIMITS.automationLaneCount} lanes`}
       />
       {selectedEntry ? (
-        <Card style={styles.card}>
-          <View style={styles.header}>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.chips}
-            >
-              {entries.map((entry) => (
-                <FilterChip
-                  key={entry.lane.paramPath}
-                  label={getLaneLabel(entry.target)}
-                  isSelected={entry === selectedEntry}
-                  onPress={() => onSelectPath(entry.lane.paramPath)}
-                />
-              ))}
-            </ScrollView>
-            <IconButton
-              icon="add"
-              label="Add lane"
-              color={colors.primaryText}
-              isAtLimit={isAtLimit}
-              onPress={requestLane}
+        <Card style={[styles.card, isWide && styles.wideCard]}>
+          <LaneSelector
+            entries={entries}
+            selectedEntry={selectedEntry}
+            isAtLimit={isAtLimit}
+            onSelect={onSelectPath}
+            onAdd={requestLane}
+          />
+          <View style={isWide ? styles.wideLane : styles.card}>
+            <AutomationLane
+              key={`${track.id} ${patternId} ${selectedEntry.lane.paramPath}`}
+              lane={selectedEntry.lane}
+              definition={selectedEntry.target.definition}
             />
           </View>
-          <AutomationLane
-            key={`${track.id} ${patternId} ${selectedEntry.lane.paramPath}`}
-            lane={selectedEntry.lane}
-            definition={selectedEntry.target.definition}
-          />
         </Card>
       ) : (
         <Card variant="dashed" isPadded style={styles.empty}>
+          <Icon name="analytics-outline" size={sizes.iconLarge} color={colors.foregroundSubtle} />
           <AppText variant="detail" tone="muted" style={styles.emptyText}>
             A lane moves a control while the track plays. You can also hold any knob to automate it.
           </AppText>
@@ -123,9 +104,15 @@ export function AutomationPanel({ selectedPath, onSelectPath }: AutomationPanelP
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  chips: { gap: 6, paddingHorizontal: spacing.sm },
-  empty: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  card: { flexGrow: 1 },
+  wideCard: { flexDirection: 'row' },
+  wideLane: { flex: 1 },
+  empty: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
   emptyText: { textAlign: 'center', maxWidth: 320 },
 });

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 
-import { usePlaybackStatus } from '@/features/playback/provider';
-import { selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
+import { usePlayheadRow } from '@/features/tracker/hooks/usePlayheadRow';
+import { selectCurrentTrackIndex } from '@/features/tracker/selectors';
+import { formatRow } from '@/features/tracker/value-format';
 import { useAppSelector } from '@/store/hooks';
 import {
   denormalizeParameterValue,
   formatParameterValue,
   getTrackLengthRows,
-  normalizeParameterValue,
   type AutomationPoint,
   type ParameterDefinition,
 } from '@polyrow/project';
@@ -21,9 +20,12 @@ import {
   IconButton,
   SegmentedControl,
   useLayoutClass,
-  type BreakpointGraphProps,
   type ChangeBoundaryProps,
+  type Point,
 } from '@polyrow/ui';
+
+import { listGraphPoints } from '../lane-points';
+import { PointControls } from './PointControls';
 
 export type LaneScope = 'pattern' | 'track';
 
@@ -31,7 +33,7 @@ const SCOPE_OPTIONS = [
   { value: 'pattern', label: 'This pattern' },
   { value: 'track', label: 'All patterns' },
 ] as const;
-const TOOLS = [{ mode: 'draw', icon: 'pencil-outline', label: 'Draw' }] as const;
+const MIN_GRAPH_HEIGHTS = { compact: 148, short: 132, wide: 240 };
 
 interface LaneEditorProps extends ChangeBoundaryProps {
   label: string;
@@ -47,35 +49,28 @@ interface LaneEditorProps extends ChangeBoundaryProps {
 export function LaneEditor(props: LaneEditorProps) {
   const { label, definition, trackPoints, playedPoints, onChange, onRemove, ...gestureProps } =
     props;
-  const { status } = usePlaybackStatus();
-  const isWide = useLayoutClass() === 'wide';
+  const graphHeight = MIN_GRAPH_HEIGHTS[useLayoutClass()];
   const track = useAppSelector(selectCurrentTrack);
-  const trackIndex = useAppSelector((state) =>
-    selectTracks(state).indexOf(selectCurrentTrack(state)),
-  );
   const pattern = useAppSelector(selectCurrentPattern);
   const isUsingTrackPoints = trackPoints.length > 0 && playedPoints === trackPoints;
   const [scope, setScope] = useState<LaneScope>(isUsingTrackPoints ? 'track' : 'pattern');
-  const [mode, setMode] = useState<BreakpointGraphProps['mode']>('edit');
-
-  const patternId = pattern.id;
-  const playhead = useDerivedValue(() => {
-    const current = status.get();
-    return current.isPlaying && current.patternId === patternId
-      ? (current.trackRows[trackIndex] ?? -1)
-      : -1;
-  });
+  const [isDrawing, setIsDrawing] = useState(false);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const playhead = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));
 
   const rowCount = getTrackLengthRows(pattern, track);
   const points = scope === 'track' && trackPoints.length > 0 ? trackPoints : playedPoints;
-  const visiblePoints = points.filter(({ row }) => row < rowCount);
+  const graphPoints = listGraphPoints(points, definition, rowCount);
+  const selectedIndex = Math.min(requestedIndex, graphPoints.length - 1);
 
-  const changePoints: BreakpointGraphProps['onChange'] = (graphPoints) => {
-    const editedPoints = graphPoints.map(({ x, y }) => ({
+  const formatY = (y: number) =>
+    formatParameterValue(definition, denormalizeParameterValue(definition, y));
+  const changePoints = (nextPoints: Point[]) => {
+    const editedPoints = nextPoints.map(({ x, y }) => ({
       row: Math.min(Math.round(x), rowCount - 1),
       value: denormalizeParameterValue(definition, y),
     }));
-    onChange(scope, [...editedPoints, ...points.slice(visiblePoints.length)]);
+    onChange(scope, [...editedPoints, ...points.slice(graphPoints.length)]);
   };
 
   return (
@@ -83,69 +78,75 @@ export function LaneEditor(props: LaneEditorProps) {
       <View style={styles.graph}>
         <BreakpointGraph
           label={label}
-          points={visiblePoints.map(({ row, value }) => ({
-            x: row,
-            y: normalizeParameterValue(definition, value),
-          }))}
+          points={graphPoints}
           xMax={rowCount}
-          xStep={1}
-
-          mode={mode}
+          mode={isDrawing ? 'draw' : 'edit'}
           color={getTrackColor(track.colorIndex)}
-          height={isWide ? 280 : 132}
-          formatX={(row) => String(Math.round(row)).padStart(2, '0')}
-          formatY={(position) =>
-            formatParameterValue(definition, denormalizeParameterValue(definition, position))
-          }
+          height={graphHeight}
+          selectedIndex={selectedIndex}
+          onSelect={setRequestedIndex}
+          formatX={formatRow}
+          formatY={formatY}
           playhead={playhead}
           onChange={changePoints}
           {...gestureProps}
         />
-        {visiblePoints.length === 0 && (
+        {graphPoints.length === 0 && (
           <View style={styles.hint}>
-            <AppText variant="detail" tone="subtle">
-              Tap to add a point, or draw with the pencil.
+            <AppText variant="detail" tone="subtle" style={styles.hintText}>
+              {isDrawing ? 'Drag across to draw.' : 'Tap to add a point, or draw with the pencil.'}
             </AppText>
           </View>
         )}
       </View>
       <View style={styles.toolbar}>
-        <SegmentedControl
-          label="Where edits apply"
-          options={SCOPE_OPTIONS}
-          value={scope}
-          onChange={setScope}
-          style={styles.scope}
+        <PointControls
+          points={graphPoints}
+          selectedIndex={selectedIndex}
+          rowCount={rowCount}
+          definition={definition}
+          formatY={formatY}
+          onChange={changePoints}
+          {...gestureProps}
         />
-        {TOOLS.map((tool) => (
-          <IconButton
-            key={tool.mode}
-            icon={tool.icon}
-            label={tool.label}
-            isSelected={mode === tool.mode}
-            color={mode === tool.mode ? colors.primaryText : undefined}
-            onPress={() => setMode(mode === tool.mode ? 'edit' : tool.mode)}
+        <View style={styles.laneControls}>
+          <SegmentedControl
+            label="Where edits apply"
+            options={SCOPE_OPTIONS}
+            value={scope}
+            onChange={setScope}
+            style={styles.scope}
           />
-        ))}
-        <IconButton icon="trash-outline" label="Remove lane" onPress={onRemove} />
+          <IconButton
+            icon="pencil-outline"
+            label="Draw"
+            isSelected={isDrawing}
+            color={isDrawing ? colors.primaryText : undefined}
+            onPress={() => setIsDrawing(!isDrawing)}
+          />
+          <IconButton icon="trash-outline" label="Remove lane" onPress={onRemove} />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  graph: { backgroundColor: colors.backgroundInset },
+  graph: { flexGrow: 1, backgroundColor: colors.backgroundInset },
   hint: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  hintText: { paddingHorizontal: spacing.lg, textAlign: 'center' },
   toolbar: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingLeft: spacing.xs,
     paddingVertical: spacing.xxs,
   },
+  laneControls: { flexGrow: 1, flexBasis: 300, flexDirection: 'row', gap: spacing.xs },
   scope: { flex: 1 },
 });

@@ -14,29 +14,17 @@ import {
   findParameterTarget,
   formatParameterValue,
   getMacro,
-  LIMITS,
   normalizeParameterValue,
   updateMacro,
   type ParameterDefinition,
 } from '@polyrow/project';
 import { getTrackColor, spacing } from '@polyrow/theme';
-import {
-  AppText,
-  Card,
-  FieldButton,
-  Knob,
-  LabelButton,
-  ModalSheet,
-  SegmentedControl,
-} from '@polyrow/ui';
+import { AppText, Card, FieldButton, Knob, LabelButton, ModalSheet } from '@polyrow/ui';
 
 import { describeTargetOwner } from '../describe-target';
+import { MacroPicker } from './MacroPicker';
 import { TargetPickerSheet } from './TargetPickerSheet';
 
-const MACRO_OPTIONS = Array.from({ length: LIMITS.macroCount }, (_, value) => ({
-  value,
-  label: String(value + 1),
-}));
 const RANGE_ENDS = [
   { field: 'min', label: 'From' },
   { field: 'max', label: 'To' },
@@ -55,14 +43,9 @@ export function MacroSheet({ macroIndex, onMacroIndexChange }: MacroSheetProps) 
       isOpen
       onClose={() => onMacroIndexChange(null)}
       title="Macros"
-      detail={`Command MAC${macroIndex + 1}`}
+      detail={`Set by MAC${macroIndex + 1}`}
     >
-      <SegmentedControl
-        label="Macro"
-        options={MACRO_OPTIONS}
-        value={macroIndex}
-        onChange={onMacroIndexChange}
-      />
+      <MacroPicker macroIndex={macroIndex} onChange={onMacroIndexChange} />
       <MacroForm macroIndex={macroIndex} />
       <MacroLearnRow macroIndex={macroIndex} />
     </ModalSheet>

@@ -2,20 +2,14 @@ import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { deleteGroove, updateGroove, type Groove } from '@polyrow/project';
 import { ModalSheet } from '@polyrow/ui';
 
+import { TIMING_SCALE } from '../table-scales';
 import { TableEntriesEditor, type TableEntry } from './TableEntriesEditor';
 import { TableFooter } from './TableFooter';
-
-const MAX_OFFSET_ROWS = 0.5;
 
 interface GrooveEditorSheetProps {
   groove: Groove;
   color: string;
   onClose: () => void;
-}
-
-function formatOffset(offsetRows: number): string {
-  const percent = Math.round(offsetRows * 100);
-  return percent === 0 ? 'On the row' : `${Math.abs(percent)}% ${percent < 0 ? 'early' : 'late'}`;
 }
 
 export function GrooveEditorSheet({ groove, color, onClose }: GrooveEditorSheetProps) {
@@ -36,10 +30,7 @@ export function GrooveEditorSheet({ groove, color, onClose }: GrooveEditorSheetP
           value: offsetRows,
           velocityScale,
         }))}
-        valueLabel="Timing"
-        valueRange={MAX_OFFSET_ROWS}
-        valueStep={0.01}
-        formatValue={formatOffset}
+        valueScale={TIMING_SCALE}
         color={color}
         onChange={changeEntries}
         {...gestureProps}

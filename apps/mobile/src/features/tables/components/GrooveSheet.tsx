@@ -9,6 +9,7 @@ import {
   addGroove,
   BLANK_GROOVE,
   BUILT_IN_GROOVES,
+  formatCount,
   setTrackGroove,
   type GrooveTemplate,
 } from '@polyrow/project';
@@ -23,13 +24,17 @@ import {
   type SheetProps,
 } from '@polyrow/ui';
 
+import { TIMING_SCALE } from '../table-scales';
 import { GrooveEditorSheet } from './GrooveEditorSheet';
+import { TablePreview } from './TablePreview';
 
 /** Chooses the selected track's groove. A built-in groove is copied into the project. */
 export function GrooveSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) {
   const { applyEdit } = useProjectEditor();
   const track = useAppSelector(selectCurrentTrack);
   const grooves = useAppSelector((state) => selectProject(state).grooves);
+  const swingPct = useAppSelector((state) => selectProject(state).swingPct);
+  const color = getTrackColor(track.colorIndex);
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedGroove = grooves.find(({ id }) => id === editedId);
   const unusedTemplates = BUILT_IN_GROOVES.filter(
@@ -54,6 +59,7 @@ export function GrooveSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) 
         <ListCard>
           <ListItem
             title="Project swing"
+            subtitle={`${swingPct}%, as set beside the tempo`}
             isChecked={track.grooveId === null}
             onPress={() => assignGroove(null)}
           />
@@ -87,7 +93,14 @@ export function GrooveSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) 
                 <ListItem
                   key={template.name}
                   title={template.name}
-                  valueText={`${template.entries.length} steps`}
+                  subtitle={formatCount(template.entries.length, 'step')}
+                  leading={
+                    <TablePreview
+                      scale={TIMING_SCALE}
+                      values={template.entries.map(({ offsetRows }) => offsetRows)}
+                      color={color}
+                    />
+                  }
                   onPress={() => assignNewGroove(template)}
                 />
               ))}
@@ -96,11 +109,7 @@ export function GrooveSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) 
         )}
       </ModalSheet>
       {editedGroove && (
-        <GrooveEditorSheet
-          groove={editedGroove}
-          color={getTrackColor(track.colorIndex)}
-          onClose={() => setEditedId(null)}
-        />
+        <GrooveEditorSheet groove={editedGroove} color={color} onClose={() => setEditedId(null)} />
       )}
     </>
   );

@@ -10,10 +10,10 @@ import {
 import { colors, spacing } from '@polyrow/theme';
 import { ModalSheet, Select } from '@polyrow/ui';
 
+import { TRANSPOSE_SCALE } from '../table-scales';
 import { TableEntriesEditor } from './TableEntriesEditor';
 import { TableFooter } from './TableFooter';
 
-const MAX_TRANSPOSE_SEMITONES = 24;
 const NO_LOOP = -1;
 const SPEED_OPTIONS = [0.25, 0.5, 1, 2, 3, 4, 6, 8, 12, 16].map((value) => ({
   value,
@@ -25,16 +25,12 @@ interface NoteTableEditorSheetProps {
   onClose: () => void;
 }
 
-function formatSemitones(semitones: number): string {
-  return `${semitones > 0 ? '+' : ''}${semitones} st`.replace('-', '−');
-}
-
 export function NoteTableEditorSheet({ table, onClose }: NoteTableEditorSheetProps) {
   const { applyEdit, gestureProps } = useProjectEditor();
   const changeTable = (fields: Partial<NoteTableTemplate>) =>
     applyEdit('Note table', (project) => updateNoteTable(project, table.id, fields));
   const loopOptions = [
-    { value: NO_LOOP, label: 'Hold the last step' },
+    { value: NO_LOOP, label: 'Hold' },
     ...table.entries.map((_, value) => ({ value, label: `Repeat from ${value + 1}` })),
   ];
 
@@ -45,10 +41,7 @@ export function NoteTableEditorSheet({ table, onClose }: NoteTableEditorSheetPro
           value: transposeSemitones,
           velocityScale,
         }))}
-        valueLabel="Transpose"
-        valueRange={MAX_TRANSPOSE_SEMITONES}
-        valueStep={1}
-        formatValue={formatSemitones}
+        valueScale={TRANSPOSE_SCALE}
         color={colors.fieldCommand}
         onChange={(entries) =>
           changeTable({

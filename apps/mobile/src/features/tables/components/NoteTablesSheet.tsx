@@ -14,7 +14,6 @@ import {
 import { colors } from '@polyrow/theme';
 import {
   AppText,
-  Icon,
   LabelButton,
   ListCard,
   ListItem,
@@ -23,12 +22,29 @@ import {
   type SheetProps,
 } from '@polyrow/ui';
 
+import { formatSignedSemitones, TRANSPOSE_SCALE } from '../table-scales';
 import { NoteTableEditorSheet } from './NoteTableEditorSheet';
+import { TablePreview } from './TablePreview';
 
-function summarizeEntries({ entries }: NoteTableTemplate): string {
-  return entries
-    .map((entry) => (entry.velocityScale === 0 ? '·' : entry.transposeSemitones))
+/** Null for a silent step. */
+function listSemitones({ entries }: NoteTableTemplate): (number | null)[] {
+  return entries.map((entry) => (entry.velocityScale === 0 ? null : entry.transposeSemitones));
+}
+
+function summarizeEntries(table: NoteTableTemplate): string {
+  return listSemitones(table)
+    .map((semitones) => (semitones === null ? '·' : formatSignedSemitones(semitones)))
     .join('  ');
+}
+
+function NoteTablePreview({ table }: { table: NoteTableTemplate }) {
+  return (
+    <TablePreview
+      scale={TRANSPOSE_SCALE}
+      values={listSemitones(table)}
+      color={colors.fieldCommand}
+    />
+  );
 }
 
 export function NoteTablesSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) {
@@ -57,12 +73,9 @@ export function NoteTablesSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose
               <ListItem
                 key={table.id}
                 title={table.name}
-                subtitle={summarizeEntries(table)}
-                leading={
-                  <AppText variant="transport" color={colors.fieldCommand}>
-                    {formatFieldValue(index + 1, valueFormat)}
-                  </AppText>
-                }
+                subtitle={`NTBL ${formatFieldValue(index + 1, valueFormat)}  ·  ${summarizeEntries(table)}`}
+                subtitleLineCount={1}
+                leading={<NoteTablePreview table={table} />}
                 hasChevron
                 onPress={() => setEditedId(table.id)}
               />
@@ -83,7 +96,9 @@ export function NoteTablesSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose
               title={template.name}
               subtitle={summarizeEntries(template)}
               accessibilityLabel={`Add ${template.name}`}
-              leading={<Icon name="add" color={colors.primaryText} />}
+              subtitleLineCount={1}
+              leading={<NoteTablePreview table={template} />}
+              valueText="Add"
               onPress={() => addTable(template)}
             />
           ))}

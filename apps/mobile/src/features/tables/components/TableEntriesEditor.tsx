@@ -2,18 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clampValue, LIMITS } from '@polyrow/project';
-import { colors, radii, spacing, withOpacity } from '@polyrow/theme';
-import {
-  AppText,
-  Card,
-  NumberStepper,
-  PressableBase,
-  Slider,
-  type ChangeBoundaryProps,
-} from '@polyrow/ui';
+import { spacing } from '@polyrow/theme';
+import { NumberStepper, SegmentedControl, type ChangeBoundaryProps } from '@polyrow/ui';
 
-const GRAPH_HEIGHT = 112;
-const MAX_VELOCITY_SCALE = 1.5;
+import { drawBars, type BarScale } from '../table-bars';
+import { VELOCITY_SCALE } from '../table-scales';
+import { TableGraph } from './TableGraph';
+
+const MIN_BAR_OPACITY = 0.3;
 
 /** An entry of a groove or a note table: value is a row offset or a transposition. */
 export interface TableEntry {
@@ -23,33 +19,22 @@ export interface TableEntry {
 
 interface TableEntriesEditorProps extends ChangeBoundaryProps {
   entries: readonly TableEntry[];
-  valueLabel: string;
-  /** value runs from -valueRange to valueRange. */
-  valueRange: number;
-  valueStep: number;
-  formatValue: (value: number) => string;
+  valueScale: BarScale;
   color: string;
   onChange: (entries: TableEntry[]) => void;
 }
 
-export function TableEntriesEditor({
-  entries,
-  valueLabel,
-  valueRange,
-  valueStep,
-  formatValue,
-  color,
-  onChange,
-  ...gestureProps
-}: TableEntriesEditorProps) {
+export function TableEntriesEditor(props: TableEntriesEditorProps) {
+  const { entries, valueScale, color, onChange, ...gestureProps } = props;
+  const [field, setField] = useState<keyof TableEntry>('value');
   const [requestedIndex, setRequestedIndex] = useState(0);
   const selectedIndex = Math.min(requestedIndex, entries.length - 1);
-  const selectedEntry = entries[selectedIndex];
+  const scale = field === 'value' ? valueScale : VELOCITY_SCALE;
+  const values = entries.map((entry) => entry[field]);
+  const selectedValue = values[selectedIndex] ?? 0;
 
-  const changeSelectedEntry = (fields: Partial<TableEntry>) =>
-    onChange(
-      entries.map((entry, index) => (index === selectedIndex ? { ...entry, ...fields } : entry)),
-    );
+  const changeValues = (nextValues: number[]) =>
+    onChange(entries.map((entry, index) => ({ ...entry, [field]: nextValues[index] })));
   const changeEntryCount = (length: number) =>
     onChange(
       Array.from({ length }, (_, index) => entries[index] ?? { value: 0, velocityScale: 1 }),
@@ -57,116 +42,67 @@ export function TableEntriesEditor({
 
   return (
     <>
-      <Card variant="inset" role="radiogroup" style={styles.graph}>
-        <View style={styles.zeroLine} />
-        {entries.map((entry, index) => {
-          const offset = (clampValue(entry.value / valueRange, -1, 1) * GRAPH_HEIGHT) / 2;
-          const barStyle = {
-            top: GRAPH_HEIGHT / 2 - Math.max(0, offset) - 2,
-            height: Math.abs(offset) + 4,
-            backgroundColor: withOpacity(color, clampValue(entry.velocityScale, 0.2, 1)),
-          };
-          return (
-            <PressableBase
-              key={index}
-              role="radio"
-              aria-label={`Step ${index + 1}: ${formatValue(entry.value)}`}
-              aria-checked={index === selectedIndex}
-              haptic="selection"
-              hasPressScale={false}
-              onPress={() => setRequestedIndex(index)}
-              style={[styles.column, index === selectedIndex && styles.selectedColumn]}
-            >
-              <View style={[styles.bar, barStyle]} />
-              <AppText
-                variant="rowNumber"
-                tone={index === selectedIndex ? 'default' : 'subtle'}
-                isDense
-              >
-                {index + 1}
-              </AppText>
-            </PressableBase>
-          );
-        })}
-      </Card>
-      {selectedEntry && (
-        <Card isPadded>
-          <SliderLabel
-            label={`Step ${selectedIndex + 1} · ${valueLabel}`}
-            valueText={formatValue(selectedEntry.value)}
-          />
-          <Slider
-            label={valueLabel}
-            value={selectedEntry.value}
-            valueText={formatValue(selectedEntry.value)}
-            min={-valueRange}
-            max={valueRange}
-            step={valueStep}
-            defaultValue={0}
-            color={color}
-            onChange={(value) => changeSelectedEntry({ value })}
-            {...gestureProps}
-          />
-          <SliderLabel label="Velocity" valueText={formatPercent(selectedEntry.velocityScale)} />
-          <Slider
-            label="Velocity"
-            value={selectedEntry.velocityScale}
-            valueText={formatPercent(selectedEntry.velocityScale)}
-            max={MAX_VELOCITY_SCALE}
-            step={0.01}
-            defaultValue={1}
-            color={color}
-            onChange={(velocityScale) => changeSelectedEntry({ velocityScale })}
-            {...gestureProps}
-          />
-        </Card>
-      )}
-      <NumberStepper
-        label="Steps"
-        value={entries.length}
-        min={1}
-        max={LIMITS.tableEntryCount}
-        onChange={changeEntryCount}
+      <View style={styles.row}>
+        <SegmentedControl
+          label="Shown values"
+          options={[
+            { value: 'value', label: valueScale.label },
+            { value: 'velocityScale', label: VELOCITY_SCALE.label },
+          ]}
+          value={field}
+          onChange={setField}
+          style={styles.mainControl}
+        />
+        <NumberStepper
+          label="Steps"
+          value={entries.length}
+          min={1}
+          max={LIMITS.tableEntryCount}
+          onChange={changeEntryCount}
+          {...gestureProps}
+          style={styles.countStepper}
+        />
+      </View>
+      <TableGraph
+        scale={scale}
+        values={values}
+        opacities={entries.map(({ velocityScale }) =>
+          clampValue(velocityScale, MIN_BAR_OPACITY, 1),
+        )}
+        color={color}
+        selectedIndex={selectedIndex}
+        onSelect={setRequestedIndex}
+        onChange={changeValues}
         {...gestureProps}
       />
+      <View style={styles.row}>
+        <NumberStepper
+          label="Step"
+          accessibilityLabel="Selected step"
+          value={selectedIndex + 1}
+          min={1}
+          max={entries.length}
+          onChange={(number) => setRequestedIndex(number - 1)}
+          style={styles.countStepper}
+        />
+        <NumberStepper
+          label={scale.label}
+          value={selectedValue}
+          valueText={scale.formatValue(selectedValue)}
+          min={scale.min}
+          max={scale.max}
+          step={scale.step}
+          onChange={(value) => changeValues(drawBars(values, selectedIndex, selectedIndex, value))}
+          {...gestureProps}
+          style={styles.mainControl}
+        />
+      </View>
     </>
   );
 }
 
-function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
-}
-
-function SliderLabel({ label, valueText }: { label: string; valueText: string }) {
-  return (
-    <View aria-hidden style={styles.sliderLabel}>
-      <AppText variant="labelMedium" tone="muted">
-        {label}
-      </AppText>
-      <AppText variant="note">{valueText}</AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  graph: { flexDirection: 'row', padding: spacing.xs },
-  zeroLine: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    top: GRAPH_HEIGHT / 2 + spacing.xs,
-    height: 1,
-    backgroundColor: colors.outline,
-  },
-  column: {
-    flex: 1,
-    height: GRAPH_HEIGHT + 20,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: spacing.xxs,
-    borderRadius: radii.cell,
-  },
-  selectedColumn: { backgroundColor: colors.outline },
-  bar: { position: 'absolute', left: '16%', right: '16%', borderRadius: 2 },
-  sliderLabel: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  mainControl: { flex: 1 },
+  countStepper: { width: '38%' },
 });

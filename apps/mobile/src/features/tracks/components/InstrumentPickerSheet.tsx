@@ -64,7 +64,7 @@ export function InstrumentPickerSheet({
                 title={instrument.name}
                 subtitle={describeInstrument(instrument)}
                 leading={
-                  <AppText variant="transport" color={colors.fieldInstrument}>
+                  <AppText variant="transport" color={colors.fieldInstrument} isDense>
                     {formatListNumber(index)}
                   </AppText>
                 }

@@ -58,7 +58,7 @@ export function TrackLengthCard() {
     <Card style={styles.card}>
       <View style={styles.row}>
         <GestureDetector gesture={Gesture.Race(drag, tap)}>
-          <View onLayout={handleLayout} style={styles.ruler}>
+          <View aria-hidden onLayout={handleLayout} style={styles.ruler}>
             <View style={styles.labels}>
               <AppText variant="label" isDense>
                 Length

@@ -6,7 +6,14 @@ import { selectProject, selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { findInstrument, formatListNumber, LIMITS, moveTrack } from '@polyrow/project';
+import {
+  findInstrument,
+  formatListNumber,
+  LIMITS,
+  moveTrack,
+  type Project,
+  type Track,
+} from '@polyrow/project';
 import { getTrackColor, spacing } from '@polyrow/theme';
 import {
   Card,
@@ -20,6 +27,12 @@ import {
 
 import { AddTrackButton } from './AddTrackButton';
 import { TrackActionsSheet } from './TrackActionsSheet';
+
+function describeTrack(project: Project, { kind, instrumentId, muted, solo }: Track): string {
+  const instrumentName = findInstrument(project, instrumentId)?.name ?? 'No instrument';
+  const parts = [muted && 'Muted', solo && 'Solo', kind === 'midi' ? 'MIDI out' : instrumentName];
+  return parts.filter(Boolean).join(' · ');
+}
 
 export function TrackListSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
   const trackCount = useAppSelector((state) => selectTracks(state).length);
@@ -59,11 +72,8 @@ function TrackList({ onSelected }: { onSelected: () => void }) {
           <Card style={track === selectedTrack && { borderColor: getTrackColor(track.colorIndex) }}>
             <ListItem
               title={track.name}
-              subtitle={
-                track.kind === 'midi'
-                  ? 'MIDI out'
-                  : (findInstrument(project, track.instrumentId)?.name ?? 'No instrument')
-              }
+              subtitle={describeTrack(project, track)}
+              subtitleLineCount={1}
               leading={
                 <NumberBadge
                   text={formatListNumber(index)}

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AutomationPanel } from '@/features/automation/components/AutomationPanel';
@@ -12,33 +12,40 @@ import { GrooveSheet } from '@/features/tables/components/GrooveSheet';
 import { NoteTablesSheet } from '@/features/tables/components/NoteTablesSheet';
 import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
+import { formatCount } from '@polyrow/project';
 import { sizes, spacing } from '@polyrow/theme';
-import {
-  AppText,
-  FieldButton,
-  ListCard,
-  ListItem,
-  PressableBase,
-  ScreenLayout,
-  SectionLabel,
-  useLayoutClass,
-} from '@polyrow/ui';
+import { FieldButton, LabelButton, ScreenLayout, SectionLabel, useLayoutClass } from '@polyrow/ui';
 
 import { TrackActionsSheet } from '../components/TrackActionsSheet';
 import { TrackHeader } from '../components/TrackHeader';
 import { TrackInstrumentSheet } from '../components/TrackInstrumentSheet';
 import { TrackLengthCard } from '../components/TrackLengthCard';
 
+type SettingsSheet = 'instrument' | 'groove' | 'tables' | 'track';
+
+interface FieldsProps {
+  onOpenSheet: (sheet: SettingsSheet) => void;
+}
+
 export default function TrackSettingsScreen({
   navigation,
-  route,
+  route: { params: laneRequest },
 }: NativeStackScreenProps<WorkspaceRoutes, 'TrackSettings'>) {
   const isCompact = useLayoutClass() === 'compact';
+  const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
   const scrollView = useRef<ScrollView>(null);
-  const paramPath = route.params?.paramPath;
-  // A knob's long press opens this screen for its lane, which lies below the fold on a phone.
-  const showRequestedLane = () =>
-    isCompact && paramPath !== undefined && scrollView.current?.scrollToEnd({ animated: false });
+  const [automationTop, setAutomationTop] = useState(0);
+  const [laneChoice, setLaneChoice] = useState({ laneRequest, path: laneRequest?.paramPath });
+  const [openSheet, setOpenSheet] = useState<SettingsSheet | null>(null);
+  const getSheetProps = (sheet: SettingsSheet) => ({
+    isOpen: openSheet === sheet,
+    onClose: () => setOpenSheet(null),
+  });
+
+  // A knob's long press requests its lane, which lies below the fold on a phone.
+  useEffect(() => {
+    if (laneRequest) scrollView.current?.scrollTo({ y: automationTop, animated: false });
+  }, [laneRequest, automationTop]);
 
   return (
     <ScreenLayout
@@ -51,55 +58,92 @@ export default function TrackSettingsScreen({
         />
       }
     >
-      <ScrollView
-        ref={scrollView}
-        onContentSizeChange={showRequestedLane}
-        contentContainerStyle={[styles.content, !isCompact && styles.columns]}
-      >
-        <View style={[styles.column, !isCompact && styles.fill]}>
-          <TrackLengthCard />
-          <SoundFields />
-          <MacroSection />
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+        <View style={!isCompact && styles.row}>
+          <View style={!isCompact && styles.fill}>
+            {!isCompact && (
+              <View style={styles.heading}>
+                <SectionLabel title="Track" />
+              </View>
+            )}
+            <View style={styles.fields}>
+              <TrackLengthCard />
+              <SoundFields onOpenSheet={setOpenSheet} />
+              {!isCompact && <OtherFields onOpenSheet={setOpenSheet} />}
+            </View>
+          </View>
+          <View style={!isCompact && styles.fill}>
+            <MacroSection />
+          </View>
         </View>
-        <View style={[styles.column, !isCompact && styles.fill]}>
+        <View
+          onLayout={({ nativeEvent }) => setAutomationTop(nativeEvent.layout.y)}
+          style={styles.automation}
+        >
           <AutomationPanel
-            selectedPath={paramPath}
-            onSelectPath={(path) => navigation.setParams({ paramPath: path })}
+            selectedPath={
+              laneChoice.laneRequest === laneRequest ? laneChoice.path : laneRequest?.paramPath
+            }
+            onSelectPath={(path) => setLaneChoice({ laneRequest, path })}
           />
-          <MoreSettings />
         </View>
+        {isCompact && <OtherFields onOpenSheet={setOpenSheet} />}
       </ScrollView>
+      <TrackInstrumentSheet {...getSheetProps('instrument')} />
+      <GrooveSheet {...getSheetProps('groove')} />
+      <NoteTablesSheet {...getSheetProps('tables')} />
+      <TrackActionsSheet {...getSheetProps('track')} trackId={trackId} />
     </ScreenLayout>
   );
 }
 
-function SoundFields() {
-  const instrumentName = useAppSelector((state) => selectCurrentInstrument(state)?.name ?? 'None');
+function SoundFields({ onOpenSheet }: FieldsProps) {
+  const instrumentName = useAppSelector(
+    (state) =>
+      selectCurrentInstrument(state)?.name ??
+      (selectCurrentTrack(state).kind === 'midi' ? 'MIDI out' : 'None'),
+  );
   const grooveName = useAppSelector((state) => {
     const { grooveId } = selectCurrentTrack(state);
     return selectProject(state).grooves.find(({ id }) => id === grooveId)?.name ?? 'Project swing';
   });
-  const [openSheet, setOpenSheet] = useState<'instrument' | 'groove' | null>(null);
   return (
-    <View style={styles.columns}>
+    <View style={styles.row}>
       <FieldButton
         label="Instrument"
         valueText={instrumentName}
         icon="chevron-forward"
-        onPress={() => setOpenSheet('instrument')}
+        onPress={() => onOpenSheet('instrument')}
         style={styles.fill}
       />
       <FieldButton
         label="Groove"
         valueText={grooveName}
-        onPress={() => setOpenSheet('groove')}
+        onPress={() => onOpenSheet('groove')}
         style={styles.fill}
       />
-      <TrackInstrumentSheet
-        isOpen={openSheet === 'instrument'}
-        onClose={() => setOpenSheet(null)}
+    </View>
+  );
+}
+
+function OtherFields({ onOpenSheet }: FieldsProps) {
+  const tableCount = useAppSelector((state) => selectProject(state).noteTables.length);
+  return (
+    <View style={styles.row}>
+      <FieldButton
+        label="Note tables"
+        valueText={tableCount === 0 ? 'None yet' : formatCount(tableCount, 'table')}
+        icon="chevron-forward"
+        onPress={() => onOpenSheet('tables')}
+        style={styles.fill}
       />
-      <GrooveSheet isOpen={openSheet === 'groove'} onClose={() => setOpenSheet(null)} />
+      <FieldButton
+        label="Track"
+        valueText="Name, colour…"
+        icon="chevron-forward"
+        onPress={() => onOpenSheet('track')}
+        style={styles.fill}
+      />
     </View>
   );
 }
@@ -107,58 +151,29 @@ function SoundFields() {
 function MacroSection() {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   return (
-    <View>
+    <>
       <SectionLabel
         title="Macros"
         action={
-          <PressableBase role="button" onPress={() => setEditedIndex(0)} style={styles.textButton}>
-            <AppText variant="label" tone="primary">
-              Edit targets
-            </AppText>
-          </PressableBase>
+          <LabelButton label="Edit targets" variant="plain" onPress={() => setEditedIndex(0)} />
         }
       />
       <MacroKnobs />
       <MacroSheet macroIndex={editedIndex} onMacroIndexChange={setEditedIndex} />
-    </View>
-  );
-}
-
-function MoreSettings() {
-  const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
-  const tableCount = useAppSelector((state) => selectProject(state).noteTables.length);
-  const [openSheet, setOpenSheet] = useState<'tables' | 'track' | null>(null);
-  return (
-    <>
-      <ListCard>
-        <ListItem
-          title="Note tables"
-          icon="stats-chart-outline"
-          valueText={String(tableCount)}
-          hasChevron
-          onPress={() => setOpenSheet('tables')}
-        />
-        <ListItem
-          title="Name, colour and more"
-          icon="color-palette-outline"
-          hasChevron
-          onPress={() => setOpenSheet('track')}
-        />
-      </ListCard>
-      <NoteTablesSheet isOpen={openSheet === 'tables'} onClose={() => setOpenSheet(null)} />
-      <TrackActionsSheet
-        trackId={trackId}
-        isOpen={openSheet === 'track'}
-        onClose={() => setOpenSheet(null)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  column: { gap: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  heading: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  fields: { gap: spacing.sm },
+  automation: { flexGrow: 1, gap: spacing.sm },
   fill: { flex: 1 },
-  textButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
