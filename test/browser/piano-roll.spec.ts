@@ -6,7 +6,8 @@ import { dragFinger, getPointIn } from '../support/browser/touch';
 const ROW_WIDTH = 25;
 const LANE_HEIGHT = 21;
 
-const getNote = (page: Page, name: string | RegExp) => page.getByRole('option', { name });
+const getNote = (page: Page, name: string | RegExp) =>
+  page.getByTestId('roll-canvas').getByRole('button', { name });
 
 /** The middle of a cell, while the roll is scrolled to its first row. */
 async function getCellPoint(page: Page, noteName: string, row: number) {

@@ -1,4 +1,5 @@
 export * from './audio/bar-waveform';
+export { layOutKeys } from './audio/keyboard-layout';
 export * from './audio/level-meter';
 export * from './audio/piano-keyboard';
 export * from './audio/slice-pad';

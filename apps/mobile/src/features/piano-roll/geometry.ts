@@ -22,6 +22,7 @@ export interface NoteRange {
 
 /** Rows run from left to right. A lane is the strip of one note; the highest is at the top. */
 export interface RollGeometry extends NoteRange, Size {
+  textScale: number;
   rowWidth: number;
   laneHeight: number;
   lengthRows: number;
@@ -30,20 +31,24 @@ export interface RollGeometry extends NoteRange, Size {
 interface GeometryOptions {
   lengthRows: number;
   zoom: number;
+  /** Rows and lanes grow with the note names that they hold. */
+  textScale: number;
   hasNarrowLanes: boolean;
   viewport: Size;
   /** The notes that a kit needs lanes for. Null shows every note. */
   padRange: NoteRange | null;
 }
 
-function layOutLanes({ zoom, hasNarrowLanes, viewport, padRange }: GeometryOptions) {
+function layOutLanes({ zoom, textScale, hasNarrowLanes, viewport, padRange }: GeometryOptions) {
   if (padRange === null) {
     const height = (hasNarrowLanes ? LANE_HEIGHTS.narrow : LANE_HEIGHTS.regular) * Math.sqrt(zoom);
-    const laneHeight = clampValue(Math.round(height), LANE_HEIGHTS.min, LANE_HEIGHTS.max);
+    const laneHeight = Math.round(
+      clampValue(height, LANE_HEIGHTS.min, LANE_HEIGHTS.max) * textScale,
+    );
     return { laneHeight, lowestNote: 0, highestNote: LIMITS.maxNote };
   }
   const padCount = padRange.highestNote - padRange.lowestNote + 1;
-  const minHeight = hasNarrowLanes ? LANE_HEIGHTS.regular : LANE_HEIGHTS.pad;
+  const minHeight = (hasNarrowLanes ? LANE_HEIGHTS.regular : LANE_HEIGHTS.pad) * textScale;
   const laneHeight = clampValue(viewport.height / padCount, minHeight, LANE_HEIGHTS.maxPad);
   // A small kit gets empty lanes above it, so that the lanes fill the viewport.
   const laneCount = Math.max(padCount, Math.round(viewport.height / laneHeight));
@@ -56,15 +61,17 @@ function layOutLanes({ zoom, hasNarrowLanes, viewport, padRange }: GeometryOptio
 }
 
 export function createGeometry(options: GeometryOptions): RollGeometry {
-  const { lengthRows, zoom, viewport } = options;
+  const { lengthRows, zoom, textScale, viewport } = options;
   const lanes = layOutLanes(options);
-  const fittedRowWidth = (viewport.width - END_MARGIN) / lengthRows;
-  const rowWidth = zoom * clampValue(fittedRowWidth, ROW_WIDTH, 2 * ROW_WIDTH);
+  const endMargin = END_MARGIN * textScale;
+  const fittedRowWidth = (viewport.width - endMargin) / lengthRows;
+  const rowWidth = zoom * clampValue(fittedRowWidth, ROW_WIDTH * textScale, 2 * ROW_WIDTH);
   return {
     ...lanes,
+    textScale,
     rowWidth,
     lengthRows,
-    width: Math.max(viewport.width, lengthRows * rowWidth + END_MARGIN),
+    width: Math.max(viewport.width, lengthRows * rowWidth + endMargin),
     height: (lanes.highestNote - lanes.lowestNote + 1) * lanes.laneHeight,
   };
 }

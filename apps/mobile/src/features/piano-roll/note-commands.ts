@@ -26,7 +26,7 @@ import {
 import { includesPosition, type RollNote } from './geometry';
 import { clampOffset, getResizedLength, offsetNote, type NoteDrag } from './note-drag';
 import { newNoteLengthChanged, notesSelected } from './piano-roll-slice';
-import { selectCurrentSteps, selectIsKit } from './selectors';
+import { selectCurrentSteps, selectIsKit, selectRollNotes } from './selectors';
 
 const AUDITION_MS = 160;
 /** The change made by one key press or screen-reader action. */
@@ -68,6 +68,10 @@ export function changeNoteSelection(notes: readonly NotePosition[]): AppThunk {
   };
 }
 
+export function expandNoteSelection(): AppThunk {
+  return (dispatch, getState) => dispatch(changeNoteSelection(selectRollNotes(getState())));
+}
+
 export function drawNote(position: NotePosition, lengthRows?: number): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
@@ -106,6 +110,7 @@ function placeNotes(
   notes: readonly RollNote[],
   offset: NoteOffset,
   applyPlacement: typeof moveNotes,
+  gestureId?: string,
 ): AppThunk {
   return (dispatch, getState) => {
     const placedNotes = notes.map((note) => offsetNote(note, offset));
@@ -114,25 +119,34 @@ function placeNotes(
       .filter((step) => step.durationRows === null && offset.rows !== 0 && !selectIsKit(state))
       .map(({ row }) => row);
     const isPlaced = dispatch(
-      editClip(label, placedNotes, (project, clip) => {
-        for (const { row, lengthRows } of notes)
-          if (openEndedRows.includes(row)) setStepDuration(project, { ...clip, row }, lengthRows);
-        applyPlacement(project, clip, notes, offset);
-        if (offset.rows === 0) return;
-        for (const { row } of placedNotes) clearCoveredNoteOffs(project, { ...clip, row });
-      }),
+      editClip(
+        label,
+        placedNotes,
+        (project, clip) => {
+          for (const { row, lengthRows } of notes)
+            if (openEndedRows.includes(row)) setStepDuration(project, { ...clip, row }, lengthRows);
+          applyPlacement(project, clip, notes, offset);
+          if (offset.rows === 0) return;
+          for (const { row } of placedNotes) clearCoveredNoteOffs(project, { ...clip, row });
+        },
+        gestureId,
+      ),
     );
     if (isPlaced) dispatch(changeNoteSelection(placedNotes));
   };
 }
 
 /** Stops at the ends of the track and of the note range. */
-export function shiftNotes(notes: readonly RollNote[], offset: NoteOffset): AppThunk {
+export function shiftNotes(
+  notes: readonly RollNote[],
+  offset: NoteOffset,
+  gestureId?: string,
+): AppThunk {
   return (dispatch, getState) => {
     const lengthRows = selectCurrentTrackLength(getState());
     const bounds = { lengthRows, lowestNote: 0, highestNote: LIMITS.maxNote };
     const label = notes.length === 1 ? 'Move note' : 'Move notes';
-    dispatch(placeNotes(label, notes, clampOffset(notes, offset, bounds), moveNotes));
+    dispatch(placeNotes(label, notes, clampOffset(notes, offset, bounds), moveNotes, gestureId));
   };
 }
 
@@ -166,6 +180,13 @@ export function copyNotes(notes: readonly RollNote[]): AppThunk {
     });
     dispatch(blockCopied({ rowCount, columns: [steps] }));
     dispatch(noticeRaised({ tone: 'info', title: `Copied ${formatCount(notes.length, 'note')}` }));
+  };
+}
+
+export function cutNotes(notes: readonly RollNote[]): AppThunk {
+  return (dispatch) => {
+    dispatch(copyNotes(notes));
+    dispatch(deleteNotes(notes));
   };
 }
 

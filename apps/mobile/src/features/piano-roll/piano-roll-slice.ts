@@ -16,9 +16,16 @@ interface PianoRollState {
   selection: NotePosition[];
   newNoteLengthRows: number;
   zoom: number;
+  isNoteSheetOpen: boolean;
 }
 
-const initialState: PianoRollState = { tool: 'draw', selection: [], newNoteLengthRows: 1, zoom: 1 };
+const initialState: PianoRollState = {
+  tool: 'draw',
+  selection: [],
+  newNoteLengthRows: 1,
+  zoom: 1,
+  isNoteSheetOpen: false,
+};
 
 const endsSelection = isAnyOf(
   trackSelected,
@@ -46,6 +53,9 @@ export const pianoRollSlice = createSlice({
     zoomChanged(state, action: PayloadAction<number>) {
       state.zoom = clampValue(action.payload, MIN_ZOOM, MAX_ZOOM);
     },
+    noteSheetVisibilityChanged(state, action: PayloadAction<boolean>) {
+      state.isNoteSheetOpen = action.payload;
+    },
   },
   extraReducers: (builder) => {
     builder
@@ -56,5 +66,10 @@ export const pianoRollSlice = createSlice({
   },
 });
 
-export const { toolSelected, notesSelected, newNoteLengthChanged, zoomChanged } =
-  pianoRollSlice.actions;
+export const {
+  toolSelected,
+  notesSelected,
+  newNoteLengthChanged,
+  zoomChanged,
+  noteSheetVisibilityChanged,
+} = pianoRollSlice.actions;

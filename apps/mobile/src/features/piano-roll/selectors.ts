@@ -6,7 +6,11 @@ import {
   selectCurrentTrack,
 } from '@/features/selection/selectors';
 import { isKit } from '@/features/tracker/pads';
-import { selectCurrentTrackLength, selectPads } from '@/features/tracker/selectors';
+import {
+  selectCurrentTrackLength,
+  selectCursorRow,
+  selectPads,
+} from '@/features/tracker/selectors';
 import type { RootState } from '@/store/types';
 import { getSteps, listNoteSpans } from '@polyrow/project';
 
@@ -36,6 +40,12 @@ export const selectRollNotes = createSelector(
 export const selectSelectedNotes = createSelector(
   [selectRollNotes, (state: RootState) => state.pianoRoll.selection],
   (notes, selection) => notes.filter((note) => includesPosition(selection, note)),
+);
+
+/** The notes that start at the cursor's row. */
+export const selectCursorNotes = createSelector(
+  [selectRollNotes, selectCursorRow],
+  (notes, cursorRow) => notes.filter(({ row }) => row === cursorRow),
 );
 
 export const selectHasNoteSelection = (state: RootState) =>

@@ -22,9 +22,15 @@ export function AreaSvg({ area: { x, y, width, height }, children }: AreaSvgProp
   );
 }
 
-export function SvgLabel({ variant, ...textProps }: TextProps & { variant: TextVariant }) {
+interface SvgLabelProps extends TextProps {
+  variant: TextVariant;
+  /** SVG text ignores the system's text size. */
+  textScale: number;
+}
+
+export function SvgLabel({ variant, textScale, ...textProps }: SvgLabelProps) {
   const { fontFamily, fontSize } = textStyles[variant];
-  return <Text fontFamily={fontFamily} fontSize={fontSize} {...textProps} />;
+  return <Text fontFamily={fontFamily} fontSize={fontSize * textScale} {...textProps} />;
 }
 
 const styles = StyleSheet.create({ area: { position: 'absolute', pointerEvents: 'none' } });

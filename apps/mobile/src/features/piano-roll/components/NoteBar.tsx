@@ -25,7 +25,8 @@ export function NoteBar({ geometry, note, color, hasLabel }: NoteBarProps) {
   const { x, y, width: cellWidth, height } = getNoteRectangle(geometry, note);
   const width = Math.max(MIN_BAR_WIDTH, cellWidth - 2);
   const isSelected = note.state === 'selected';
-  const isPadded = width >= MIN_PADDED_WIDTH;
+  const { textScale } = geometry;
+  const isPadded = width >= MIN_PADDED_WIDTH * textScale;
   const middle = y + height / 2;
   return (
     <G>
@@ -40,18 +41,19 @@ export function NoteBar({ geometry, note, color, hasLabel }: NoteBarProps) {
         stroke={isSelected ? colors.cursor : colors.background}
         strokeWidth={isSelected ? 2 : 0.5}
       />
-      {hasLabel && width >= MIN_LABELLED_WIDTH && (
+      {hasLabel && width >= MIN_LABELLED_WIDTH * textScale && (
         <SvgLabel
           variant="rowNumberStrong"
           x={x + 1 + (isPadded ? 5 : width / 2)}
-          y={middle + 4}
+          y={middle + 4 * textScale}
+          textScale={textScale}
           textAnchor={isPadded ? 'start' : 'middle'}
           fill={colors.onPrimary}
         >
           {formatNote(note.note)}
         </SvgLabel>
       )}
-      {isSelected && width >= MIN_GRIP_WIDTH && (
+      {isSelected && width >= MIN_GRIP_WIDTH * textScale && (
         <Path
           d={`M${x + width - 9} ${middle - 4}v8m4 0v-8`}
           stroke={colors.onPrimary}

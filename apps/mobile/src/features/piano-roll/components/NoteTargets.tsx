@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
 import { formatCount, formatNote } from '@polyrow/project';
+import { getActionProps } from '@polyrow/ui';
 
 import { getNoteRectangle, type RollGeometry, type RollNote } from '../geometry';
 import * as commands from '../note-commands';
@@ -38,7 +39,6 @@ const NOTE_ACTIONS: NoteAction[] = [
   },
   { name: 'delete', label: 'Delete', createCommand: commands.deleteNotes },
 ];
-const ACCESSIBILITY_ACTIONS = NOTE_ACTIONS.map(({ name, label }) => ({ name, label }));
 
 function describeNote(name: string, { row, lengthRows, velocity }: RollNote): string {
   const length = formatCount(Number(lengthRows.toFixed(2)), 'row');
@@ -59,14 +59,15 @@ export function NoteTargets({ geometry }: { geometry: RollGeometry }) {
         // By index, so that the focus stays on a note while it is moved.
         key={index}
         accessible
-        role="option"
+        role="button"
         aria-label={describeNote(padNames?.get(note.note) ?? formatNote(note.note), note)}
         aria-selected={selectedNotes.includes(note)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const action = NOTE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
-          if (action) dispatch(action.createCommand([note]));
-        }}
+        {...getActionProps(
+          NOTE_ACTIONS.map(({ createCommand, ...action }) => ({
+            ...action,
+            onPerform: () => dispatch(createCommand([note])),
+          })),
+        )}
         style={[styles.target, { left: x, top: y, width, height }]}
       />
     );

@@ -11,7 +11,15 @@ import { useLayoutClass, useMeasuredSize } from '@polyrow/ui';
 
 import { useRollShortcuts } from '../hooks/useRollShortcuts';
 import { selectHasNoteSelection } from '../selectors';
-import { LengthStepper, SelectionButtons, ToolSwitch, ZoomButtons } from './RollControls';
+import { NoteSheet } from './NoteSheet';
+import {
+  DeleteButton,
+  DuplicateButton,
+  LengthStepper,
+  NoteSheetButton,
+  ToolSwitch,
+  ZoomButtons,
+} from './RollControls';
 import { RollEditor } from './RollEditor';
 
 /** Below these widths, the tools get a row of their own under the header. */
@@ -35,68 +43,86 @@ function RollHeader({ actions }: { actions: ReactNode }) {
   );
 }
 
-function PortraitPanel({ modeSwitch }: Pick<PianoRollPanelProps, 'modeSwitch'>) {
+/** The selected track's steps as bars. Fills its parent, and keeps its view when it rotates. */
+export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
+  const isPortrait = useLayoutClass() === 'compact';
   const hasSelection = useAppSelector(selectHasNoteSelection);
-  return (
-    <View style={styles.panel}>
-      <RollHeader actions={<ToolSwitch />} />
-      <RollEditor hasNarrowLanes={false} />
-      <View style={[styles.controls, styles.toolbar]}>
-        {modeSwitch}
-        <LengthStepper />
-        {hasSelection ? <SelectionButtons /> : <ZoomButtons />}
-      </View>
-    </View>
-  );
-}
-
-function WidePanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
   const [{ width }, onLayout] = useMeasuredSize();
-  const isSingleRow =
-    width === 0 || width >= MIN_SINGLE_ROW_WIDTHS[isDocked ? 'docked' : 'landscape'];
+  useRollShortcuts(isDocked);
+
+  const minSingleRowWidth = MIN_SINGLE_ROW_WIDTHS[isDocked ? 'docked' : 'landscape'];
+  const hasToolRow = !isPortrait && width > 0 && width < minSingleRowWidth;
   const tools = (
     <>
       <LengthStepper />
       <ToolSwitch />
     </>
   );
+  const noteButtons = (
+    <>
+      <NoteSheetButton />
+      <DeleteButton />
+    </>
+  );
+
   return (
     <View style={styles.panel} onLayout={onLayout}>
       <RollHeader
         actions={
-          <>
-            {isSingleRow && tools}
-            {modeSwitch}
-          </>
+          isPortrait ? (
+            <ToolSwitch />
+          ) : (
+            <>
+              {!hasToolRow && tools}
+              {modeSwitch}
+            </>
+          )
         }
       />
-      {!isSingleRow && <View style={[styles.controls, styles.toolbar]}>{tools}</View>}
-      <View style={styles.body}>
-        <RollEditor hasNarrowLanes />
-        <View style={styles.sidebar}>
-          <ZoomButtons />
-          <SelectionButtons />
+      {hasToolRow && (
+        <View style={[styles.controls, styles.toolRow]}>
+          {tools}
+          <View style={styles.panel} />
+          {noteButtons}
         </View>
+      )}
+      <View style={styles.body}>
+        <RollEditor
+          hasNarrowLanes={!isPortrait}
+          floatingButton={isPortrait && <NoteSheetButton isFloating />}
+        />
+        {!isPortrait && (
+          <View style={styles.sidebar}>
+            <ZoomButtons />
+            {!hasToolRow && noteButtons}
+          </View>
+        )}
       </View>
+      {isPortrait && (
+        <View style={[styles.controls, styles.toolbar]}>
+          {modeSwitch}
+          <LengthStepper />
+          {hasSelection ? (
+            <>
+              <DuplicateButton />
+              <DeleteButton />
+            </>
+          ) : (
+            <ZoomButtons />
+          )}
+        </View>
+      )}
+      <NoteSheet />
     </View>
-  );
-}
-
-/** The selected track's steps as bars. Fills its parent. */
-export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
-  const isPortraitPhone = useLayoutClass() === 'compact';
-  useRollShortcuts(isDocked);
-  return isPortraitPhone ? (
-    <PortraitPanel modeSwitch={modeSwitch} />
-  ) : (
-    <WidePanel modeSwitch={modeSwitch} isDocked={isDocked} />
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  toolRow: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingBottom: spacing.xs },
   toolbar: {
+    justifyContent: 'space-between',
     height: sizes.controlLarge,
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectCurrentTrackLength } from '@/features/tracker/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { colors, sizes } from '@polyrow/theme';
 import { IconButton, NumberStepper, SegmentedControl } from '@polyrow/ui';
 
 import { deleteNotes, repeatNotes, resizeNotes } from '../note-commands';
@@ -10,6 +11,7 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
   newNoteLengthChanged,
+  noteSheetVisibilityChanged,
   toolSelected,
   zoomChanged,
 } from '../piano-roll-slice';
@@ -20,6 +22,7 @@ const TOOLS = [
   { value: 'select', label: 'Select' },
   { value: 'erase', label: 'Erase' },
 ] as const;
+
 const ZOOM_FACTOR = Math.SQRT2;
 
 export function ToolSwitch() {
@@ -36,7 +39,7 @@ export function ToolSwitch() {
 }
 
 /** Sets the length of the selected notes, or else of the next drawn note. */
-export function LengthStepper() {
+export function LengthStepper({ style }: { style?: StyleProp<ViewStyle> }) {
   const dispatch = useAppDispatch();
   const { gestureProps, getGestureId } = useProjectEditor();
   const selectedNotes = useAppSelector(selectSelectedNotes);
@@ -58,32 +61,49 @@ export function LengthStepper() {
           ? dispatch(resizeNotes(selectedNotes, nextRows - lengthRows, getGestureId()))
           : dispatch(newNoteLengthChanged(nextRows))
       }
-      style={styles.stepper}
+      style={[styles.stepper, style]}
     />
   );
 }
 
-export function SelectionButtons() {
+export function DuplicateButton() {
   const dispatch = useAppDispatch();
   const selectedNotes = useAppSelector(selectSelectedNotes);
-  const isDisabled = selectedNotes.length === 0;
   return (
-    <>
-      <IconButton
-        icon="copy-outline"
-        label="Duplicate notes"
-        variant="key"
-        isDisabled={isDisabled}
-        onPress={() => dispatch(repeatNotes(selectedNotes))}
-      />
-      <IconButton
-        icon="backspace-outline"
-        label="Delete notes"
-        variant="key"
-        isDisabled={isDisabled}
-        onPress={() => dispatch(deleteNotes(selectedNotes))}
-      />
-    </>
+    <IconButton
+      icon="copy-outline"
+      label="Duplicate notes"
+      variant="key"
+      onPress={() => dispatch(repeatNotes(selectedNotes))}
+    />
+  );
+}
+
+export function DeleteButton() {
+  const dispatch = useAppDispatch();
+  const selectedNotes = useAppSelector(selectSelectedNotes);
+  return (
+    <IconButton
+      icon="backspace-outline"
+      label="Delete notes"
+      variant="key"
+      isDisabled={selectedNotes.length === 0}
+      onPress={() => dispatch(deleteNotes(selectedNotes))}
+    />
+  );
+}
+
+export function NoteSheetButton({ isFloating = false }: { isFloating?: boolean }) {
+  const dispatch = useAppDispatch();
+  return (
+    <IconButton
+      icon="color-wand-outline"
+      label="Edit notes"
+      variant={isFloating ? 'filled' : 'key'}
+      iconSize={sizes.iconSmall}
+      backgroundColor={isFloating ? colors.surfaceSelected : undefined}
+      onPress={() => dispatch(noteSheetVisibilityChanged(true))}
+    />
   );
 }
 
@@ -111,6 +131,6 @@ export function ZoomButtons() {
 }
 
 const styles = StyleSheet.create({
-  toolSwitch: { width: 174 },
+  toolSwitch: { minWidth: 174 },
   stepper: { minWidth: 116 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue } from 'react-native-reanimated';
 
@@ -6,7 +7,7 @@ import { selectCurrentTrackLength } from '@/features/tracker/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
 import { colors, getTrackColor, radii, spacing } from '@polyrow/theme';
-import { AppText, useMeasuredSize } from '@polyrow/ui';
+import { AppText, useDenseTextScale, useMeasuredSize } from '@polyrow/ui';
 
 import { createGeometry } from '../geometry';
 import { useRollViewport } from '../hooks/useRollViewport';
@@ -27,7 +28,7 @@ function EmptyHint() {
   if (!isEmpty) return null;
   return (
     <View style={styles.hintArea}>
-      <AppText variant="labelMedium" tone="muted" style={styles.hint}>
+      <AppText variant="labelMedium" tone="muted" isDense style={styles.hint}>
         {tool === 'draw' ? 'Tap to draw a note' : 'Choose Draw to add notes'}
       </AppText>
     </View>
@@ -51,8 +52,14 @@ function VelocityScale({ width, hasRange }: { width: number; hasRange: boolean }
   );
 }
 
+interface RollEditorProps {
+  hasNarrowLanes: boolean;
+  /** Lies over the bottom right corner of the lanes. */
+  floatingButton: ReactNode;
+}
+
 /** The ruler, the keys, the notes and the velocity lane of the selected track. */
-export function RollEditor({ hasNarrowLanes }: { hasNarrowLanes: boolean }) {
+export function RollEditor({ hasNarrowLanes, floatingButton }: RollEditorProps) {
   const color = useAppSelector((state) => getTrackColor(selectCurrentTrack(state).colorIndex));
   const lengthRows = useAppSelector(selectCurrentTrackLength);
   const zoom = useAppSelector(selectRollZoom);
@@ -60,14 +67,23 @@ export function RollEditor({ hasNarrowLanes }: { hasNarrowLanes: boolean }) {
   const isFollowSuspended = useSharedValue(false);
   const [size, onLayout] = useMeasuredSize();
 
+  const textScale = useDenseTextScale();
+
   const isRegular = size.height >= MIN_REGULAR_HEIGHT;
-  const gutterWidth = padRange === null ? GUTTER_WIDTHS.keys : GUTTER_WIDTHS.pads;
+  const gutterWidth = Math.round(GUTTER_WIDTHS[padRange === null ? 'keys' : 'pads'] * textScale);
   const velocityHeight = isRegular ? VELOCITY_HEIGHTS.regular : VELOCITY_HEIGHTS.low;
   const viewport = {
     width: Math.max(0, size.width - gutterWidth),
     height: Math.max(0, size.height - RULER_HEIGHT - velocityHeight),
   };
-  const geometry = createGeometry({ lengthRows, zoom, hasNarrowLanes, viewport, padRange });
+  const geometry = createGeometry({
+    lengthRows,
+    zoom,
+    textScale,
+    hasNarrowLanes,
+    viewport,
+    padRange,
+  });
   const { horizontal, vertical, drawnArea } = useRollViewport(geometry, viewport);
   const layerProps = { geometry, area: drawnArea, color };
 
@@ -113,6 +129,9 @@ export function RollEditor({ hasNarrowLanes }: { hasNarrowLanes: boolean }) {
         isFollowSuspended={isFollowSuspended}
       />
       <EmptyHint />
+      <View style={[styles.floatingButton, { bottom: velocityHeight + spacing.xxs }]}>
+        {floatingButton}
+      </View>
     </View>
   );
 }
@@ -129,6 +148,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderRightColor: colors.outlineStrong,
   },
+  floatingButton: { position: 'absolute', right: spacing.xs },
   hintArea: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

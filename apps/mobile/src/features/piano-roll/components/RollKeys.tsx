@@ -5,7 +5,7 @@ import { selectCursorRow } from '@/features/tracker/selectors';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { formatNote } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { AppText, PressableBase } from '@polyrow/ui';
+import { AppText, getActionProps, PressableBase } from '@polyrow/ui';
 
 import { getLaneTop, isBlackKey, listLaneNotesIn } from '../geometry';
 import type { Rectangle, RollGeometry } from '../geometry';
@@ -13,10 +13,6 @@ import { auditionNote, drawNote } from '../note-commands';
 import { selectPadNames, selectSelectedNotes } from '../selectors';
 
 const MIN_TWO_LINE_HEIGHT = 36;
-const KEY_ACTIONS = [
-  { name: 'activate', label: 'Play' },
-  { name: 'addNote', label: 'Add this note at the cursor' },
-];
 
 interface KeyFaceProps {
   note: number;
@@ -98,13 +94,14 @@ export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
             hasPressScale={false}
             onPressIn={() => dispatch(pressNote({ note, status: null }))}
             onPressOut={() => dispatch(releaseNote(note))}
-            accessibilityActions={KEY_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => {
-              const position = { row: selectCursorRow(getState()), note };
-              dispatch(
-                nativeEvent.actionName === 'addNote' ? drawNote(position) : auditionNote(note),
-              );
-            }}
+            {...getActionProps([
+              { name: 'activate', label: 'Play', onPerform: () => dispatch(auditionNote(note)) },
+              {
+                name: 'addNote',
+                label: 'Add this note at the cursor',
+                onPerform: () => dispatch(drawNote({ row: selectCursorRow(getState()), note })),
+              },
+            ])}
             style={[styles.key, { top: getLaneTop(geometry, note), height: geometry.laneHeight }]}
           >
             {padNames ? (

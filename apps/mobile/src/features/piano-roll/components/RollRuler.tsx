@@ -59,7 +59,13 @@ export function RollRuler({ geometry, area, color, horizontal }: RollRulerProps)
           .map((row) => (
             <G key={row} transform={`translate(${row * rowWidth})`}>
               <Line y1={4} y2={RULER_HEIGHT} stroke={colors.outlineStrong} />
-              <SvgLabel variant="rowNumber" x={5} y={15} fill={colors.foregroundMuted}>
+              <SvgLabel
+                variant="rowNumber"
+                textScale={geometry.textScale}
+                x={5}
+                y={15}
+                fill={colors.foregroundMuted}
+              >
                 {formatRow(row)}
               </SvgLabel>
             </G>

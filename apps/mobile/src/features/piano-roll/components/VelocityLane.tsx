@@ -7,11 +7,11 @@ import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { clampValue, LIMITS } from '@polyrow/project';
 import { colors, sizes, withOpacity } from '@polyrow/theme';
-import { findNearestPoint, type Point } from '@polyrow/ui';
+import { findNearestPoint, getAdjustableProps, type Point } from '@polyrow/ui';
 
 import type { Rectangle, RollGeometry, RollNote } from '../geometry';
-import { changeNoteSelection, shiftVelocities } from '../note-commands';
-import { selectRollNotes, selectSelectedNotes } from '../selectors';
+import { changeNoteSelection, shiftVelocities, VELOCITY_STEP } from '../note-commands';
+import { selectCursorNotes, selectRollNotes, selectSelectedNotes } from '../selectors';
 import { AreaSvg, SvgLabel } from './AreaSvg';
 import { TrackEnd } from './RollBackdrop';
 import { TimelineStrip } from './TimelineStrip';
@@ -29,13 +29,14 @@ function findNoteNear(notes: RollNote[], rowWidth: number, x: number): RollNote 
 
 interface VelocityStemProps {
   note: RollNote;
-  rowWidth: number;
+  geometry: RollGeometry;
   height: number;
   color: string;
   isActive: boolean;
 }
 
-function VelocityStem({ note, rowWidth, height, color, isActive }: VelocityStemProps) {
+function VelocityStem({ note, geometry, height, color, isActive }: VelocityStemProps) {
+  const { rowWidth, textScale } = geometry;
   const x = note.row * rowWidth + Math.min(STEM_INSET, rowWidth / 2);
   const right = Math.max(x, (note.row + note.lengthRows) * rowWidth - 1);
   const y = height - ((height - TOP_MARGIN) * note.velocity) / LIMITS.maxVelocity;
@@ -49,6 +50,7 @@ function VelocityStem({ note, rowWidth, height, color, isActive }: VelocityStemP
       {isActive && (right - x > STEM_REACH || rowWidth > STEM_REACH) && (
         <SvgLabel
           variant="rowNumberStrong"
+          textScale={textScale}
           x={x + 6}
           y={y < 2 * TOP_MARGIN ? y + 15 : y - 6}
           fill={colors.foreground}
@@ -74,6 +76,8 @@ export function VelocityLane({ geometry, area, height, color, scrollOffset }: Ve
   const { gestureProps, getGestureId } = useProjectEditor();
   const notes = useAppSelector(selectRollNotes);
   const selectedNotes = useAppSelector(selectSelectedNotes);
+  const cursorNotes = useAppSelector(selectCursorNotes);
+  const adjustedNotes = selectedNotes.length > 0 ? selectedNotes : cursorNotes;
   const [draggedRow, setDraggedRow] = useState<number | null>(null);
   const originX = useSharedValue(0);
   const isPainting = useSharedValue(false);
@@ -124,6 +128,11 @@ export function VelocityLane({ geometry, area, height, color, scrollOffset }: Ve
     .filter(({ row, lengthRows }) => (row + lengthRows) * rowWidth > area.x);
   return (
     <TimelineStrip
+      {...getAdjustableProps(
+        'Note velocity',
+        String(adjustedNotes[0]?.velocity ?? 'No note at the cursor'),
+        (direction) => dispatch(shiftVelocities(adjustedNotes, direction * VELOCITY_STEP)),
+      )}
       testID="velocity-lane"
       gesture={Gesture.Race(pan, tap)}
       scrollOffset={scrollOffset}
@@ -135,7 +144,7 @@ export function VelocityLane({ geometry, area, height, color, scrollOffset }: Ve
           <VelocityStem
             key={note.row}
             note={note}
-            rowWidth={rowWidth}
+            geometry={geometry}
             height={height}
             color={color}
             isActive={note.row === draggedRow || selectedNotes.some(({ row }) => row === note.row)}

@@ -7,7 +7,8 @@ import { shiftKeyRange } from '@/features/tracker/commands/entry-option-commands
 import { useAppSelector, useAppStore } from '@/store/hooks';
 
 import * as commands from '../note-commands';
-import { selectHasNoteSelection, selectRollNotes, selectSelectedNotes } from '../selectors';
+import { noteSheetVisibilityChanged } from '../piano-roll-slice';
+import { selectCursorNotes, selectHasNoteSelection, selectSelectedNotes } from '../selectors';
 
 /** The keys edit the selected notes. Without any, a docked roll leaves them to the grid. */
 export function useRollShortcuts(isDocked: boolean): void {
@@ -20,12 +21,16 @@ export function useRollShortcuts(isDocked: boolean): void {
   const moveBy = (rows: number) =>
     hasSelection ? shiftBy(rows, 0) : dispatch(moveCursorByRows(rows));
 
+  const getCursorNotes = () => selectCursorNotes(getState());
+  const transposeOrSelect = (semitones: number) =>
+    hasSelection ? shiftBy(0, semitones) : dispatch(commands.changeNoteSelection(getCursorNotes()));
+
   useShortcutHandlers(
     {
       moveLeft: () => moveBy(-1),
       moveRight: () => moveBy(1),
-      moveUp: () => shiftBy(0, 1),
-      moveDown: () => shiftBy(0, -1),
+      moveUp: () => transposeOrSelect(1),
+      moveDown: () => transposeOrSelect(-1),
       selectUp: () => shiftBy(0, 12),
       selectDown: () => shiftBy(0, -12),
       transposeUp: () => shiftBy(0, 1),
@@ -36,16 +41,14 @@ export function useRollShortcuts(isDocked: boolean): void {
       selectRight: () => dispatch(commands.resizeNotes(getNotes(), 1)),
       decreaseValue: () => dispatch(commands.shiftVelocities(getNotes(), -commands.VELOCITY_STEP)),
       increaseValue: () => dispatch(commands.shiftVelocities(getNotes(), commands.VELOCITY_STEP)),
-      selectAll: () => dispatch(commands.changeNoteSelection(selectRollNotes(getState()))),
+      selectAll: () => dispatch(commands.expandNoteSelection()),
       deselect: () => dispatch(commands.changeNoteSelection([])),
-      clear: () => dispatch(commands.deleteNotes(getNotes())),
+      clear: () => dispatch(commands.deleteNotes(hasSelection ? getNotes() : getCursorNotes())),
       duplicate: () => dispatch(commands.repeatNotes(getNotes())),
       copy: () => dispatch(commands.copyNotes(getNotes())),
-      cut: () => {
-        dispatch(commands.copyNotes(getNotes()));
-        dispatch(commands.deleteNotes(getNotes()));
-      },
+      cut: () => dispatch(commands.cutNotes(getNotes())),
       paste: () => dispatch(pasteClipboard('mix')),
+      openEditTools: () => dispatch(noteSheetVisibilityChanged(true)),
       previousTrack: () => dispatch(moveCursorByTracks(-1)),
       nextTrack: () => dispatch(moveCursorByTracks(1)),
       octaveDown: () => dispatch(shiftKeyRange(-1)),

@@ -1,17 +1,20 @@
 import { Fragment } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { PITCH_CLASS_NAMES } from '@polyrow/project';
 import { colors, radii, spacing } from '@polyrow/theme';
 import { AppText, Card, ListCard, ModalSheet, SectionLabel, type SheetProps } from '@polyrow/ui';
 
 import { NOTE_KEY_ROWS, SHORTCUT_BINDINGS, SHORTCUT_GROUPS } from '../bindings';
 import type { ShortcutBinding } from '../bindings';
-import { getKeyLabel, listKeyLabels } from '../key-labels';
+import { describeCombination, listKeyLabels } from '../key-labels';
+import { NoteKeyDiagram } from './NoteKeyDiagram';
+
+const IS_APPLE = Platform.OS === 'ios';
 
 function ShortcutRow({ binding }: { binding: ShortcutBinding }) {
+  const spokenKeys = binding.combinations.map((keys) => describeCombination(keys, IS_APPLE));
   return (
-    <View accessible style={styles.row}>
+    <View accessible aria-label={`${binding.label}: ${spokenKeys.join(' or ')}`} style={styles.row}>
       <AppText variant="detail" style={styles.label}>
         {binding.label}
       </AppText>
@@ -23,7 +26,7 @@ function ShortcutRow({ binding }: { binding: ShortcutBinding }) {
                 or
               </AppText>
             )}
-            {listKeyLabels(combination, Platform.OS === 'ios').map((label) => (
+            {listKeyLabels(combination, IS_APPLE).map((label) => (
               <View key={label} style={styles.key}>
                 <AppText variant="fieldStrong" isDense>
                   {label}
@@ -37,23 +40,6 @@ function ShortcutRow({ binding }: { binding: ShortcutBinding }) {
   );
 }
 
-function NoteKeyRow({ codes }: { codes: string[] }) {
-  return (
-    <View accessible style={styles.manual}>
-      {codes.map((code, semitone) => {
-        const isBlack = PITCH_CLASS_NAMES[semitone % 12]?.endsWith('#');
-        return (
-          <View key={code} style={[styles.noteKey, isBlack && styles.blackKey]}>
-            <AppText variant="fieldStrong" tone={isBlack ? 'default' : 'onPrimary'} isDense>
-              {getKeyLabel(code)}
-            </AppText>
-          </View>
-        );
-      })}
-    </View>
-  );
-}
-
 function ShortcutList() {
   const bindings: ShortcutBinding[] = Object.values(SHORTCUT_BINDINGS);
   return (
@@ -61,7 +47,11 @@ function ShortcutList() {
       <SectionLabel title="Notes" detail="By position, on any layout" />
       <Card isPadded style={styles.notes}>
         {[...NOTE_KEY_ROWS].reverse().map(({ firstSemitone, codes }) => (
-          <NoteKeyRow key={firstSemitone} codes={codes} />
+          <NoteKeyDiagram
+            key={firstSemitone}
+            label={firstSemitone === 0 ? 'Lower octave' : 'Upper octave'}
+            codes={codes}
+          />
         ))}
         <AppText variant="caption" tone="muted">
           On an instrument, volume or command, type its value instead. Shift and a letter chooses a
@@ -114,14 +104,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceHigh,
   },
   notes: { gap: spacing.sm },
-  manual: { height: 46, flexDirection: 'row', gap: 1 },
-  noteKey: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: spacing.xs,
-    borderRadius: 4,
-    backgroundColor: colors.whiteKey,
-  },
-  blackKey: { height: 30, backgroundColor: colors.backgroundInset },
 });
