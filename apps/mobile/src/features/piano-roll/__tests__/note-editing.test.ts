@@ -21,6 +21,7 @@ const FULL_CHORD = [60, 62, 64, 65, 67, 69];
 const geometry = createGeometry({
   lengthRows: 64,
   zoom: 1,
+  textScale: 1,
   hasNarrowLanes: false,
   viewport: { width: 346, height: 420 },
   padRange: null,
