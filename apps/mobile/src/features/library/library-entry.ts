@@ -26,7 +26,13 @@ export const libraryEntrySchema = z.discriminatedUnion('status', [
     /** The size and modification time of the file that the entry describes. */
     fileSignature: z.string(),
   }),
-  z.object({ ...commonFields, status: z.enum(['damaged', 'newerVersion']), problem: z.string() }),
+  z.object({
+    ...commonFields,
+    status: z.enum(['damaged', 'newerVersion']),
+    problem: z.string(),
+    /** When the backup was saved; null without one. */
+    backupSavedAtMs: z.number().nullable().default(null),
+  }),
 ]);
 
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;

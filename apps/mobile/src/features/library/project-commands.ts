@@ -1,15 +1,15 @@
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
-import { replaceProjectFile } from '@/features/persistence/storage/project-file';
+import { loadProjectBackup, replaceProjectFile } from '@/features/persistence/storage/project-file';
 import { getProjectDirectory } from '@/features/project/project-paths';
 import type { AppThunk } from '@/store/types';
-import { LIMITS, projectNameSchema } from '@polyrow/project';
+import { LIMITS, projectNameSchema, type Project } from '@polyrow/project';
 
 import { addProject, copyAsNewProject } from './add-project';
 import { indexSavedProject } from './index-commands';
 import type { LibraryEntry } from './library-entry';
 import { entryRemoved } from './library-slice';
 import { loadListedProject } from './open-commands';
-import { runOperation } from './run-operation';
+import { runOperation, type OperationLabels } from './run-operation';
 import { copyProjectSamples } from './storage/project-directories';
 
 /** Returns the message to show, or null when name is valid. */
@@ -34,20 +34,16 @@ export function renameStoredProject(projectId: string, name: string): AppThunk<P
   };
 }
 
-export function duplicateProject(
-  entry: Pick<LibraryEntry, 'id' | 'name'>,
+function addProjectCopy(
+  labels: OperationLabels,
+  loadSource: AppThunk<Promise<Project>>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { fileStorage }) => {
-    const labels = {
-      title: 'Duplicating',
-      subject: entry.name,
-      failureTitle: 'Could not duplicate the project',
-    };
     const copy = await dispatch(
       runOperation(labels, (options) =>
         dispatch(
           addProject(async (directory) => {
-            const project = await dispatch(loadListedProject(entry.id));
+            const project = await dispatch(loadSource);
             await copyProjectSamples(fileStorage, project, directory, options);
             return copyAsNewProject(project);
           }),
@@ -56,6 +52,27 @@ export function duplicateProject(
     );
     if (copy !== null) dispatch(noticeRaised({ tone: 'success', title: `Created “${copy.name}”` }));
   };
+}
+
+export function duplicateProject({
+  id,
+  name,
+}: Pick<LibraryEntry, 'id' | 'name'>): AppThunk<Promise<void>> {
+  return addProjectCopy(
+    { title: 'Duplicating', subject: name, failureTitle: 'Could not duplicate the project' },
+    loadListedProject(id),
+  );
+}
+
+/** Makes a new project of the backup, and leaves the damaged one as it is. */
+export function restoreProjectBackup({ id, name }: LibraryEntry): AppThunk<Promise<void>> {
+  return addProjectCopy(
+    { title: 'Restoring', subject: name, failureTitle: 'Could not restore the project' },
+    async (_dispatch, _getState, { fileStorage }) => ({
+      ...(await loadProjectBackup(fileStorage, getProjectDirectory(id))),
+      id,
+    }),
+  );
 }
 
 export function deleteProject(projectId: string): AppThunk<Promise<void>> {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BACKUP_FILE_NAME } from '@/features/persistence/storage/project-file';
 import { getVersionMs } from '@/features/persistence/storage/project-version';
 import {
   JOURNAL_FILE_NAME,
@@ -41,6 +42,7 @@ function createReadyEntry(project: Project, files: FileEntry[]): LibraryEntry {
 
 function createUnreadableEntry(
   known: Pick<LibraryEntry, 'id' | 'name' | 'updatedAtMs'>,
+  files: FileEntry[],
   error: unknown,
 ): LibraryEntry {
   const isNewer = error instanceof InvalidProjectError && error.reason === 'newerVersion';
@@ -49,6 +51,7 @@ function createUnreadableEntry(
     status: isNewer ? 'newerVersion' : 'damaged',
     unsavedEditAtMs: null,
     problem: getErrorMessage(error),
+    backupSavedAtMs: files.find(({ name }) => name === BACKUP_FILE_NAME)?.modifiedAtMs ?? null,
   };
 }
 
@@ -97,7 +100,7 @@ export async function scanProject(
   } catch (error) {
     const name = cachedEntry?.name ?? 'Unknown project';
     const updatedAtMs = findProjectFile(files)?.modifiedAtMs ?? cachedEntry?.updatedAtMs ?? 0;
-    return createUnreadableEntry({ id: projectId, name, updatedAtMs }, error);
+    return createUnreadableEntry({ id: projectId, name, updatedAtMs }, files, error);
   }
 }
 

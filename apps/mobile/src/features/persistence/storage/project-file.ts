@@ -7,6 +7,10 @@ import { generateProjectChunks } from './serialize-project';
 
 /** A save writes this file in full, then moves it over project.json. */
 export const NEXT_PROJECT_FILE_NAME = 'project.next.json';
+export const BACKUP_FILE_NAME = 'project.backup.json';
+
+/** The age by which the operating system has written a file from its cache to the disk. */
+const FLUSHED_AGE_MS = 60_000;
 
 function parseJson(text: string): unknown {
   try {
@@ -43,6 +47,24 @@ export async function loadProjectDirectory(
   return parseProject(parseJson(await fileStorage.readText(path)));
 }
 
+export async function loadProjectBackup(
+  fileStorage: FileStorage,
+  directory: string,
+): Promise<Project> {
+  return parseProject(parseJson(await fileStorage.readText(`${directory}/${BACKUP_FILE_NAME}`)));
+}
+
+/**
+ * FileStorage cannot flush, so a power loss can empty any recent file. The replaced version
+ * becomes the backup only when it is old enough to survive one.
+ */
+async function keepFlushedVersion(fileStorage: FileStorage, directory: string): Promise<void> {
+  const path = `${directory}/${PROJECT_FILE_NAME}`;
+  const file = await fileStorage.getEntry(path);
+  if (file === null || Date.now() - file.modifiedAtMs < FLUSHED_AGE_MS) return;
+  await fileStorage.moveEntry(path, `${directory}/${BACKUP_FILE_NAME}`);
+}
+
 /** Yields to the JavaScript thread between chunks, so that saving a long song delays no edit. */
 async function writeProjectChunks(fileStorage: FileStorage, path: string, project: Project) {
   const advanceProgress = createProgressTracker(0, {});
@@ -66,5 +88,6 @@ export async function replaceProjectFile(
     await fileStorage.moveEntry(nextPath, path);
   }
   await writeProjectChunks(fileStorage, nextPath, project);
+  await keepFlushedVersion(fileStorage, directory);
   await fileStorage.moveEntry(nextPath, path);
 }
