@@ -2,6 +2,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// React Native provides these. A test is never idle, so it mounts only the tabs that it visits.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

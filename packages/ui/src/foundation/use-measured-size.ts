@@ -10,8 +10,14 @@ export interface Size {
 export function useMeasuredSize(): [Size, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setSize({ width: layout.width, height: layout.height });
+  function handleLayout({
+    nativeEvent: {
+      layout: { width, height },
+    },
+  }: LayoutChangeEvent) {
+    // A hidden view reports no size. Keeping the last one saves a render when it is shown again.
+    const isHidden = width === 0 && height === 0;
+    if (!isHidden && (width !== size.width || height !== size.height)) setSize({ width, height });
   }
 
   return [size, handleLayout];

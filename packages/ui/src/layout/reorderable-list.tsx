@@ -5,7 +5,6 @@ import { useSharedValue } from 'react-native-reanimated';
 import { spacing } from '@polyrow/theme';
 
 import { DragAutoScroll } from './drag-auto-scroll';
-import { IncrementalMount } from './incremental-mount';
 import { listMountedItems, type Drag } from './reorder-geometry';
 import { ReorderableItem, type ReorderControls } from './reorderable-item';
 import type { ListScroll } from './use-list-scroll';
@@ -13,7 +12,6 @@ import type { ListScroll } from './use-list-scroll';
 export type { ReorderControls };
 
 const UNBOUNDED_SPAN = { start: -Infinity, end: Infinity };
-const SCROLLED_BATCH_SIZE = 4;
 
 export interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -97,11 +95,7 @@ export function ReorderableList<Item>({
       onLayout={({ nativeEvent }) => setListTop(nativeEvent.layout.y)}
       style={[!isVertical && styles.row, { gap, paddingBottom: trailingSpace }, style]}
     >
-      {scroll ? (
-        <IncrementalMount batchSize={SCROLLED_BATCH_SIZE}>{elements}</IncrementalMount>
-      ) : (
-        elements
-      )}
+      {elements}
       {scroll && liftedIndex !== null && (
         <DragAutoScroll
           scroll={scroll}

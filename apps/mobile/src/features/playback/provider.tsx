@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 import { createContext, use, useEffect, useRef, type PropsWithChildren } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
@@ -50,6 +51,14 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
     return { ...latest, sectionRowPosition: latest.sectionRowPosition + elapsedRows };
   }
 
+  return <PlaybackContext value={{ status, getCurrentStatus }}>{children}</PlaybackContext>;
+}
+
+/** Reports a stopped status while its screen is not focused, so that nothing hidden animates. */
+export function FocusedPlaybackProvider({ children }: PropsWithChildren) {
+  const { status: liveStatus, getCurrentStatus } = usePlaybackStatus();
+  const isFocused = useIsFocused();
+  const status = useDerivedValue(() => (isFocused ? liveStatus.get() : STOPPED_STATUS));
   return <PlaybackContext value={{ status, getCurrentStatus }}>{children}</PlaybackContext>;
 }
 

@@ -8,7 +8,7 @@ import { selectSongSeconds, selectTracks } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
 import type { Track } from '@polyrow/project';
 import { colors, fontFamilies, spacing, withOpacity } from '@polyrow/theme';
-import { Card, IncrementalMount, useMeasuredSize } from '@polyrow/ui';
+import { Card, useMeasuredSize } from '@polyrow/ui';
 
 import { BLOCK_GAP, createLanePaths, getBlockWidth, type LaneGeometry } from '../overview-lane';
 import { selectSongTimeline } from '../selectors';
@@ -16,7 +16,6 @@ import { selectSongTimeline } from '../selectors';
 const LABEL_HEIGHT = 20;
 const MIN_LABEL_WIDTH = 16;
 const MAX_LANE_HEIGHT = 20;
-const LANE_BATCH_SIZE = 8;
 
 interface SongOverviewProps {
   maxHeight: number;
@@ -40,17 +39,16 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
         {width > 0 && (
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
             <SectionNumbers pointsPerSecond={pointsPerSecond} />
-            <IncrementalMount batchSize={LANE_BATCH_SIZE}>
-              {tracks.map((track, trackIndex) => (
-                <TrackLane
-                  key={track.id}
-                  track={track}
-                  top={LABEL_HEIGHT + trackIndex * laneHeight}
-                  height={laneHeight}
-                  pointsPerSecond={pointsPerSecond}
-                />
-              ))}
-            </IncrementalMount>
+
+            {tracks.map((track, trackIndex) => (
+              <TrackLane
+                key={track.id}
+                track={track}
+                top={LABEL_HEIGHT + trackIndex * laneHeight}
+                height={laneHeight}
+                pointsPerSecond={pointsPerSecond}
+              />
+            ))}
           </Svg>
         )}
         <IdleSectionShades pointsPerSecond={pointsPerSecond} />

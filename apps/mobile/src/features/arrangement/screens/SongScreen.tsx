@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -37,7 +38,7 @@ export default function SongScreen() {
   const [openSheet, setOpenSheet] = useState<'add' | 'export' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isCompact = layoutClass === 'compact';
-  useNoteKeys();
+  useNoteKeys({ isEnabled: useIsFocused() });
 
   function appendSection(patternId: string) {
     closeSheet();

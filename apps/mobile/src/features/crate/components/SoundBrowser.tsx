@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,7 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const uses = useAppSelector(selectSoundUses);
   const order = useAppSelector((state) => state.crate.order);
   const isShort = useLayoutClass() === 'short';
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const preview = useSoundPreview();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -40,10 +40,11 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const selectedSound = sounds.find(({ id }) => id === selectedId);
   const query = { searchText: searchText ?? '', filter, order };
 
-  const canPlay = isFocused && selectedSound !== undefined;
+  const hasSelection = selectedSound !== undefined;
+  useEffect(() => navigation.addListener('blur', pauseSound), [navigation, pauseSound]);
   useEffect(() => {
-    if (!canPlay) pauseSound();
-  }, [canPlay, pauseSound]);
+    if (!hasSelection) pauseSound();
+  }, [hasSelection, pauseSound]);
 
   function selectSound(sound: Sound) {
     setSelectedId(sound.id);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
@@ -9,13 +10,15 @@ const WARNING_PERCENT = 80;
 
 export function DspLoad() {
   const { getCurrentStatus } = usePlaybackStatus();
+  const isFocused = useIsFocused();
   const [percent, setPercent] = useState(0);
 
   useEffect(() => {
+    if (!isFocused) return;
     const refreshLoad = () => setPercent(Math.round(100 * getCurrentStatus().dspLoad));
     const interval = setInterval(refreshLoad, REFRESH_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [getCurrentStatus]);
+  }, [getCurrentStatus, isFocused]);
 
   return (
     <AppText variant="rowNumber" tone={percent >= WARNING_PERCENT ? 'warning' : 'subtle'} isDense>

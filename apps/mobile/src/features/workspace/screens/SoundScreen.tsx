@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import MidiTrackScreen from '@/features/midi/screens/MidiTrackScreen';
@@ -13,7 +14,7 @@ import { EmptyView, ScreenLayout } from '@polyrow/ui';
 
 /** Shows the editor of the selected track's instrument. */
 export default function SoundScreen() {
-  useNoteKeys();
+  useNoteKeys({ isEnabled: useIsFocused() });
   const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
   const isMidiTrack = useAppSelector((state) => selectCurrentTrack(state).kind === 'midi');
   if (isMidiTrack) return <MidiTrackScreen />;

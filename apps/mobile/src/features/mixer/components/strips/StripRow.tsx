@@ -1,18 +1,17 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { selectTracks } from '@/features/project/selectors';
 import { AddTrackSheet } from '@/features/tracks/components/AddTrackSheet';
 import { useAppSelector } from '@/store/hooks';
 import { clampValue, LIMITS } from '@polyrow/project';
 import { sizes, spacing } from '@polyrow/theme';
-import { IncrementalMount, TileButton, useMeasuredSize } from '@polyrow/ui';
+import { TileButton, useMeasuredSize } from '@polyrow/ui';
 
 import { ChannelStrip, STRIP_WIDTHS, type StripDetail } from './ChannelStrip';
 
 const GAP = spacing.xxs;
 const MARGIN = spacing.xs;
-const STRIP_BATCH_SIZE = 4;
 
 /** The strips share the width. When they do not fit, half a strip shows that the row scrolls. */
 function getStripWidth(rowWidth: number, trackCount: number, minWidth: number): number {
@@ -32,6 +31,8 @@ interface StripRowProps {
 export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
   const tracks = useAppSelector(selectTracks);
   const [size, onLayout] = useMeasuredSize();
+  // An upright phone's row is as wide as the window, so its strips need no second render.
+  const windowWidth = useWindowDimensions().width;
   const [isAddingTrack, setIsAddingTrack] = useState(false);
   const minWidth = detail === 'full' ? STRIP_WIDTHS.minFull : STRIP_WIDTHS.min;
   const hasSolo = tracks.some((track) => track.solo);
@@ -41,7 +42,7 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
       key={track.id}
       track={track}
       trackIndex={trackIndex}
-      width={getStripWidth(size.width, tracks.length, minWidth)}
+      width={getStripWidth(size.width || windowWidth, tracks.length, minWidth)}
       detail={detail}
       isSelected={track.id === selectedTrackId}
       isSilent={track.muted || (hasSolo && !track.solo)}
@@ -50,7 +51,6 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
   ));
   const addTile = tracks.length < LIMITS.trackCount && (
     <TileButton
-      key="add"
       label="Add track"
       variant="add"
       onPress={() => setIsAddingTrack(true)}
@@ -66,7 +66,8 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      <IncrementalMount batchSize={STRIP_BATCH_SIZE}>{[...strips, addTile]}</IncrementalMount>
+      {strips}
+      {addTile}
       <AddTrackSheet isOpen={isAddingTrack} onClose={() => setIsAddingTrack(false)} />
     </ScrollView>
   );

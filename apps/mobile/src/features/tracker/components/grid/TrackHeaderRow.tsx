@@ -6,7 +6,7 @@ import { selectTracks } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
 import { colors, gridSizes, spacing } from '@polyrow/theme';
-import { AppText, Icon, IncrementalMount, PressableBase } from '@polyrow/ui';
+import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { requestNewTrack } from '../../commands/track-commands';
 import { getColumnsWidth, type ColumnLayout } from '../../grid-layout';
@@ -15,7 +15,6 @@ import { TrackColumnHeader } from './TrackColumnHeader';
 import { TrackListButton } from './TrackListButton';
 
 const { trackHeaderHeight, trackWidthWide } = gridSizes;
-const HEADER_BATCH_SIZE = 8;
 const SWIPE_DISTANCE = 10;
 const LABELLED_BUTTON_WIDTH = 96;
 
@@ -51,21 +50,20 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
       <GestureDetector gesture={swipe}>
         <View style={styles.viewport}>
           <Animated.View style={[styles.content, { width: contentWidth }, scrollStyle]}>
-            <IncrementalMount batchSize={HEADER_BATCH_SIZE}>
-              {tracks.map((track, index) => {
-                const layout = columns[index];
-                if (layout === undefined) return null;
-                return (
-                  <TrackColumnHeader
-                    key={track.id}
-                    track={track}
-                    trackIndex={index}
-                    layout={layout}
-                    onOpenSettings={onOpenTrackSettings}
-                  />
-                );
-              })}
-            </IncrementalMount>
+            {tracks.map((track, index) => {
+              const layout = columns[index];
+              if (layout === undefined) return null;
+              return (
+                <TrackColumnHeader
+                  key={track.id}
+                  track={track}
+                  trackIndex={index}
+                  layout={layout}
+                  onOpenSettings={onOpenTrackSettings}
+                />
+              );
+            })}
+
             <PressableBase
               aria-label="Add track"
               isAtLimit={tracks.length >= LIMITS.trackCount}
