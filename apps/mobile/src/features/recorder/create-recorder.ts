@@ -1,9 +1,10 @@
 import type { Sound } from '@/features/crate/sound';
 import { getSoundPath, hasAudioData } from '@/features/crate/storage/crate-files';
+import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
 import { reportFailure } from '@/features/notices/notice-actions';
 import { startPlayback, stopPlayback } from '@/features/playback/transport-commands';
 import type { AppStore } from '@/store/create-store';
-import type { FileStorage, InputSession, PeakListener } from '@polyrow/contracts';
+import type { FileStorage, InputSession, PeakListener, Unsubscribe } from '@polyrow/contracts';
 
 import { isInputSource, openSource, type RecordingSource } from './recording-source';
 import {
@@ -22,12 +23,23 @@ export type RecorderPhase = 'idle' | 'arming' | 'armed' | 'waiting' | 'recording
 export interface RecorderState {
   phase: RecorderPhase;
   input: Pick<InputSession, 'inputName' | 'channelCount'> | null;
+  /** Null while idle. */
+  settings: RecorderSettings | null;
+  /** The value of performance.now() at the take's first frame. */
+  startedAtMs: number | null;
 }
 
 export interface RecorderSettings {
   source: RecordingSource;
   /** Applies to mixer channels only. */
   isBarAligned: boolean;
+  /** The track that gets the take, besides the crate. */
+  targetTrackId?: string;
+}
+
+export interface SavedTake {
+  sound: Sound;
+  isLoadedIntoTrack: boolean;
 }
 
 interface RecorderOptions {
@@ -37,7 +49,16 @@ interface RecorderOptions {
   onPeaks: PeakListener;
 }
 
-export const IDLE_STATE: RecorderState = { phase: 'idle', input: null };
+export const IDLE_STATE: RecorderState = {
+  phase: 'idle',
+  input: null,
+  settings: null,
+  startedAtMs: null,
+};
+
+export function isTakeRunning(phase: RecorderPhase): boolean {
+  return phase === 'waiting' || phase === 'recording' || phase === 'stopping';
+}
 
 /** Runs arm, record and stop for one source at a time. Failures are shown, never thrown. */
 export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: RecorderOptions) {
@@ -47,10 +68,14 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
   let stopReason: TakeOutcome | null = null;
   let closing = Promise.resolve();
   let armCount = 0;
+  let armedSettings: RecorderSettings | null = null;
+  let startedAtMs: number | null = null;
+  const takeListeners = new Set<(take: SavedTake) => void>();
 
   function setPhase(nextPhase: RecorderPhase): void {
     phase = nextPhase;
-    onStateChange({ phase, input: session });
+    if (phase !== 'stopping') startedAtMs = phase === 'recording' ? performance.now() : null;
+    onStateChange({ phase, input: session, settings: armedSettings, startedAtMs });
   }
 
   function closeSession(closedSession: InputSession): void {
@@ -63,12 +88,15 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
     armCount += 1;
     if (session !== null) closeSession(session);
     session = null;
+    armedSettings = null;
     setPhase('idle');
   }
 
-  async function armSource({ source, isBarAligned }: RecorderSettings): Promise<void> {
+  async function armSource(settings: RecorderSettings): Promise<void> {
     if (phase !== 'idle') return;
     const armIndex = ++armCount;
+    const { source, isBarAligned } = settings;
+    armedSettings = settings;
     setPhase('arming');
     try {
       await closing;
@@ -121,8 +149,7 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
     }
   }
 
-  /** Arms the source if need be. Resolves to the saved sound when the recording has ended. */
-  async function recordTake(settings: RecorderSettings): Promise<Sound | null> {
+  async function recordSound(settings: RecorderSettings): Promise<Sound | null> {
     await armSource(settings);
     if (phase !== 'armed' || session === null) return null;
     const input = session;
@@ -141,11 +168,38 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
     }
   }
 
-  /** Saves a running recording, and frees the input. */
-  function releaseSource(): void {
-    if (phase === 'arming' || phase === 'armed') disarmSource();
-    else stopRecording();
+  /** Arms the source if need be. Resolves to the saved sound when the recording has ended. */
+  async function recordTake(settings: RecorderSettings): Promise<Sound | null> {
+    const projectId = getState().project.current?.id;
+    const sound = await recordSound(settings);
+    if (sound === null) return null;
+    const project = getState().project.current;
+    const track = project?.tracks.find(({ id }) => id === settings.targetTrackId);
+    const isLoadedIntoTrack =
+      track !== undefined &&
+      project?.id === projectId &&
+      (await dispatch(loadSoundsIntoTrack(track.id, [sound])));
+    takeListeners.forEach((listener) => listener({ sound, isLoadedIntoTrack }));
+    return sound;
   }
 
-  return { armSource, recordTake, stopRecording, releaseSource };
+  function subscribeToTakes(listener: (take: SavedTake) => void): Unsubscribe {
+    takeListeners.add(listener);
+    return () => void takeListeners.delete(listener);
+  }
+
+  /** Frees the input, unless a take is running. */
+  function cancelArming(): void {
+    if (phase === 'arming' || phase === 'armed') disarmSource();
+  }
+
+  /** Saves a running recording, and frees the input. */
+  function releaseSource(): void {
+    cancelArming();
+    stopRecording();
+  }
+
+  return { armSource, recordTake, stopRecording, cancelArming, releaseSource, subscribeToTakes };
 }
+
+export type Recorder = ReturnType<typeof createRecorder>;

@@ -15,7 +15,7 @@ import {
   createRealEngineTestServices,
   createTestServices,
 } from '../../../../../../test/support/test-services';
-import { createRecorder, type RecorderSettings } from '../create-recorder';
+import { createRecorder, IDLE_STATE, type RecorderSettings } from '../create-recorder';
 import { RECORDING_LIMIT_SECONDS } from '../take-commands';
 
 const MICROPHONE: RecorderSettings = { source: { kind: 'microphone' }, isBarAligned: true };
@@ -96,7 +96,7 @@ test('an interruption keeps what was recorded', async () => {
   expect(app.notices).toMatchObject([{ title: 'The recording was interrupted' }]);
 });
 
-test('leaving the recorder saves the take and closes the input', async () => {
+test('releasing the source saves the take and closes the input', async () => {
   const { app, recorder, take } = await startMicrophoneTake();
   recorder.releaseSource();
   expect(await take).toMatchObject({ frames: FRAME_COUNT });
@@ -134,7 +134,7 @@ test('a missing interface is reported and arms nothing', async () => {
   const { app, recorder, onStateChange } = await openRecorder();
   await recorder.armSource({ ...MICROPHONE, source: { kind: 'interface' } });
   expect(app.notices).toMatchObject([{ tone: 'error', title: 'Could not open the input' }]);
-  expect(onStateChange).toHaveBeenLastCalledWith({ phase: 'idle', input: null });
+  expect(onStateChange).toHaveBeenLastCalledWith(IDLE_STATE);
 });
 
 test('a take on the bar starts the music and lasts whole bars', async () => {
