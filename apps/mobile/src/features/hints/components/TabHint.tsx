@@ -4,7 +4,7 @@ import type { WorkspaceTab } from '@/features/selection/selection-slice';
 import { settingsChanged } from '@/features/settings/settings-slice';
 import { selectIsRollOpen } from '@/features/tracker/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { colors, sizes, spacing, withOpacity } from '@polyrow/theme';
+import { colors, fontScaleLimits, sizes, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Icon, IconButton, useLayoutClass } from '@polyrow/ui';
 
 const HINTS_BY_ID: Partial<Record<WorkspaceTab | 'roll', string>> = {
@@ -31,7 +31,7 @@ export function TabHint({ tab }: TabHintProps) {
   return (
     <View style={styles.hint}>
       <Icon name="bulb-outline" size={sizes.iconSmall} color={colors.primaryText} />
-      <AppText variant="caption" style={styles.text}>
+      <AppText variant="caption" maxFontSizeMultiplier={fontScaleLimits.dense} style={styles.text}>
         {text}
       </AppText>
       <IconButton
