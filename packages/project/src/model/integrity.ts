@@ -1,3 +1,4 @@
+import type { Pattern } from './pattern-schema';
 import type { Project } from './project-schema';
 
 function findDuplicate<Value>(values: Value[]): Value | undefined {
@@ -27,18 +28,11 @@ function findDuplicateIdProblem(project: Project): string | null {
   return null;
 }
 
-function findDuplicateRowProblem(project: Project): string | null {
-  for (const pattern of project.patterns) {
-    for (const steps of Object.values(pattern.cells)) {
-      const row = findDuplicate(steps.map((step) => step.row));
-      if (row !== undefined) return `pattern "${pattern.name}" has two steps on row ${row}`;
-    }
-  }
-  return null;
+function describeMissingTarget(kind: string, id: string): string {
+  return `the ${kind} "${id}" is used but not defined`;
 }
 
 function findMissingTargetProblem(project: Project): string | null {
-  const steps = project.patterns.flatMap((pattern) => Object.values(pattern.cells).flat());
   const zones = project.instruments.flatMap((instrument) =>
     instrument.type === 'sampler' ? instrument.state.zones : [],
   );
@@ -51,7 +45,7 @@ function findMissingTargetProblem(project: Project): string | null {
     {
       kind: 'instrument',
       targets: project.instruments,
-      ids: [...project.tracks, ...steps].map((item) => item.instrumentId),
+      ids: project.tracks.map((track) => track.instrumentId),
     },
     { kind: 'sample', targets: project.samples, ids: zones.map((zone) => zone.sampleId) },
     {
@@ -62,17 +56,28 @@ function findMissingTargetProblem(project: Project): string | null {
   ];
   for (const { kind, targets, ids } of references) {
     const targetIds = new Set(listIds(targets));
-    const missingId = ids.find((id) => id !== null && !targetIds.has(id));
-    if (missingId !== undefined) return `the ${kind} "${missingId}" is used but not defined`;
+    const missingId = ids.filter((id) => id !== null).find((id) => !targetIds.has(id));
+    if (missingId !== undefined) return describeMissingTarget(kind, missingId);
   }
   return null;
 }
 
 /** Describes the first violation of a rule that spans several fields, or returns null. */
 export function findIntegrityProblem(project: Project): string | null {
-  return (
-    findDuplicateIdProblem(project) ??
-    findDuplicateRowProblem(project) ??
-    findMissingTargetProblem(project)
-  );
+  return findDuplicateIdProblem(project) ?? findMissingTargetProblem(project);
+}
+
+/** Like findIntegrityProblem, for the steps of one pattern, which must be sorted by row. */
+export function findStepProblem(pattern: Pattern, instrumentIds: Set<string>): string | null {
+  for (const steps of Object.values(pattern.cells)) {
+    let previousRow = -1;
+    for (const { row, instrumentId } of steps) {
+      if (row === previousRow) return `pattern "${pattern.name}" has two steps on row ${row}`;
+      if (instrumentId !== null && !instrumentIds.has(instrumentId)) {
+        return describeMissingTarget('instrument', instrumentId);
+      }
+      previousRow = row;
+    }
+  }
+  return null;
 }

@@ -4,15 +4,12 @@ import { bpmSchema } from './field-schemas';
 import { instrumentSchema, sampleSchema } from './instrument-schema';
 import { LIMITS, SCHEMA_VERSION } from './limits';
 import { storedBusSchema, storedTrackSchema, type Bus, type Track } from './mixer-schema';
-import { grooveSchema, noteTableSchema, patternSchema, sectionSchema } from './pattern-schema';
+import { grooveSchema, noteTableSchema, sectionSchema, type Pattern } from './pattern-schema';
 import { pluginPresetSchema } from './plugin-schema';
 
 export const projectNameSchema = z.string().min(1).max(LIMITS.nameLength);
 
 const timestampSchema = z.iso.datetime({ offset: true });
-
-// Patterns hold nearly all of a project's data, and a compiled schema validates them much faster.
-const compiledPatternSchema = z.compile(patternSchema);
 
 export const storedProjectSchema = z.object({
   id: z.guid(),
@@ -23,7 +20,8 @@ export const storedProjectSchema = z.object({
   updatedAt: timestampSchema,
   schemaVersion: z.literal(SCHEMA_VERSION),
   tracks: z.array(storedTrackSchema).min(1).max(LIMITS.trackCount),
-  patterns: z.array(compiledPatternSchema).min(1).max(LIMITS.patternCount),
+  /** parseProject validates each one separately, with patternSchema. */
+  patterns: z.array(z.unknown()).min(1).max(LIMITS.patternCount),
   arrangement: z.array(sectionSchema),
   returns: z.tuple([storedBusSchema, storedBusSchema]),
   master: storedBusSchema,
@@ -44,8 +42,9 @@ export const storedProjectSchema = z.object({
 export type StoredProject = z.infer<typeof storedProjectSchema>;
 
 /** A loaded project: every optional field of the stored form has its value. */
-export interface Project extends Omit<StoredProject, 'tracks' | 'returns' | 'master'> {
+export interface Project extends Omit<StoredProject, 'tracks' | 'patterns' | 'returns' | 'master'> {
   tracks: Track[];
+  patterns: Pattern[];
   returns: [Bus, Bus];
   master: Bus;
 }

@@ -1,5 +1,5 @@
+import { writeProjectFile } from '@/features/persistence/storage/project-file';
 import { listStoredSampleFileNames } from '@/features/persistence/storage/sample-files';
-import { serializeProject } from '@/features/persistence/storage/serialize-project';
 import {
   getProjectDirectory,
   getSamplePath,
@@ -28,7 +28,7 @@ export async function packProjectArchive(
   const archivePath = getArchivePath(directory, project.name);
   const projectPath = `${directory}/${PROJECT_FILE_NAME}`;
   try {
-    await fileStorage.writeText(projectPath, serializeProject(project));
+    await writeProjectFile(fileStorage, projectPath, project);
     assertProjectFileSize((await fileStorage.getEntry(projectPath))?.byteCount ?? 0);
     const sampleSources = (await listStoredSampleFileNames(fileStorage, project)).map(
       (fileName) => ({

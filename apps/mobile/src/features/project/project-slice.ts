@@ -1,7 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { freeze, type Patch } from 'immer';
+import type { Patch } from 'immer';
 
 import type { Project } from '@polyrow/project';
+
+import { freezeDeep } from './freeze-deep';
 
 export const UNDO_STEP_LIMIT = 500;
 
@@ -64,8 +66,7 @@ function appendEntry(undoStack: HistoryEntry[], entry: HistoryEntry): HistoryEnt
 
 // A plain reducer: createSlice would draft the history and walk every entry on each edit.
 function reduceProjectState(state = initialState, action: UnknownAction): ProjectState {
-  if (projectOpened.match(action))
-    return { ...initialState, current: freeze(action.payload, true) };
+  if (projectOpened.match(action)) return { ...initialState, current: freezeDeep(action.payload) };
   if (projectClosed.match(action)) return { ...initialState, lastClosed: state.current };
   if (projectEdited.match(action)) {
     const { project, entry } = action.payload;

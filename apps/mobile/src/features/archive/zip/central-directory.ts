@@ -6,6 +6,9 @@ import { ServiceError, type FileStorage } from '@polyrow/contracts';
 
 import { ArchiveError, createDamagedArchiveError } from '../archive-error';
 
+export const STORED_METHOD = 0;
+export const DEFLATED_METHOD = 8;
+
 export interface ZipEntry {
   /** Separated by "/". */
   name: string;

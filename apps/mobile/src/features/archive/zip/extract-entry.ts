@@ -4,12 +4,15 @@ import { Inflate } from 'fflate';
 import type { FileStorage } from '@polyrow/contracts';
 
 import { ArchiveError, createDamagedArchiveError } from '../archive-error';
-import { findEntryDataOffset, type ZipEntry } from './central-directory';
+import {
+  DEFLATED_METHOD,
+  findEntryDataOffset,
+  STORED_METHOD,
+  type ZipEntry,
+} from './central-directory';
 import type { AdvanceProgress } from './progress-tracker';
 import { readChunks } from './read-chunks';
 
-const STORED_METHOD = 0;
-const DEFLATED_METHOD = 8;
 /** Deflate expands up to 1,032 times, so this bounds the output of one push to 8 MB. */
 const INFLATE_INPUT_BYTE_COUNT = 8 * 1024;
 /** Twice deflate's largest stored block. Inflate buffers input that gives no output. */

@@ -1,9 +1,10 @@
 import { buf as updateCrc } from 'crc-32';
-import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { Deflate, Zip, type ZipInputFile } from 'fflate';
 
 import { ServiceError, type FileStorage, type OperationOptions } from '@polyrow/contracts';
 
 import { ArchiveError } from '../archive-error';
+import { DEFLATED_METHOD, STORED_METHOD } from './central-directory';
 import { createProgressTracker } from './progress-tracker';
 import { readChunks } from './read-chunks';
 
@@ -11,6 +12,8 @@ import { readChunks } from './read-chunks';
 const MAX_ZIP_BYTE_COUNT = 2 ** 32 - 1;
 /** More than both headers of an entry with a name of 255 bytes. */
 const ENTRY_OVERHEAD_BYTE_COUNT = 1024;
+/** Hermes deflates this much in about one frame. */
+const DEFLATE_CHUNK_BYTE_COUNT = 32 * 1024;
 
 export interface ZipSource {
   /** The entry's name in the archive. */
@@ -22,17 +25,23 @@ export interface ZipSource {
 
 type MeasuredSource = ZipSource & { byteCount: number };
 
-/** fflate's ZipPassThrough, but with crc-32's checksum, which is three times faster on Hermes. */
-function createStoredEntry(filename: string) {
-  const entry: ZipInputFile & Pick<ZipDeflate, 'push'> = {
-    filename,
-    compression: 0,
+/**
+ * fflate's ZipPassThrough or ZipDeflate, but with crc-32's checksum, which is three times faster
+ * on Hermes.
+ */
+function createEntry({ name, isCompressed }: ZipSource) {
+  const emitChunk = (chunk: Uint8Array, isFinal: boolean) =>
+    entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+  const encoder = isCompressed ? new Deflate({ level: 1 }, emitChunk) : { push: emitChunk };
+  const entry: ZipInputFile & Pick<Deflate, 'push'> = {
+    filename: name,
+    compression: isCompressed ? DEFLATED_METHOD : STORED_METHOD,
     size: 0,
     crc: 0,
     push(chunk, isFinal = false) {
       entry.crc = updateCrc(chunk, entry.crc);
       entry.size += chunk.length;
-      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+      encoder.push(chunk, isFinal);
     },
   };
   return entry;
@@ -59,10 +68,12 @@ async function streamSources(
     for (const chunk of outputChunks.splice(0)) await fileStorage.appendBytes(zipPath, chunk);
   }
 
-  for (const { name, path, byteCount, isCompressed } of sources) {
-    const entry = isCompressed ? new ZipDeflate(name, { level: 1 }) : createStoredEntry(name);
+  for (const source of sources) {
+    const { path, byteCount, isCompressed } = source;
+    const chunkByteCount = isCompressed ? DEFLATE_CHUNK_BYTE_COUNT : undefined;
+    const entry = createEntry(source);
     zip.add(entry);
-    await readChunks(fileStorage, { path, offset: 0, byteCount }, async (chunk) => {
+    await readChunks(fileStorage, { path, offset: 0, byteCount, chunkByteCount }, async (chunk) => {
       entry.push(chunk);
       await flushOutput();
       await advanceProgress(chunk.length);

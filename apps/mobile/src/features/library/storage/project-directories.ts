@@ -1,6 +1,8 @@
-import { loadProjectDirectory } from '@/features/persistence/storage/project-file';
+import {
+  loadProjectDirectory,
+  writeProjectFile,
+} from '@/features/persistence/storage/project-file';
 import { listStoredSampleFileNames } from '@/features/persistence/storage/sample-files';
-import { serializeProject } from '@/features/persistence/storage/serialize-project';
 import {
   getProjectDirectory,
   getSamplePath,
@@ -34,7 +36,7 @@ export async function installProject(
   try {
     const project = { ...(await buildProject(directory)), id: projectId };
     await fileStorage.createDirectory(`${directory}/${SAMPLES_DIRECTORY_NAME}`);
-    await fileStorage.writeText(`${directory}/${PROJECT_FILE_NAME}`, serializeProject(project));
+    await writeProjectFile(fileStorage, `${directory}/${PROJECT_FILE_NAME}`, project);
     await fileStorage.moveEntry(directory, getProjectDirectory(projectId));
     return project;
   } catch (error) {

@@ -1,7 +1,8 @@
 import { createProgressTracker } from '@/features/archive/zip/progress-tracker';
+import { freezeDeep } from '@/features/project/freeze-deep';
 import { PROJECT_FILE_NAME } from '@/features/project/project-paths';
 import { getErrorMessage, type FileStorage } from '@polyrow/contracts';
-import { InvalidProjectError, parseProject, type Project } from '@polyrow/project';
+import { InvalidProjectError, parseProjectIncrementally, type Project } from '@polyrow/project';
 
 import { generateProjectChunks } from './serialize-project';
 
@@ -20,6 +21,22 @@ function parseJson(text: string): unknown {
       'invalidData',
       `The project data is not valid: ${PROJECT_FILE_NAME} is not UTF-8 JSON (${getErrorMessage(error)}).`,
     );
+  }
+}
+
+/**
+ * Yields to the JavaScript thread between patterns. It also freezes each one, which the store
+ * would otherwise do for all of them at once.
+ */
+async function readProjectFile(fileStorage: FileStorage, path: string): Promise<Project> {
+  const text = await fileStorage.readText(path);
+  const advanceProgress = createProgressTracker(0, {});
+  const parser = parseProjectIncrementally(parseJson(text));
+  for (;;) {
+    await advanceProgress(0);
+    const { done, value } = parser.next();
+    if (done) return value;
+    freezeDeep(value);
   }
 }
 
@@ -44,14 +61,14 @@ export async function loadProjectDirectory(
   if (path === null) {
     throw new InvalidProjectError('invalidData', `The project has no ${PROJECT_FILE_NAME} file.`);
   }
-  return parseProject(parseJson(await fileStorage.readText(path)));
+  return readProjectFile(fileStorage, path);
 }
 
 export async function loadProjectBackup(
   fileStorage: FileStorage,
   directory: string,
 ): Promise<Project> {
-  return parseProject(parseJson(await fileStorage.readText(`${directory}/${BACKUP_FILE_NAME}`)));
+  return readProjectFile(fileStorage, `${directory}/${BACKUP_FILE_NAME}`);
 }
 
 /**
@@ -66,7 +83,7 @@ async function keepFlushedVersion(fileStorage: FileStorage, directory: string): 
 }
 
 /** Yields to the JavaScript thread between chunks, so that saving a long song delays no edit. */
-async function writeProjectChunks(fileStorage: FileStorage, path: string, project: Project) {
+export async function writeProjectFile(fileStorage: FileStorage, path: string, project: Project) {
   const advanceProgress = createProgressTracker(0, {});
   let isFirstChunk = true;
   for (const chunk of generateProjectChunks(project)) {
@@ -87,7 +104,7 @@ export async function replaceProjectFile(
   if ((await findCompleteFile(fileStorage, directory)) === nextPath) {
     await fileStorage.moveEntry(nextPath, path);
   }
-  await writeProjectChunks(fileStorage, nextPath, project);
+  await writeProjectFile(fileStorage, nextPath, project);
   await keepFlushedVersion(fileStorage, directory);
   await fileStorage.moveEntry(nextPath, path);
 }
