@@ -36,6 +36,7 @@ export * from './foundation/timing';
 export * from './foundation/use-app-fonts';
 export * from './foundation/use-dense-text-scale';
 export * from './foundation/use-measured-size';
+export { findWidestGapPoint, insertPoint, movePoint } from './graphs/breakpoint-edits';
 export * from './graphs/breakpoint-graph';
 export * from './graphs/envelope-graph';
 export * from './graphs/graph-card';

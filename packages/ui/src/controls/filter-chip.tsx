@@ -5,6 +5,9 @@ import { colors, radii, sizes } from '@polyrow/theme';
 import { AppText } from '../foundation/app-text';
 import { PressableBase, type AvailabilityProps } from '../foundation/pressable-base';
 
+/** A longer label, such as a file name, is truncated. */
+const MAX_WIDTH = 220;
+
 export interface FilterChipProps extends AvailabilityProps {
   label: string;
   isSelected: boolean;
@@ -35,7 +38,12 @@ export function FilterChip({ label, isSelected, onPress, ...pressableProps }: Fi
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    maxWidth: MAX_WIDTH,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   face: {
     height: 32,
     alignItems: 'center',

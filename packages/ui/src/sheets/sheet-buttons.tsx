@@ -32,7 +32,7 @@ export function SheetButtons({
         variant="secondary"
         size="large"
         onPress={onCancel}
-        style={styles.button}
+        style={styles.cancelButton}
       />
       <LabelButton
         label={confirmLabel}
@@ -49,6 +49,7 @@ export function SheetButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, marginTop: spacing.xs },
+  cancelButton: { flexGrow: 1, maxWidth: '50%' },
   button: { flexGrow: 1, flexShrink: 1 },
   mainButton: { flexGrow: 3, flexShrink: 1 },
 });

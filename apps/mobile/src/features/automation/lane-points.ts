@@ -1,9 +1,12 @@
 import {
+  clampValue,
   normalizeParameterValue,
   type AutomationPoint,
   type ParameterDefinition,
 } from '@polyrow/project';
-import type { Point } from '@polyrow/ui';
+import { movePoint, type Point } from '@polyrow/ui';
+
+const CONTINUOUS_STEP = 0.01;
 
 /** The points that the track reaches, with y from 0 to 1. */
 export function listGraphPoints(
@@ -14,4 +17,31 @@ export function listGraphPoints(
   return points
     .filter(({ row }) => row < rowCount)
     .map(({ row, value }) => ({ x: row, y: normalizeParameterValue(definition, value) }));
+}
+
+/** The change of y that one press makes: 1%, or one choice of a stepped parameter. */
+export function getValueStep({ curve, min, max }: ParameterDefinition): number {
+  return curve === 'stepped' ? 1 / (max - min) : CONTINUOUS_STEP;
+}
+
+/** The points of a lane as they are being edited. selectedIndex is -1 while there are none. */
+export interface LanePoints {
+  points: readonly Point[];
+  selectedIndex: number;
+  rowCount: number;
+  valueStep: number;
+  onChange: (points: Point[]) => void;
+}
+
+/** Stops at the neighbouring points and at the ends of the track and of the range. */
+export function shiftSelectedPoint(lane: LanePoints, distance: Point): void {
+  const point = lane.points[lane.selectedIndex];
+  if (point === undefined) return;
+  const x = clampValue(point.x + distance.x, 0, lane.rowCount - 1);
+  const y = clampValue(point.y + distance.y, 0, 1);
+  lane.onChange(movePoint(lane.points, lane.selectedIndex, { x, y }, 1));
+}
+
+export function deleteSelectedPoint({ points, selectedIndex, onChange }: LanePoints): void {
+  if (selectedIndex >= 0) onChange(points.filter((_, index) => index !== selectedIndex));
 }

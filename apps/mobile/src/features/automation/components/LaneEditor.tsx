@@ -24,7 +24,8 @@ import {
   type Point,
 } from '@polyrow/ui';
 
-import { listGraphPoints } from '../lane-points';
+import { useLaneShortcuts } from '../hooks/useLaneShortcuts';
+import { getValueStep, listGraphPoints } from '../lane-points';
 import { PointControls } from './PointControls';
 
 export type LaneScope = 'pattern' | 'track';
@@ -73,9 +74,25 @@ export function LaneEditor(props: LaneEditorProps) {
     onChange(scope, [...editedPoints, ...points.slice(graphPoints.length)]);
   };
 
+  const lane = {
+    points: graphPoints,
+    selectedIndex,
+    rowCount,
+    valueStep: getValueStep(definition),
+    onChange: changePoints,
+  };
+  useLaneShortcuts(lane, setRequestedIndex);
+
   return (
     <>
       <View style={styles.graph}>
+        <View aria-hidden style={styles.range}>
+          {[1, 0].map((y) => (
+            <AppText key={y} variant="rowNumber" tone="subtle" isDense>
+              {formatY(y)}
+            </AppText>
+          ))}
+        </View>
         <BreakpointGraph
           label={label}
           points={graphPoints}
@@ -100,15 +117,7 @@ export function LaneEditor(props: LaneEditorProps) {
         )}
       </View>
       <View style={styles.toolbar}>
-        <PointControls
-          points={graphPoints}
-          selectedIndex={selectedIndex}
-          rowCount={rowCount}
-          definition={definition}
-          formatY={formatY}
-          onChange={changePoints}
-          {...gestureProps}
-        />
+        <PointControls lane={lane} formatY={formatY} {...gestureProps} />
         <View style={styles.laneControls}>
           <SegmentedControl
             label="Where edits apply"
@@ -133,6 +142,14 @@ export function LaneEditor(props: LaneEditorProps) {
 
 const styles = StyleSheet.create({
   graph: { flexGrow: 1, backgroundColor: colors.backgroundInset },
+  range: {
+    ...StyleSheet.absoluteFill,
+    top: spacing.xs,
+    right: spacing.sm,
+    bottom: spacing.xl,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   hint: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
@@ -147,6 +164,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingVertical: spacing.xxs,
   },
-  laneControls: { flexGrow: 1, flexBasis: 300, flexDirection: 'row', gap: spacing.xs },
-  scope: { flex: 1 },
+  laneControls: {
+    flexGrow: 1,
+    flexBasis: 300,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  scope: { flex: 1, maxWidth: 320 },
 });

@@ -96,6 +96,25 @@ test('the stepper lengthens the selected note', async () => {
   expect(roll.getSteps()).toMatchObject([{ durationRows: 3 }]);
 });
 
+test("VoiceOver's double tap selects a note", async () => {
+  await renderRoll();
+  fireEvent(screen.getByLabelText(/^C-4, row 2/), 'accessibilityTap');
+  expect(screen.getByLabelText(/^C-4, row 2/)).toBeSelected();
+});
+
+test('the up arrow selects the note at the cursor, and then transposes it', async () => {
+  const roll = await renderRoll();
+  roll.typeKeys('ArrowRight', 'ArrowRight', 'ArrowUp', 'ArrowUp');
+  expect(roll.getSteps()).toMatchObject([{ row: 2, notes: [61] }]);
+});
+
+test('the note sheet moves notes without a drag', async () => {
+  const roll = await renderRoll();
+  for (const label of ['Edit notes', 'Select all', 'Increase Octave', 'Increase Start row'])
+    fireEvent.press(await screen.findByRole('button', { name: label }));
+  expect(roll.getSteps()).toMatchObject([{ row: 3, notes: [72] }]);
+});
+
 test('a velocity drag is one undo step', async () => {
   const roll = await renderRoll();
   await performGesture(

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -10,7 +9,9 @@ import {
   type CommandContext,
 } from '@polyrow/project';
 import { colors } from '@polyrow/theme';
-import { AppText, ListCard, ListItem, ModalSheet, SectionLabel } from '@polyrow/ui';
+import { AppText, ListItem, ModalSheet } from '@polyrow/ui';
+
+import { SectionColumns } from './SectionColumns';
 
 interface CommandReferenceSheetProps {
   isOpen: boolean;
@@ -53,16 +54,14 @@ export function CommandReferenceSheet({ onSelect, context, ...sheet }: CommandRe
 
   return (
     <ModalSheet {...sheet} title="Commands">
-      {COMMAND_GROUPS.map((group) => (
-        <Fragment key={group}>
-          <SectionLabel title={group} />
-          <ListCard>
-            {COMMAND_CODES.filter((code) => COMMAND_DEFINITIONS[code].group === group).map(
-              renderCommand,
-            )}
-          </ListCard>
-        </Fragment>
-      ))}
+      <SectionColumns
+        sections={COMMAND_GROUPS.map((group) => ({
+          title: group,
+          rows: COMMAND_CODES.filter((code) => COMMAND_DEFINITIONS[code].group === group).map(
+            renderCommand,
+          ),
+        }))}
+      />
     </ModalSheet>
   );
 }

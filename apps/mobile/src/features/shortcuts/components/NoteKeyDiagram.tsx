@@ -48,7 +48,7 @@ export function NoteKeyDiagram({ label, codes }: NoteKeyDiagramProps) {
 }
 
 const styles = StyleSheet.create({
-  piano: { height: 60 },
+  piano: { flexGrow: 1, flexBasis: 290, height: 60 },
   key: { position: 'absolute', height: '100%' },
   blackKey: { height: '56%', zIndex: 1 },
   face: {

@@ -1,35 +1,36 @@
-import { Fragment } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@polyrow/theme';
-import { AppText, Card, ListCard, ModalSheet, SectionLabel, type SheetProps } from '@polyrow/ui';
+import { AppText, Card, ModalSheet, SectionLabel, type SheetProps } from '@polyrow/ui';
 
 import { NOTE_KEY_ROWS, SHORTCUT_BINDINGS, SHORTCUT_GROUPS } from '../bindings';
 import type { ShortcutBinding } from '../bindings';
+import { EDITOR_SHORTCUTS } from '../editor-shortcuts';
 import { describeCombination, listKeyLabels } from '../key-labels';
 import { NoteKeyDiagram } from './NoteKeyDiagram';
+import { SectionColumns, type ReferenceSection } from './SectionColumns';
 
 const IS_APPLE = Platform.OS === 'ios';
 
-function ShortcutRow({ binding }: { binding: ShortcutBinding }) {
-  const spokenKeys = binding.combinations.map((keys) => describeCombination(keys, IS_APPLE));
+function ShortcutRow({ label, combinations }: Pick<ShortcutBinding, 'label' | 'combinations'>) {
+  const spokenKeys = combinations.map((keys) => describeCombination(keys, IS_APPLE));
   return (
-    <View accessible aria-label={`${binding.label}: ${spokenKeys.join(' or ')}`} style={styles.row}>
+    <View accessible aria-label={`${label}: ${spokenKeys.join(' or ')}`} style={styles.row}>
       <AppText variant="detail" style={styles.label}>
-        {binding.label}
+        {label}
       </AppText>
       <View style={styles.combinations}>
-        {binding.combinations.map((combination, index) => (
+        {combinations.map((combination, index) => (
           <View key={index} style={styles.keys}>
             {index > 0 && (
               <AppText variant="small" tone="subtle">
                 or
               </AppText>
             )}
-            {listKeyLabels(combination, IS_APPLE).map((label) => (
-              <View key={label} style={styles.key}>
+            {listKeyLabels(combination, IS_APPLE).map((keyLabel) => (
+              <View key={keyLabel} style={styles.key}>
                 <AppText variant="fieldStrong" isDense>
-                  {label}
+                  {keyLabel}
                 </AppText>
               </View>
             ))}
@@ -40,36 +41,47 @@ function ShortcutRow({ binding }: { binding: ShortcutBinding }) {
   );
 }
 
-function ShortcutList() {
+function listSections(): ReferenceSection[] {
   const bindings: ShortcutBinding[] = Object.values(SHORTCUT_BINDINGS);
+  const groupSections = SHORTCUT_GROUPS.map((title) => ({
+    title,
+    rows: bindings
+      .filter(({ group }) => group === title)
+      .map((binding) => <ShortcutRow key={binding.label} {...binding} />),
+  }));
+  const editorSections = Object.entries(EDITOR_SHORTCUTS).map(([title, shortcuts]) => ({
+    title,
+    rows: shortcuts.map(({ label, actionIds }) => (
+      <ShortcutRow
+        key={label}
+        label={label}
+        combinations={actionIds.flatMap((id) => SHORTCUT_BINDINGS[id].combinations)}
+      />
+    )),
+  }));
+  return [...groupSections, ...editorSections];
+}
+
+function ShortcutList() {
   return (
     <>
       <SectionLabel title="Notes" detail="By position, on any layout" />
       <Card isPadded style={styles.notes}>
-        {[...NOTE_KEY_ROWS].reverse().map(({ firstSemitone, codes }) => (
-          <NoteKeyDiagram
-            key={firstSemitone}
-            label={firstSemitone === 0 ? 'Lower octave' : 'Upper octave'}
-            codes={codes}
-          />
-        ))}
+        <View style={styles.manuals}>
+          {NOTE_KEY_ROWS.map(({ firstSemitone, codes }) => (
+            <NoteKeyDiagram
+              key={firstSemitone}
+              label={firstSemitone === 0 ? 'Lower octave' : 'Upper octave'}
+              codes={codes}
+            />
+          ))}
+        </View>
         <AppText variant="caption" tone="muted">
           On an instrument, volume or command, type its value instead. Shift and a letter chooses a
           command: R for Retrigger, C for Chance.
         </AppText>
       </Card>
-      {SHORTCUT_GROUPS.map((group) => (
-        <Fragment key={group}>
-          <SectionLabel title={group} />
-          <ListCard>
-            {bindings
-              .filter((binding) => binding.group === group)
-              .map((binding) => (
-                <ShortcutRow key={binding.label} binding={binding} />
-              ))}
-          </ListCard>
-        </Fragment>
-      ))}
+      <SectionColumns sections={listSections()} />
     </>
   );
 }
@@ -104,4 +116,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceHigh,
   },
   notes: { gap: spacing.sm },
+  // The upper octave lies above the lower one, as its keys do, or else to its right.
+  manuals: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
 });

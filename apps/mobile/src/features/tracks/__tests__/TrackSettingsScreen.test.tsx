@@ -74,6 +74,30 @@ test('a 13th lane shows the limit', async () => {
   expect(await screen.findByText('A track holds up to 12 automation lanes.')).toBeOnTheScreen();
 });
 
+describe('a lane', () => {
+  const points = [
+    { row: 2, value: 0.5 },
+    { row: 3, value: 1 },
+  ];
+  const openLane = () => openTrackSettings({ automation: [{ paramPath: 'mixer.sendA', points }] });
+  const getPoint = (number: number) => screen.getByLabelText(`Send A automation, point ${number}`);
+
+  test('its steppers move the selected point', async () => {
+    await openLane();
+    await adjustControl('Point row', 'decrement');
+    await adjustControl('Point value', 'increment');
+    expect(getPoint(1)).toHaveAccessibilityValue({ text: '51% at 01' });
+  });
+
+  test('the keys move a point no further than its neighbour', async () => {
+    const { hardwareKeys } = await openLane();
+    act(() => hardwareKeys.sendKey('ArrowRight', { hasShift: true }));
+    act(() => hardwareKeys.sendKey('ArrowLeft', { hasAlt: true }));
+    act(() => hardwareKeys.sendKey('ArrowDown', { hasAlt: true }));
+    expect(getPoint(2)).toHaveAccessibilityValue({ text: '99% at 03' });
+  });
+});
+
 test('a built-in groove becomes the groove of the track', async () => {
   await openTrackSettings();
   await pressButton(/^Groove/);

@@ -31,7 +31,8 @@ export default function TrackSettingsScreen({
   navigation,
   route: { params: laneRequest },
 }: NativeStackScreenProps<WorkspaceRoutes, 'TrackSettings'>) {
-  const isCompact = useLayoutClass() === 'compact';
+  const layoutClass = useLayoutClass();
+  const isCompact = layoutClass === 'compact';
   const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
   const scrollView = useRef<ScrollView>(null);
   const [automationTop, setAutomationTop] = useState(0);
@@ -61,7 +62,7 @@ export default function TrackSettingsScreen({
       <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         <View style={!isCompact && styles.row}>
           <View style={!isCompact && styles.fill}>
-            {!isCompact && (
+            {layoutClass === 'wide' && (
               <View style={styles.heading}>
                 <SectionLabel title="Track" />
               </View>
