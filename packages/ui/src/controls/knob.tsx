@@ -8,6 +8,7 @@ import { colors, radii, sizes, spacing } from '@polyrow/theme';
 import { AnimatedPath } from '../foundation/animated-path';
 import { AppText } from '../foundation/app-text';
 import { useValueDrag, type NormalizedControlProps } from './use-value-drag';
+import { SourceText } from './value-source';
 
 const DRAG_TRAVEL = 200;
 const SWEEP_RADIANS = 1.5 * Math.PI;
@@ -45,13 +46,14 @@ export function Knob(props: KnobProps) {
   const {
     label,
     valueText,
+    valueSource,
     color = colors.primary,
     isBipolar = false,
     isAutomated = false,
   } = props;
   const isInline = props.layout === 'inline';
   const size = props.size ?? (isInline ? sizes.touchTarget : 50);
-  const { position, detectorProps, viewProps } = useValueDrag(
+  const { position, dragValue, detectorProps, viewProps } = useValueDrag(
     { ...props, valueText: isAutomated ? `${valueText}, automated` : valueText },
     { axis: 'y', travel: DRAG_TRAVEL },
   );
@@ -86,7 +88,11 @@ export function Knob(props: KnobProps) {
             </AppText>
           </View>
           <AppText variant="field" isDense style={styles.text}>
-            {valueText}
+            {valueSource ? (
+              <SourceText source={valueSource} dragValue={dragValue} valueText={valueText} />
+            ) : (
+              valueText
+            )}
           </AppText>
         </View>
       </View>

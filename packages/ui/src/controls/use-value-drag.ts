@@ -10,6 +10,7 @@ import {
   type ChangeBoundaryProps,
 } from '../foundation/adjustable';
 import { triggerHaptic } from '../foundation/haptics';
+import type { ValueSource } from './value-source';
 
 // Below a scroll view's own threshold, so that the control wins a drag along its axis.
 const ACTIVATION_DISTANCE = 3;
@@ -27,6 +28,10 @@ export interface NormalizedControlProps extends ChangeBoundaryProps {
   /** The change made by one screen-reader increment. */
   accessibilityStep?: number;
   onLongPress?: () => void;
+  /** Names `onLongPress` for screen readers. */
+  longPressLabel?: string;
+  /** Shown instead of `value`, except during a drag. */
+  valueSource?: ValueSource;
   isDisabled?: boolean;
   /** Also names the gestures: `<testID>-drag`, `-tap`, `-reset` and `-long-press`. */
   testID?: string;
@@ -45,10 +50,10 @@ export function useValueDrag(
   props: NormalizedControlProps,
   { axis, travel, trackStart }: DragGeometry,
 ) {
-  const { label, value, valueText, onChange, defaultValue, onLongPress } = props;
+  const { label, value, valueText, onChange, defaultValue, onLongPress, valueSource } = props;
   const { accessibilityStep = 0.05, isDisabled = false, testID = label } = props;
   const dragValue = useSharedValue<number | null>(null);
-  const position = useDerivedValue(() => dragValue.get() ?? value);
+  const position = useDerivedValue(() => dragValue.get() ?? valueSource?.getValue() ?? value);
 
   const startChange = () => props.onChangeStart?.();
   // Cleared here, after the last onChange, so that the control does not jump back to a stale value.
@@ -64,7 +69,7 @@ export function useValueDrag(
     .withTestId(`${testID}-drag`)
     .enabled(!isDisabled && travel > 0)
     .onStart(() => {
-      dragValue.set(value);
+      dragValue.set(valueSource?.getValue() ?? value);
       scheduleOnRN(startChange);
     })
     .onChange((event) => {
@@ -123,11 +128,15 @@ export function useValueDrag(
     label,
     valueText,
     (direction) => commitValue(value + direction * accessibilityStep),
-    onLongPress && { label: 'More options', onPerform: onLongPress },
+    onLongPress && { label: props.longPressLabel ?? 'More options', onPerform: onLongPress },
+    defaultValue === undefined
+      ? []
+      : [{ label: 'Reset', onPerform: () => commitValue(defaultValue) }],
   );
 
   return {
     position,
+    dragValue,
     detectorProps: {
       gesture: Gesture.Race(drag, longPress, taps),
       touchAction: axis === 'x' ? ('pan-y' as const) : ('pan-x' as const),

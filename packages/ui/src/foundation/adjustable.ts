@@ -1,29 +1,33 @@
 import type { ViewProps } from 'react-native';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { getActionProps, type AccessibilityAction } from './accessibility-actions';
 
 export type Direction = 1 | -1;
+
+/** An entry in VoiceOver's actions rotor and in TalkBack's actions menu. */
+type NamedAction = Omit<AccessibilityAction, 'name'>;
 
 /** Props that let a screen reader announce a view's value and step it up or down. */
 export function getAdjustableProps(
   label: string,
   valueText: string,
   onAdjust: (direction: Direction) => void,
-  longPressAction?: { label: string; onPerform: () => void },
+  longPressAction?: NamedAction,
+  otherActions: readonly NamedAction[] = [],
 ): ViewProps {
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: longPressAction
-      ? [...ADJUST_ACTIONS, { name: 'longpress', label: longPressAction.label }]
-      : ADJUST_ACTIONS,
-    onAccessibilityAction: ({ nativeEvent }) => {
-      if (nativeEvent.actionName === 'increment') onAdjust(1);
-      if (nativeEvent.actionName === 'decrement') onAdjust(-1);
-      if (nativeEvent.actionName === 'longpress') longPressAction?.onPerform();
-    },
+    ...getActionProps([
+      { name: 'increment', label: 'Increase', onPerform: () => onAdjust(1) },
+      { name: 'decrement', label: 'Decrease', onPerform: () => onAdjust(-1) },
+      ...(longPressAction ? [{ name: 'longpress', ...longPressAction }] : []),
+      ...otherActions.map((action) => ({ name: action.label, ...action })),
+    ]),
+    // Without a handler, VoiceOver's double tap becomes a touch, which moves a slider to its centre.
+    onAccessibilityTap: () => undefined,
   };
 }
 

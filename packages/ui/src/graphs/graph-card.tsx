@@ -9,7 +9,7 @@ import { Card } from '../layout/card';
 export interface GraphCardProps {
   title?: string;
   detail?: string;
-  /** Values shown in a strip under the graph. */
+  /** Values shown in a strip under the graph. Screen readers get them from its handles. */
   readouts?: readonly { label: string; valueText: string }[];
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -30,7 +30,7 @@ export function GraphCard({ title, detail, readouts, children, style }: GraphCar
       )}
       {children}
       {readouts && (
-        <View style={styles.readouts}>
+        <View aria-hidden style={styles.readouts}>
           {readouts.map(({ label, valueText }) => (
             <View key={label} style={styles.readout}>
               <AppText variant="fieldStrong" isDense>

@@ -18,6 +18,7 @@ import { useHandleDrag } from './use-handle-drag';
 
 const MIN_HZ = 20;
 const MAX_HZ = 20000;
+const THIRD_OCTAVE_RATIO = 2 ** (1 / 3);
 const CURVE_POINT_COUNT = 160;
 const SPECTRUM_FLOOR_DB = -84;
 const AXIS_HEIGHT = 22;
@@ -94,16 +95,27 @@ export function ResponseGraph(props: ResponseGraphProps) {
       }),
   });
 
-  /** An equalizer band steps by 1 dB, a filter's cutoff by a third of an octave. */
-  function adjustHandle(
-    index: number,
-    { frequencyHz, gainDb }: ResponsePoint,
-    direction: Direction,
-  ) {
-    const point = isEqualizer
-      ? { frequencyHz, gainDb: clamp(gainDb + direction, minDb, maxDb) }
-      : { frequencyHz: clamp(frequencyHz * 2 ** (direction / 3), MIN_HZ, MAX_HZ), gainDb };
-    commitChange(props, () => onHandleChange?.(index, point));
+  /** A swipe steps an equalizer band's gain or a filter's cutoff, and actions step the other axis. */
+  function getHandleProps(handle: ResponseHandle, index: number) {
+    const { frequencyHz, gainDb } = handle;
+    function moveHandle(point: ResponsePoint) {
+      props.onSelect?.(index);
+      commitChange(props, () => onHandleChange?.(index, point));
+    }
+    const stepGain = (direction: Direction) =>
+      moveHandle({ frequencyHz, gainDb: clamp(gainDb + direction, minDb, maxDb) });
+    const stepFrequency = (direction: Direction) =>
+      moveHandle({
+        frequencyHz: clamp(frequencyHz * THIRD_OCTAVE_RATIO ** direction, MIN_HZ, MAX_HZ),
+        gainDb,
+      });
+    const [stepMainAxis, stepOtherAxis, otherAxisName] = isEqualizer
+      ? [stepGain, stepFrequency, 'frequency']
+      : [stepFrequency, stepGain, 'resonance'];
+    return getAdjustableProps(handle.label, handle.valueText, stepMainAxis, undefined, [
+      { label: `Raise ${otherAxisName}`, onPerform: () => stepOtherAxis(1) },
+      { label: `Lower ${otherAxisName}`, onPerform: () => stepOtherAxis(-1) },
+    ]);
   }
 
   return (
@@ -140,12 +152,12 @@ export function ResponseGraph(props: ResponseGraphProps) {
         {gridDbs.map((db) => (
           <AxisLabel
             key={db}
-            text={db > 0 ? `+${db}` : `${db}`}
+            text={db > 0 ? `+${db}` : `${db}`.replace('-', '−')}
             position={{ x: plot.width - spacing.lg, y: toY(db) + (db < 0 ? 9 : -9) }}
           />
         ))}
         {selectedHandle && (
-          <View style={styles.readout}>
+          <View aria-hidden style={styles.readout}>
             <AppText variant="rowNumber" isDense>
               {selectedHandle.valueText}
             </AppText>
@@ -158,9 +170,7 @@ export function ResponseGraph(props: ResponseGraphProps) {
             color={color}
             text={isEqualizer ? `${index + 1}` : undefined}
             isSelected={!isEqualizer || index === selectedIndex}
-            {...getAdjustableProps(handle.label, handle.valueText, (direction) =>
-              adjustHandle(index, handle, direction),
-            )}
+            {...getHandleProps(handle, index)}
           />
         ))}
       </View>

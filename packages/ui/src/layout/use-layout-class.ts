@@ -14,3 +14,9 @@ export function useLayoutClass(): LayoutClass {
   const { width, height } = useWindowDimensions();
   return getLayoutClass(width, height);
 }
+
+/** True when few lines of text fit: on a phone in landscape, or on a small one with large text. */
+export function useIsLowWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < breakpoints.shortHeight;
+}

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../foundation/icon';
 import type { AvailabilityProps } from '../foundation/pressable-base';
 import { Card, ListCard } from '../layout/card';
 import { ListItem } from '../layout/list-item';
+import { useIsLowWindow } from '../layout/use-layout-class';
 import { ModalSheet, type SheetProps } from './modal-sheet';
 import { SheetButtons } from './sheet-buttons';
 
@@ -41,7 +42,9 @@ export function ActionListSheet({ actions, children, ...sheetProps }: ActionList
 function ActionList({ actions, onClose }: Pick<ActionListSheetProps, 'actions' | 'onClose'>) {
   const [pendingLabel, setPendingLabel] = useState<string | null>(null);
   const pendingAction = actions.find((action) => action.label === pendingLabel);
-  const listedActions = actions.filter((action) => action !== pendingAction);
+  // In a low window, the other actions would push the question's buttons out of view.
+  const isListHidden = useIsLowWindow() && pendingAction !== undefined;
+  const listedActions = isListHidden ? [] : actions.filter((action) => action !== pendingAction);
 
   function runAction(action: SheetAction) {
     onClose();

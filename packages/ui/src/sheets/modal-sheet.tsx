@@ -1,9 +1,11 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +22,7 @@ export interface SheetProps {
   /** Must set `isOpen` to false, unless the sheet is persistent. */
   onClose: () => void;
   title: string;
-  /** Right-aligned beside the title. */
+  /** Beside the title, or under it when both do not fit. */
   detail?: string;
 }
 
@@ -30,15 +32,21 @@ export interface ModalSheetProps extends SheetProps {
    * Keep the state of a text field in a component inside the sheet, so that typing is synchronous.
    */
   children: ReactNode;
+  /** Stays in view while the children scroll. For the main buttons of a sheet that can be long. */
+  footer?: ReactNode;
+  /** A narrower window's width applies instead, without its side insets. */
+  maxWidth?: number;
   /** Ignores backdrop taps and drags. Back and Escape still call `onClose`. */
   isPersistent?: boolean;
 }
 
 export function ModalSheet({ isOpen, ...sheetProps }: ModalSheetProps) {
+  // The portal's host has no keys, so a sheet would inherit the state of one that closes as it opens.
+  const id = useId();
   if (!isOpen) return null;
   return (
     <Portal>
-      <OpenSheet {...sheetProps} />
+      <OpenSheet key={id} {...sheetProps} />
     </Portal>
   );
 }
@@ -48,6 +56,8 @@ function OpenSheet({
   title,
   detail,
   children,
+  footer,
+  maxWidth = sizes.sheetMaxWidth,
   isPersistent = false,
 }: Omit<ModalSheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
@@ -83,7 +93,7 @@ function OpenSheet({
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <SheetContext value={{ title, detail, hasOpened, onClose }}>
+        <SheetContext value={{ title, detail, footer, hasOpened, onClose }}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -91,6 +101,7 @@ function OpenSheet({
             animationConfigs={timings.sheet}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHeader}
+            footerComponent={footer ? SheetFooter : undefined}
             // Only the header drags the sheet, so that knobs and lists keep their own drags.
             enableContentPanningGesture={false}
             enablePanDownToClose={!isPersistent}
@@ -99,10 +110,17 @@ function OpenSheet({
             maxDynamicContentSize={height - topInset}
             onChange={() => setHasOpened(true)}
             onClose={onClose}
-            style={{ marginHorizontal: Math.max(0, (width - sizes.sheetMaxWidth) / 2) }}
+            style={{
+              marginHorizontal: Math.max(insets.left, insets.right, (width - maxWidth) / 2),
+            }}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={!!footer}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View
+                style={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.md }]}
+              >
                 {children}
               </View>
             </BottomSheetScrollView>
@@ -127,12 +145,29 @@ function SheetHeader() {
           {sheet?.title}
         </AppText>
         {!!sheet?.detail && (
-          <AppText variant="detail" tone="muted" numberOfLines={1} style={styles.detail}>
+          <AppText variant="detail" tone="muted" numberOfLines={2} style={styles.detail}>
             {sheet.detail}
           </AppText>
         )}
       </View>
     </View>
+  );
+}
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View
+        style={[
+          styles.content,
+          styles.footer,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      >
+        {use(SheetContext)?.footer}
+      </View>
+    </BottomSheetFooter>
   );
 }
 
@@ -153,8 +188,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.disabled,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
-  detail: { maxWidth: '55%' },
+  detail: { flexShrink: 1 },
   content: { gap: 10, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: 10, backgroundColor: colors.surfaceLow },
 });

@@ -1,8 +1,9 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 interface SheetContextValue {
   title: string;
   detail: string | undefined;
+  footer: ReactNode;
   /** True once the entrance animation has ended. */
   hasOpened: boolean;
   onClose: () => void;
