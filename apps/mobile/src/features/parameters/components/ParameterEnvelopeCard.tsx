@@ -1,4 +1,3 @@
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { denormalizeParameterValue, getInstrumentParameterPath } from '@polyrow/project';
 import {
   EnvelopeGraph,
@@ -8,6 +7,7 @@ import {
   type GraphCardProps,
 } from '@polyrow/ui';
 
+import { useGraphGesture } from '../hooks/useGraphGesture';
 import { useParameterControl } from '../hooks/useParameterControl';
 
 const STAGES = ['attack', 'decay', 'sustain', 'release'] as const;
@@ -20,6 +20,8 @@ interface ParameterEnvelopeCardProps extends Pick<GraphCardProps, 'style'> {
   name: string;
   color: string;
   height?: number;
+  /** False when knobs beside the card show the values. */
+  hasReadouts?: boolean;
 }
 
 function mapStages<Value>(getValue: (stage: EnvelopeStage) => Value): Record<EnvelopeStage, Value> {
@@ -37,15 +39,16 @@ export function ParameterEnvelopeCard({
   name,
   color,
   height,
+  hasReadouts = true,
   style,
 }: ParameterEnvelopeCardProps) {
-  const { gestureProps, getGestureId } = useProjectEditor();
   const controls = {
     attack: useParameterControl(trackId, getInstrumentParameterPath(`${idPrefix}Attack`)),
     decay: useParameterControl(trackId, getInstrumentParameterPath(`${idPrefix}Decay`)),
     sustain: useParameterControl(trackId, getInstrumentParameterPath(`${idPrefix}Sustain`)),
     release: useParameterControl(trackId, getInstrumentParameterPath(`${idPrefix}Release`)),
   };
+  const { gestureProps, getGestureId } = useGraphGesture(Object.values(controls));
 
   function changeShape(changes: Partial<EnvelopeShape>) {
     for (const stage of STAGES) {
@@ -64,7 +67,12 @@ export function ParameterEnvelopeCard({
   });
 
   return (
-    <GraphCard title="Envelope" detail={name} readouts={readouts} style={style}>
+    <GraphCard
+      title="Envelope"
+      detail={name}
+      readouts={hasReadouts ? readouts : undefined}
+      style={style}
+    >
       <EnvelopeGraph
         {...gestureProps}
         label={`${name} envelope`}

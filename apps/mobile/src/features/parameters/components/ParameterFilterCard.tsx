@@ -1,4 +1,3 @@
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import {
   clampValue,
   computeFilterGainDb,
@@ -8,6 +7,7 @@ import {
 import { colors } from '@polyrow/theme';
 import { GraphCard, ResponseGraph, type GraphCardProps, type ResponsePoint } from '@polyrow/ui';
 
+import { useGraphGesture } from '../hooks/useGraphGesture';
 import { useParameterControl } from '../hooks/useParameterControl';
 
 /** The handle's height without resonance, and its rise with full resonance. */
@@ -33,15 +33,15 @@ export function ParameterFilterCard({
   height,
   ...cardProps
 }: ParameterFilterCardProps) {
-  const { gestureProps, getGestureId } = useProjectEditor();
   const cutoff = useParameterControl(trackId, getInstrumentParameterPath('cutoff'));
   const resonance = useParameterControl(trackId, getInstrumentParameterPath(resonanceId));
+  const { gestureProps, getGestureId } = useGraphGesture([cutoff, resonance]);
   if (cutoff === null || resonance === null) return null;
 
   const filter = { model, morph, cutoff: cutoff.value, res: resonance.value };
   const handle = {
     label: 'Filter',
-    valueText: cutoff.controlProps.valueText,
+    valueText: `${cutoff.controlProps.valueText}, resonance ${resonance.controlProps.valueText}`,
     frequencyHz: filter.cutoff,
     gainDb: HANDLE_BASE_DB + filter.res * HANDLE_SPAN_DB,
   };

@@ -1,6 +1,10 @@
+import { use } from 'react';
+
 import { Knob, type KnobProps } from '@polyrow/ui';
 
+import { ParameterCursorContext } from '../cursor-context';
 import { useParameterControl } from '../hooks/useParameterControl';
+import { CursorTarget } from './CursorTarget';
 
 interface ParameterKnobProps extends Partial<
   Pick<KnobProps, 'label' | 'valueText' | 'color' | 'layout' | 'size' | 'style'>
@@ -15,12 +19,14 @@ export function ParameterKnob({
   path,
   label,
   valueText,
+  style,
   ...appearance
 }: ParameterKnobProps) {
   const control = useParameterControl(trackId, path);
   if (control === null) return null;
   const { controlProps, definition, isAutomated } = control;
-  return (
+  const hasCursor = use(ParameterCursorContext) !== null;
+  const knob = (
     <Knob
       {...controlProps}
       {...appearance}
@@ -28,6 +34,14 @@ export function ParameterKnob({
       valueText={valueText ?? controlProps.valueText}
       isBipolar={definition.min === -definition.max}
       isAutomated={isAutomated}
+      style={hasCursor ? undefined : style}
     />
+  );
+  return hasCursor ? (
+    <CursorTarget control={control} style={style}>
+      {knob}
+    </CursorTarget>
+  ) : (
+    knob
   );
 }

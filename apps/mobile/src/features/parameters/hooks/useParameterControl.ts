@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
 import { useRef } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
 import { selectIsAutomationArmed } from '@/features/playback/selectors';
@@ -13,7 +13,6 @@ import type { RootState } from '@/store/types';
 import {
   addAutomationLane,
   denormalizeParameterValue,
-  findAutomationLane,
   formatParameterValue,
   getById,
   normalizeParameterValue,
@@ -28,6 +27,7 @@ import {
   type ParameterAddress,
   type RecordedRows,
 } from '../parameter-commands';
+import { createCurveSource, findLanePath, findPlayedCurve } from '../played-curve';
 
 export interface ParameterControl {
   definition: ParameterDefinition;
@@ -48,23 +48,32 @@ export interface ParameterControl {
       | 'onChangeStart'
       | 'onChangeEnd'
       | 'onLongPress'
+      | 'longPressLabel'
     >
-  >;
+  > &
+    Pick<KnobProps, 'valueSource'>;
+  /** Whether the parameter or its macro has a lane. */
   isAutomated: boolean;
 }
 
 const CONTINUOUS_STEP = 0.05;
 
-// Flat, so that shallowEqual keeps a knob from rendering when another parameter changes.
 function selectControlState(state: RootState, address: ParameterAddress) {
   const project = selectProject(state);
   const target = findTarget(project, address);
   if (target === null) return null;
   const track = getById(project.tracks, address.trackId);
+  const lanePath = findLanePath(track, address.path);
+  const { isPlaying, playingPatternId } = state.playback;
+  const pattern =
+    isPlaying && lanePath !== undefined
+      ? project.patterns.find(({ id }) => id === playingPatternId)
+      : undefined;
   return {
-    ...target.definition,
+    definition: target.definition,
     value: getControlValue(track, target),
-    isAutomated: findAutomationLane(track, address.path) !== undefined,
+    lanePath,
+    curve: pattern ? findPlayedCurve(pattern, track, target) : null,
   };
 }
 
@@ -80,15 +89,15 @@ export function useParameterControl(trackId: string, path: string): ParameterCon
   const store = useAppStore();
   const navigation = useNavigation();
   const { audioEngine } = useServices();
-  const { getCurrentStatus } = usePlaybackStatus();
+  const { status, getCurrentStatus } = usePlaybackStatus();
   const { applyEdit, gestureProps, getGestureId } = useProjectEditor();
   const lastRecordedRow = useRef<number>(null);
   const controlState = useAppSelector(
     (state) => selectControlState(state, { trackId, path }),
-    shallowEqual,
+    dequal,
   );
   if (controlState === null) return null;
-  const { value, isAutomated, ...definition } = controlState;
+  const { definition, value, lanePath, curve } = controlState;
 
   function takeRecordedRows(): RecordedRows | undefined {
     const state = store.getState();
@@ -112,17 +121,20 @@ export function useParameterControl(trackId: string, path: string): ParameterCon
   }
 
   function showLane() {
-    if (!applyEdit('Add automation lane', (project) => addAutomationLane(project, trackId, path)))
+    const paramPath = lanePath ?? path;
+    if (
+      !applyEdit('Add automation lane', (project) => addAutomationLane(project, trackId, paramPath))
+    )
       return;
     store.dispatch(trackSelected(trackId));
-    navigation.navigate('TrackSettings', { paramPath: path });
+    navigation.navigate('TrackSettings', { paramPath });
   }
 
   return {
     definition,
     value,
     setValue,
-    isAutomated,
+    isAutomated: lanePath !== undefined,
     controlProps: {
       label: definition.label,
       value: normalizeParameterValue(definition, value),
@@ -141,6 +153,8 @@ export function useParameterControl(trackId: string, path: string): ParameterCon
         audioEngine.setParameterHeld(trackId, path, false);
       },
       onLongPress: showLane,
+      longPressLabel: 'Automate',
+      valueSource: curve ? createCurveSource(curve, definition, status) : undefined,
     },
   };
 }

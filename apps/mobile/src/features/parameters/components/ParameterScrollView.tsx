@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { spacing } from '@polyrow/theme';
+import type { Direction } from '@polyrow/ui';
+
+import { ParameterCursorContext } from '../cursor-context';
+
+/** Keeps the row above the cursor in view. */
+const SCROLL_MARGIN = 3 * spacing.xxl;
+
+interface ParameterScrollViewProps {
+  children: ReactNode;
+  /** For a caller that also scrolls. */
+  scrollRef?: RefObject<ScrollView | null>;
+  style?: StyleProp<ViewStyle>;
+  contentContainerStyle?: StyleProp<ViewStyle>;
+}
+
+/** A scroll view in which ← and → move a cursor between the parameters' controls. */
+export function ParameterScrollView({
+  children,
+  scrollRef: callerScrollRef,
+  style,
+  contentContainerStyle,
+}: ParameterScrollViewProps) {
+  const isMotionReduced = useReducedMotion();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = callerScrollRef ?? ownScrollRef;
+  const contentRef = useRef<View>(null);
+  const targetIds = useRef(new Set<string>());
+  const [targetId, setTargetId] = useState<string | null>(null);
+
+  function moveCursor(direction: Direction) {
+    const ids = [...targetIds.current];
+    const index = targetId === null ? -1 : ids.indexOf(targetId);
+    setTargetId(ids.at(index === -1 ? 0 : (index + direction) % ids.length) ?? null);
+  }
+
+  function addTarget(id: string) {
+    targetIds.current.add(id);
+    return () => void targetIds.current.delete(id);
+  }
+
+  function scrollToView(view: View) {
+    if (contentRef.current === null) return;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: y - SCROLL_MARGIN, animated: !isMotionReduced }),
+    );
+  }
+
+  useShortcutHandlers(
+    {
+      moveLeft: () => moveCursor(-1),
+      moveRight: () => moveCursor(1),
+      deselect: () => setTargetId(null),
+    },
+    useIsFocused(),
+  );
+
+  return (
+    <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content}>
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentContainerStyle]}>
+        <ParameterCursorContext value={{ targetId, addTarget, scrollToView }}>
+          {children}
+        </ParameterCursorContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
