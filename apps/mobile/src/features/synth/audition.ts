@@ -20,12 +20,12 @@ export function selectAuditionNote(state: RootState): number {
 }
 
 /** Plays one note of the selected synth, unless the song is already playing the sound. */
-export function auditionSynth(): AppThunk<Promise<void>> {
+export function auditionSynth(requestedNote?: number): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { audioEngine }) => {
     const state = getState();
     if (state.playback.isPlaying) return;
     const trackId = selectCurrentTrackId(state);
-    const note = selectAuditionNote(state);
+    const note = requestedNote ?? selectAuditionNote(state);
     const category = selectPresetCategory(state);
     // Engine synchronization reports a failure to load.
     await audioEngine.waitUntilReady().catch(() => undefined);

@@ -15,4 +15,6 @@ export interface EngineEditor {
   /** The title of the scope: "Saw + Saw". */
   describeSource: (state: SynthState) => string;
   pages: readonly [EditorPage, ...EditorPage[]];
+  /** What a tablet shows instead of the pages: every control once. */
+  sections: readonly EditorPage[];
 }

@@ -8,6 +8,7 @@ import type { AppThunk, RootState } from '@/store/types';
 import {
   applySynthPreset,
   getInstrumentParameterPath,
+  setMacroEngine,
   setSynthEngine,
   type ParameterValues,
   type Project,
@@ -56,6 +57,17 @@ export function switchSynthEngine(engine: SynthEngine): AppThunk {
     dispatch(
       replaceSound('Synth engine', (project, instrumentId) =>
         setSynthEngine(project, instrumentId, engine),
+      ),
+    );
+    void dispatch(auditionSynth());
+  };
+}
+
+export function switchMacroEngine(engineIndex: number): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      replaceSound('Macro engine', (project, instrumentId) =>
+        setMacroEngine(project, instrumentId, engineIndex),
       ),
     );
     void dispatch(auditionSynth());

@@ -1,13 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '@/store/hooks';
 import type { PresetKind, PresetOfKind, PresetState } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import {
   AppText,
-  FilterChip,
+  FilterChipRow,
   IconButton,
   ListCard,
   ListItem,
@@ -39,28 +39,21 @@ interface PresetSheetProps<Kind extends PresetKind> extends SheetProps {
 }
 
 export function PresetSheet<Kind extends PresetKind>(props: PresetSheetProps<Kind>) {
-  return (
-    <ModalSheet
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title={props.title}
-      detail={props.detail}
-    >
-      <PresetBrowser {...props} />
-    </ModalSheet>
-  );
+  return props.isOpen ? <OpenPresetSheet {...props} /> : null;
 }
 
-function PresetBrowser<Kind extends PresetKind>({
+function OpenPresetSheet<Kind extends PresetKind>({
   kind,
   factoryPresets,
   isCompatible,
   selectedName,
   onSelect,
+  ...sheetProps
 }: PresetSheetProps<Kind>) {
   const allUserPresets = useAppSelector((state) => state.presets.userPresets);
   const [gestureId] = useState(() => nanoid());
-  const [category, setCategory] = useState(ALL_CATEGORY);
+  const selectedCategory = factoryPresets.find(({ name }) => name === selectedName)?.category;
+  const [category, setCategory] = useState(selectedCategory ?? ALL_CATEGORY);
   const [editedPreset, setEditedPreset] = useState<PresetOfKind<Kind> | null>(null);
 
   const presetsOfKind = allUserPresets.filter(
@@ -81,28 +74,17 @@ function PresetBrowser<Kind extends PresetKind>({
   );
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.categories}
-      >
-        {categories.map((name) => (
-          <FilterChip
-            key={name}
-            label={name}
-            isSelected={name === category}
-            onPress={() => setCategory(name)}
-          />
-        ))}
-      </ScrollView>
+    <ModalSheet
+      {...sheetProps}
+      footer={<FilterChipRow labels={categories} selectedLabel={category} onSelect={setCategory} />}
+    >
       {category === USER_CATEGORY && userPresets.length === 0 && (
         <AppText variant="paragraph" tone="muted" style={styles.emptyText}>
           Presets that you save appear here, in every project.
         </AppText>
       )}
       {shownUserPresets.length > 0 && (
-        <ListCard>
+        <ListCard role="radiogroup">
           {shownUserPresets.map((preset) => (
             <ListItem
               key={preset.id}
@@ -122,7 +104,7 @@ function PresetBrowser<Kind extends PresetKind>({
         </ListCard>
       )}
       {shownFactoryPresets.length > 0 && (
-        <ListCard key={category}>
+        <ListCard key={category} role="radiogroup">
           {shownFactoryPresets.map((preset) => (
             <ListItem
               key={preset.name}
@@ -136,11 +118,10 @@ function PresetBrowser<Kind extends PresetKind>({
         </ListCard>
       )}
       <UserPresetActionsSheet preset={editedPreset} onClose={() => setEditedPreset(null)} />
-    </>
+    </ModalSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  categories: { gap: spacing.sm },
   emptyText: { paddingVertical: spacing.xl, textAlign: 'center' },
 });

@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { MATRIX_SLOT_NUMBERS, SYNTH_ENGINES, type SynthState } from '@polyrow/project';
+import {
+  MATRIX_SLOT_NUMBERS,
+  SYNTH_ENGINES,
+  type AutoLane,
+  type SynthState,
+} from '@polyrow/project';
 
 import { buildProject, buildSynth } from '../../../../../../test/support/engine-projects';
 import { pressButton } from '../../../../../../test/support/library-screen';
@@ -14,11 +19,17 @@ import {
 import { createTestServices } from '../../../../../../test/support/test-services';
 import { ENGINE_EDITORS } from '../engines';
 
-async function openSynthEditor(state: Partial<SynthState> = {}) {
+async function openSynthEditor(state: Partial<SynthState> = {}, automation: AutoLane[] = []) {
   const project = buildProject({ tracks: [{ instrument: buildSynth(state) }] });
-  const { audioEngine } = await openProjectInApp(project, createTestServices());
+  project.tracks[0].automation = automation;
+  const { audioEngine, hardwareKeys } = await openProjectInApp(project, createTestServices());
   await pressControl('tab', 'Sound');
   return {
+    audioEngine,
+    patternId: project.patterns[0].id,
+    pressKeys: async (...codes: string[]) => {
+      for (const code of codes) await act(async () => hardwareKeys.sendKey(code));
+    },
     startNote: jest.spyOn(audioEngine, 'startNote'),
     stopNote: jest.spyOn(audioEngine, 'stopNote'),
   };
@@ -27,6 +38,11 @@ async function openSynthEditor(state: Partial<SynthState> = {}) {
 /** A query by role takes seconds while the browser lists every preset. */
 async function pressText(text: string) {
   await fireEventAsync.press((await screen.findAllByText(text))[0]!);
+}
+
+/** The chips follow the rows, which also name their category. */
+async function pressCategory(name: string) {
+  await fireEventAsync.press((await screen.findAllByText(name)).at(-1)!);
 }
 
 async function openPresetBrowser() {
@@ -56,7 +72,8 @@ test.each(SYNTH_ENGINES)('every page of %s has a control', async (engine) => {
   await openSynthEditor({ engine, params: engine === 'poly2' ? { mod1Source: 1 } : {} });
   for (const { label } of ENGINE_EDITORS[engine].pages) {
     await pressControl('tab', label);
-    expect(screen.getAllByRole('adjustable').length).toBeGreaterThan(0);
+    if (label === 'Engines') expect(screen.getByText('Chiptune')).toBeOnTheScreen();
+    else expect(screen.getAllByRole('adjustable').length).toBeGreaterThan(0);
   }
 });
 
@@ -96,7 +113,7 @@ describe('presets', () => {
   test('a category hides the presets of the others', async () => {
     await openSynthEditor();
     await openPresetBrowser();
-    await pressText('Bell');
+    await pressCategory('Bell');
     expect(screen.getByText('Temple Bell')).toBeOnTheScreen();
     expect(screen.queryByText('Deep Reese')).toBeNull();
   });
@@ -157,5 +174,65 @@ test("a point of a stage envelope changes that stage's level", async () => {
   await adjustControl('Amp envelope, point 2', 'decrement');
   expect(screen.getByRole('adjustable', { name: 'Level' })).toHaveAccessibilityValue({
     text: '95%',
+  });
+});
+
+test('a screen reader plays a note by activating the scope', async () => {
+  const { startNote } = await openSynthEditor();
+  await fireEventAsync(screen.getByLabelText('Play C-4'), 'accessibilityTap');
+  await waitFor(() => expect(startNote).toHaveBeenCalledTimes(1));
+});
+
+test('rotation keeps the page', async () => {
+  await openSynthEditor({ engine: 'sub' });
+  await pressControl('tab', 'Mod');
+  await act(async () =>
+    Dimensions.set({ window: { width: 844, height: 390, scale: 1, fontScale: 1 } }),
+  );
+  expect(screen.getByLabelText('LFO rate')).toBeOnTheScreen();
+});
+
+describe('a hardware keyboard', () => {
+  const MIX_STATE = { engine: 'sub', params: { oscMix: 0.5 } } as const;
+
+  test('changes the knob under the cursor', async () => {
+    const { pressKeys } = await openSynthEditor(MIX_STATE);
+    await pressKeys('ArrowRight', 'ArrowUp', 'ArrowUp');
+    expect(screen.getByLabelText('Osc mix')).toHaveAccessibilityValue({ text: '52%' });
+  });
+
+  test('makes one undo step of repeated changes', async () => {
+    const { pressKeys } = await openSynthEditor(MIX_STATE);
+    await pressKeys('ArrowRight', 'ArrowUp', 'ArrowUp');
+    await pressButton(/^Undo/);
+    expect(screen.getByLabelText('Osc mix')).toHaveAccessibilityValue({ text: '50%' });
+  });
+
+  test('reaches the choices of another page', async () => {
+    const { pressKeys } = await openSynthEditor({ engine: 'sub', params: { osc1Wave: 0 } });
+    await pressKeys('PageDown', 'ArrowRight', 'ArrowUp');
+    expect(screen.getByLabelText(/^Osc 1 wave/)).not.toHaveTextContent(/Saw/);
+  });
+});
+
+describe('an automated knob', () => {
+  async function playCutoffLane() {
+    const { audioEngine, patternId } = await openSynthEditor(
+      { engine: 'sub', params: { cutoff: 777 } },
+      [{ paramPath: 'instrument.cutoff', points: [{ row: 0, value: 333 }] }],
+    );
+    await act(async () => audioEngine.updateStatus({ isPlaying: true, patternId }));
+    return audioEngine;
+  }
+
+  test("shows its lane's value during playback", async () => {
+    await playCutoffLane();
+    await waitFor(() => expect(screen.getByLabelText('Cutoff')).toHaveTextContent(/333 Hz/));
+  });
+
+  test('shows its stored value after playback', async () => {
+    const audioEngine = await playCutoffLane();
+    await act(async () => audioEngine.updateStatus({ isPlaying: false }));
+    expect(screen.getByLabelText('Cutoff')).toHaveTextContent(/777 Hz/);
   });
 });

@@ -1,20 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { formatNote } from '@polyrow/project';
+import { clampValue, formatNote } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
 import { IconButton, PianoKeyboard, useLayoutClass } from '@polyrow/ui';
 
 import { selectCurrentTrackColor } from '../selectors';
 
 const SHAPES = {
-  compact: { octaveCount: 1, height: 88, firstOctave: 3 },
-  short: { octaveCount: 2, height: 64, firstOctave: 3 },
-  wide: { octaveCount: 4, height: 132, firstOctave: 2 },
+  compact: { height: 88, firstOctave: 3 },
+  short: { height: 64, firstOctave: 3 },
+  wide: { height: 132, firstOctave: 2 },
 };
 const OCTAVE_COUNT = 9;
+/** The window's width for each octave, which leaves its keys wide enough for a finger. */
+const MIN_OCTAVE_WIDTH = 340;
 
 interface AuditionKeyboardProps {
   onNotePlayed?: (note: number) => void;
@@ -24,7 +26,9 @@ interface AuditionKeyboardProps {
 export function AuditionKeyboard({ onNotePlayed }: AuditionKeyboardProps) {
   const dispatch = useAppDispatch();
   const color = useAppSelector(selectCurrentTrackColor);
-  const { octaveCount, height, firstOctave } = SHAPES[useLayoutClass()];
+  const { width } = useWindowDimensions();
+  const octaveCount = clampValue(Math.floor(width / MIN_OCTAVE_WIDTH), 1, OCTAVE_COUNT);
+  const { height, firstOctave } = SHAPES[useLayoutClass()];
   const [requestedOctave, setRequestedOctave] = useState(firstOctave);
   const maxOctave = OCTAVE_COUNT - octaveCount;
   const octave = Math.min(requestedOctave, maxOctave);

@@ -1,48 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import { useAppSelector } from '@/store/hooks';
-import { sizes, spacing } from '@polyrow/theme';
-import { PageTabs, SectionLabel, useLayoutClass } from '@polyrow/ui';
+import { spacing } from '@polyrow/theme';
+import { PageTabs, SectionLabel, splitIntoRows, type Direction } from '@polyrow/ui';
 
-import type { EditorPage, EngineEditor } from '../engine-editor';
+import type { EngineEditor } from '../engine-editor';
+import { useSynthLayout } from '../hooks/useSynthLayout';
 import { selectCurrentTrackColor } from '../selectors';
 
-/** A wide screen keeps the first page beside the tabs of the others. */
-export function EnginePages({ pages }: Pick<EngineEditor, 'pages'>) {
-  const isWide = useLayoutClass() === 'wide';
+const MIN_TWO_COLUMN_WIDTH = 1100;
+
+function Panel({ sections }: Pick<EngineEditor, 'sections'>) {
+  const { width } = useWindowDimensions();
+  const columnCount = width >= MIN_TWO_COLUMN_WIDTH && sections.length > 2 ? 2 : 1;
+  return splitIntoRows(sections, columnCount).map((rowSections, index) => (
+    <View key={index} style={styles.row}>
+      {rowSections.map(({ label, Content }) => (
+        <View key={label} style={styles.section}>
+          <SectionLabel title={label} />
+          <Content />
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+export function EnginePages({ editor }: { editor: EngineEditor }) {
+  const layout = useSynthLayout();
+  const { pages, sections } = editor;
   const [pageLabel, setPageLabel] = useState(pages[0].label);
   const color = useAppSelector(selectCurrentTrackColor);
-  const [mainPage, ...otherPages] = pages;
-  const isSplit = isWide && otherPages.length > 0;
-  const tabbedPages: readonly EditorPage[] = isSplit ? otherPages : pages;
-  const page = tabbedPages.find(({ label }) => label === pageLabel) ?? tabbedPages[0] ?? mainPage;
+  const page = pages.find(({ label }) => label === pageLabel) ?? pages[0];
 
+  function showAdjacentPage(direction: Direction) {
+    setPageLabel((pages[pages.indexOf(page) + direction] ?? page).label);
+  }
+
+  useShortcutHandlers(
+    { pageUp: () => showAdjacentPage(-1), pageDown: () => showAdjacentPage(1) },
+    useIsFocused(),
+  );
+
+  if (layout === 'panel') return <Panel key={editor.label} sections={sections} />;
   return (
-    <View style={styles.columns}>
-      {isSplit && (
-        <View style={styles.column}>
-          <View style={styles.mainLabel}>
-            <SectionLabel title={mainPage.label} />
-          </View>
-          <mainPage.Content />
-        </View>
-      )}
-      <View style={styles.column}>
-        <PageTabs
-          options={tabbedPages.map(({ label }) => ({ value: label, label }))}
-          value={page.label}
-          color={color}
-          onChange={setPageLabel}
-        />
-        <page.Content />
-      </View>
+    <View style={styles.page}>
+      <PageTabs
+        options={pages.map(({ label }) => ({ value: label, label }))}
+        value={page.label}
+        color={color}
+        onChange={setPageLabel}
+      />
+      <page.Content />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1, gap: spacing.sm },
-  mainLabel: { height: sizes.touchTarget, justifyContent: 'center' },
+  page: { gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.lg, marginTop: spacing.xs },
+  section: { flex: 1, gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
 
 import { useAppSelector } from '@/store/hooks';
@@ -24,7 +24,7 @@ const GRID_FRACTIONS = [1, 2, 3, 4, 5].map((step) => step / 6);
 export function GrainCloudDisplay() {
   const color = useAppSelector(selectCurrentTrackColor);
   const [size, handleLayout] = useMeasuredSize();
-  const height = useGraphHeight() + EXTRA_HEIGHT;
+  const minHeight = useGraphHeight() + EXTRA_HEIGHT;
   const settings = {
     position: useSynthValue('position'),
     sizeMs: useSynthValue('size'),
@@ -35,7 +35,7 @@ export function GrainCloudDisplay() {
   const rateText = `${Math.round(computeGrainRateHz(settings))} a second`;
 
   const toX = (seconds: number) => (size.width * seconds) / CLOUD_SECONDS;
-  const toY = (position: number) => PADDING + (1 - position) * (height - 2 * PADDING);
+  const toY = (position: number) => PADDING + (1 - position) * (size.height - 2 * PADDING);
   const positionY = toY(settings.position);
   const width = Math.max(3, toX(settings.sizeMs / 1000));
 
@@ -47,13 +47,13 @@ export function GrainCloudDisplay() {
   }
 
   return (
-    <GraphCard title="Grains" detail={rateText}>
+    <GraphCard title="Grains" detail={rateText} style={styles.growing}>
       <View
         accessible
         role="img"
         aria-label={`Grains, ${rateText}`}
         onLayout={handleLayout}
-        style={{ height }}
+        style={[styles.growing, { minHeight }]}
       >
         <GraphCanvas size={size} gridXs={GRID_FRACTIONS.map((fraction) => fraction * size.width)}>
           <Line
@@ -75,3 +75,5 @@ export function GrainCloudDisplay() {
     </GraphCard>
   );
 }
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CursorTarget } from '@/features/parameters/components/CursorTarget';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { MATRIX_SLOT_NUMBERS, MATRIX_SOURCES } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
@@ -37,14 +38,10 @@ function RouteCard({ number }: { number: number }) {
         <SynthSelect control={[`mod${number}Target`, `Target ${number}`]} />
       </ControlRow>
       <View style={styles.amountRow}>
-        <Slider
-          {...amount.controlProps}
-          label={`Amount ${number}`}
-          isBipolar
-          color={color}
-          style={styles.fill}
-        />
-        <AppText variant="fieldStrong" style={styles.amountText}>
+        <CursorTarget control={amount} style={styles.fill}>
+          <Slider {...amount.controlProps} label={`Amount ${number}`} isBipolar color={color} />
+        </CursorTarget>
+        <AppText aria-hidden variant="fieldStrong" isDense style={styles.amountText}>
           {amount.controlProps.valueText}
         </AppText>
         <IconButton
@@ -93,7 +90,7 @@ export function ModulationMatrix() {
           onPress={() => addRoute(freeNumber)}
         />
       )}
-      <AppText variant="small" tone="subtle" style={styles.centredText}>
+      <AppText variant="small" tone="subtle" isDense style={styles.centredText}>
         {usedNumbers.length} of {MATRIX_SLOT_NUMBERS.length} routes in use
       </AppText>
     </>

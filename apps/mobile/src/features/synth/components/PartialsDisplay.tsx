@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line } from 'react-native-svg';
 
 import { useAppSelector } from '@/store/hooks';
@@ -27,7 +27,7 @@ const LATER_SECONDS = 0.25;
 export function PartialsDisplay() {
   const color = useAppSelector(selectCurrentTrackColor);
   const [size, handleLayout] = useMeasuredSize();
-  const height = useGraphHeight() + AXIS_HEIGHT;
+  const minHeight = useGraphHeight() + AXIS_HEIGHT;
   const shape = {
     model: useSynthValue('model'),
     structure: useSynthValue('structure'),
@@ -40,22 +40,22 @@ export function PartialsDisplay() {
   );
   const decayText = `Rings for ${computeResonatorDecaySeconds(shape.damping).toFixed(1)} s`;
 
-  const baselineY = height - AXIS_HEIGHT;
+  const baselineY = Math.max(minHeight, size.height) - AXIS_HEIGHT;
   const toX = (ratio: number) =>
     PADDING + ((size.width - 2 * PADDING) * Math.log(ratio)) / Math.log(MAX_RATIO);
   const toY = (db: number) =>
     TOP_MARGIN + (baselineY - TOP_MARGIN) * clampValue(-db / RANGE_DB, 0, 1);
 
   return (
-    <GraphCard title="Partials" detail={decayText}>
+    <GraphCard title="Partials" detail={decayText} style={styles.growing}>
       <View
         accessible
         role="img"
         aria-label={`Partials. ${decayText}`}
         onLayout={handleLayout}
-        style={{ height }}
+        style={[styles.growing, { minHeight }]}
       >
-        <GraphCanvas size={{ width: size.width, height }} gridYs={[baselineY]}>
+        <GraphCanvas size={size} gridYs={[baselineY]}>
           {partials.map(({ frequencyRatio, level, decaySeconds }, index) => {
             const x = toX(frequencyRatio);
             const struckDb = 20 * Math.log10(level);
@@ -80,3 +80,5 @@ export function PartialsDisplay() {
     </GraphCard>
   );
 }
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

@@ -25,7 +25,14 @@ import {
   GRAPH_X_MAX,
 } from '../stage-points';
 import { changeSynthParameters } from '../synth-commands';
-import { ControlRow, SynthKnobs, SynthSelect, useGraphHeight } from './SynthControls';
+import {
+  ControlRow,
+  PageSection,
+  SynthKnobs,
+  SynthSelect,
+  useGraphHeight,
+  type ControlReference,
+} from './SynthControls';
 
 const AXIS_ALLOWANCE = 42;
 const HIDDEN_MARKER_X = -1;
@@ -85,6 +92,7 @@ function StageGraphCard({
     <GraphCard
       title={`${name} envelope`}
       detail={sustainX === undefined ? 'No sustain' : `Holds at stage ${envelope.sustainStage}`}
+      style={styles.card}
     >
       <BreakpointGraph
         {...selectionProps}
@@ -121,8 +129,8 @@ function StageGraphCard({
 }
 
 interface StageEnvelopeEditorProps extends StageEnvelopeProps {
-  /** Parameter ids of further knobs. */
-  extraControls?: readonly string[];
+  /** Further knobs. */
+  extraControls?: readonly ControlReference[];
 }
 
 /** The graph, with knobs for the selected point. */
@@ -141,14 +149,24 @@ export function StageEnvelopeEditor({
     value,
     label: value === 0 ? 'Start' : `Stage ${value}`,
   }));
+  const knobs = [
+    ...(index > 0 ? [[`${idPrefix}Time${index}`, 'Time'] as const] : []),
+    [`${idPrefix}Level${index}`, 'Level'] as const,
+    [`${idPrefix}StageCount`, 'Stages'] as const,
+    ...extraControls,
+  ];
+
   return (
-    <>
-      <StageEnvelopeGraph
-        idPrefix={idPrefix}
-        name={name}
-        selectedIndex={index}
-        onSelect={setRequestedIndex}
-      />
+    <PageSection
+      leading={
+        <StageEnvelopeGraph
+          idPrefix={idPrefix}
+          name={name}
+          selectedIndex={index}
+          onSelect={setRequestedIndex}
+        />
+      }
+    >
       <ControlRow>
         <Select
           label="Point"
@@ -159,22 +177,16 @@ export function StageEnvelopeEditor({
         />
         <SynthSelect control={[`${idPrefix}SustainStage`, 'Sustain']} />
       </ControlRow>
-      <SynthKnobs
-        controls={[
-          ...(index > 0 ? [[`${idPrefix}Time${index}`, 'Time'] as const] : []),
-          [`${idPrefix}Level${index}`, 'Level'],
-          [`${idPrefix}StageCount`, 'Stages'],
-          ...extraControls,
-        ]}
-      />
+      <SynthKnobs controls={knobs} columnCount={knobs.length} />
       <AppText variant="small" tone="subtle" style={styles.hint}>
         Tap the graph to add a stage. Hold a point to remove it.
       </AppText>
-    </>
+    </PageSection>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   fill: { flex: 1 },
   hint: { textAlign: 'center' },
 });

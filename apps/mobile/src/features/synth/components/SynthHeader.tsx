@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { PresetSheet } from '@/features/presets/components/PresetSheet';
 import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
@@ -26,9 +26,11 @@ const BROWSED_PRESETS = SYNTH_PRESET_CATEGORIES.flatMap((category) =>
 
 interface SynthHeaderProps {
   synth: SynthInstrument;
+  /** Shown between the name and the preset buttons. */
+  children?: ReactNode;
 }
 
-export function SynthHeader({ synth }: SynthHeaderProps) {
+export function SynthHeader({ synth, children }: SynthHeaderProps) {
   const dispatch = useAppDispatch();
   const { applyEdit } = useProjectEditor();
   const userPresets = useAppSelector((state) => state.presets.userPresets);
@@ -64,6 +66,7 @@ export function SynthHeader({ synth }: SynthHeaderProps) {
         ]}
         actions={
           <>
+            {children}
             <IconButton
               icon="chevron-back"
               label="Previous preset"

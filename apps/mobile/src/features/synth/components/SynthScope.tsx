@@ -4,14 +4,16 @@ import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
 import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { formatNote } from '@polyrow/project';
-import { colors, spacing } from '@polyrow/theme';
-import { GraphCard, IconButton, Oscilloscope } from '@polyrow/ui';
+import { colors, sizes, spacing } from '@polyrow/theme';
+import { getActionProps, GraphCard, Icon, IconButton, Oscilloscope } from '@polyrow/ui';
 
+import { auditionSynth } from '../audition';
 import { useHeldScope } from '../hooks/useHeldScope';
 import { selectCurrentTrackColor, selectCurrentTrackId } from '../selectors';
 
 interface SynthScopeProps {
-  title: string;
+  /** Without a title the scope is one low row. */
+  title?: string;
   /** Sounds while the scope is held. */
   note: number;
   height: number;
@@ -31,16 +33,25 @@ export function SynthScope({
   const color = useAppSelector(selectCurrentTrackColor);
   const samples = useHeldScope();
   useChannelProbe({ kind: 'track', trackId });
+  const playShortNote = () => void dispatch(auditionSynth(note));
+
   return (
-    <GraphCard title={title} detail={`Hold to play ${formatNote(note)}`}>
+    <GraphCard title={title} detail={`Hold to play ${formatNote(note)}`} style={styles.card}>
       <View style={styles.row}>
         <Pressable
           role="button"
           aria-label={`Play ${formatNote(note)}`}
+          // A screen reader cannot hold a button.
+          {...getActionProps([{ name: 'activate', label: 'Play', onPerform: playShortNote }])}
           onPressIn={() => dispatch(pressNote({ note, status: null }))}
           onPressOut={() => dispatch(releaseNote(note))}
-          style={({ pressed }) => [styles.trace, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.trace,
+            title === undefined && styles.rowTrace,
+            pressed && styles.pressed,
+          ]}
         >
+          {title === undefined && <Icon name="play" size={sizes.iconSmall} />}
           <Oscilloscope samples={samples} color={color} height={height} />
         </Pressable>
         <IconButton
@@ -50,7 +61,7 @@ export function SynthScope({
           isSelected={isKeyboardShown}
           color={isKeyboardShown ? colors.primaryText : colors.foregroundMuted}
           onPress={onToggleKeyboard}
-          style={styles.toggle}
+          style={title === undefined ? styles.rowToggle : styles.toggle}
         />
       </View>
     </GraphCard>
@@ -58,6 +69,14 @@ export function SynthScope({
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1 },
+  rowTrace: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+  },
+  rowToggle: { marginHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   trace: { flex: 1 },
   pressed: { backgroundColor: colors.surfaceLow },

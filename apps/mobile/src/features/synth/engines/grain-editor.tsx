@@ -1,42 +1,45 @@
 import { GrainCloudDisplay } from '../components/GrainCloudDisplay';
 import { LfoDisplay } from '../components/LfoDisplay';
-import { EnvelopePage, FilterPage } from '../components/SharedPages';
-import { ControlRow, SynthChoices, SynthKnobs } from '../components/SynthControls';
+import { EnvelopesPage, FilterPage } from '../components/SharedPages';
+import { GrowingRow, PageSection, SynthChoices, SynthKnobs } from '../components/SynthControls';
 import { describeParameter } from '../describe-parameter';
 import type { EngineEditor } from '../engine-editor';
 
 function MainPage() {
   return (
-    <>
-      <GrainCloudDisplay />
-      <SynthChoices controls={['bank']} />
+    <PageSection leading={<GrainCloudDisplay />}>
       <SynthKnobs
         controls={['position', 'size', 'density', 'spray', 'spread', 'detune', 'shimmer', 'level']}
+        columnCount={5}
+        choice="bank"
       />
-    </>
+    </PageSection>
   );
 }
 
 function ModulationPage() {
   return (
-    <>
-      <ControlRow>
-        <LfoDisplay idPrefix="lfo" title="LFO" />
-      </ControlRow>
+    <PageSection
+      leading={
+        <GrowingRow>
+          <LfoDisplay idPrefix="lfo" title="LFO" />
+        </GrowingRow>
+      }
+    >
       <SynthChoices controls={['lfoShape', 'lfoSync', 'voiceMode']} />
       <SynthKnobs controls={['lfoRate', 'lfoDepth', 'positionEnvAmount', 'glide']} />
-    </>
+    </PageSection>
   );
 }
+
+const FILTER = { label: 'Filter', Content: FilterPage };
+const ENVELOPES = { label: 'Envelope', Content: EnvelopesPage };
+const MODULATION = { label: 'Mod', Content: ModulationPage };
 
 export const GRAIN_EDITOR: EngineEditor = {
   label: 'Grain',
   glyph: 'grains',
   describeSource: (state) => `${describeParameter(state, 'bank')} bank`,
-  pages: [
-    { label: 'Main', Content: MainPage },
-    { label: 'Filter', Content: FilterPage },
-    { label: 'Envelope', Content: EnvelopePage },
-    { label: 'Mod', Content: ModulationPage },
-  ],
+  pages: [{ label: 'Main', Content: MainPage }, FILTER, ENVELOPES, MODULATION],
+  sections: [{ label: 'Grains', Content: MainPage }, FILTER, ENVELOPES, MODULATION],
 };

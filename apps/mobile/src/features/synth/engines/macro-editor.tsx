@@ -3,20 +3,21 @@ import { StyleSheet } from 'react-native';
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
 import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   getInstrumentParameterPath,
   getMacroEngine,
   MACRO_CONTROL_IDS,
   MACRO_ENGINES,
-  setMacroEngine,
 } from '@polyrow/project';
 import { IconButton, Select } from '@polyrow/ui';
 
-import { ControlRow, SynthChoices, SynthEnvelope, SynthKnobs } from '../components/SynthControls';
+import { MacroEngineGrid } from '../components/MacroEngineGrid';
+import { VoiceSection } from '../components/SharedPages';
+import { ControlRow, PageSection, SynthKnobs } from '../components/SynthControls';
 import type { EngineEditor } from '../engine-editor';
 import { selectCurrentSynth, selectCurrentTrackColor, selectCurrentTrackId } from '../selectors';
+import { switchMacroEngine } from '../synth-commands';
 
 const CONTROL_KNOB_SIZE = 64;
 const ENGINE_OPTIONS = MACRO_ENGINES.map(({ name, description }, value) => ({
@@ -49,18 +50,16 @@ function MacroControlKnob({ parameterId, zoneNames }: MacroControlKnobProps) {
 }
 
 function MainPage() {
-  const { applyEdit } = useProjectEditor();
+  const dispatch = useAppDispatch();
   const synth = useAppSelector(selectCurrentSynth);
   if (synth === null) return null;
   const { engineIndex } = synth.state;
   const { controls } = getMacroEngine(engineIndex);
 
   const changeEngine = (index: number) =>
-    applyEdit('Macro engine', (project) =>
-      setMacroEngine(project, synth.id, (index + MACRO_ENGINES.length) % MACRO_ENGINES.length),
-    );
+    dispatch(switchMacroEngine((index + MACRO_ENGINES.length) % MACRO_ENGINES.length));
 
-  return (
+  const engineControls = (
     <>
       <ControlRow>
         <Select
@@ -85,41 +84,39 @@ function MainPage() {
           style={styles.button}
         />
       </ControlRow>
-      <KnobGrid columnCount={MACRO_CONTROL_IDS.length}>
+      <KnobGrid columnCount={MACRO_CONTROL_IDS.length} style={styles.knobs}>
         {MACRO_CONTROL_IDS.map((id, index) => (
           <MacroControlKnob key={id} parameterId={id} zoneNames={controls[index]?.zoneNames} />
         ))}
       </KnobGrid>
-      <SynthKnobs controls={['gateAmount', 'gateDecay', 'gateColor', 'level']} />
     </>
   );
-}
 
-function EnvelopePage() {
-  return <SynthEnvelope idPrefix="amp" name="Amp" />;
+  return (
+    <PageSection leading={engineControls}>
+      <SynthKnobs controls={['gateAmount', 'gateDecay', 'gateColor', 'level']} />
+    </PageSection>
+  );
 }
 
 function VoicePage() {
-  return (
-    <>
-      <SynthChoices controls={['voiceMode']} />
-      <SynthKnobs controls={['glide', 'level']} />
-    </>
-  );
+  return <VoiceSection controls={['glide']} />;
 }
+
+const MAIN = { label: 'Main', Content: MainPage };
+const ENGINES = { label: 'Engines', Content: MacroEngineGrid };
+const VOICE = { label: 'Voice', Content: VoicePage };
 
 export const MACRO_EDITOR: EngineEditor = {
   label: 'Macro',
   glyph: 'cube',
   describeSource: ({ engineIndex }) => getMacroEngine(engineIndex).description,
-  pages: [
-    { label: 'Main', Content: MainPage },
-    { label: 'Envelope', Content: EnvelopePage },
-    { label: 'Voice', Content: VoicePage },
-  ],
+  pages: [MAIN, ENGINES, VOICE],
+  sections: [MAIN, VOICE, ENGINES],
 };
 
 const styles = StyleSheet.create({
+  knobs: { flexGrow: 1 },
   select: { flex: 1 },
   button: { alignSelf: 'center' },
 });

@@ -1,12 +1,11 @@
 import { StageEnvelopeEditor, StageEnvelopeGraph } from '../components/StageEnvelopeEditor';
-import { SynthChoices, SynthKnobs } from '../components/SynthControls';
+import { PageSection, SynthChoiceList, SynthKnobs } from '../components/SynthControls';
 import { describeParameter } from '../describe-parameter';
 import type { EngineEditor } from '../engine-editor';
 
 function MainPage() {
   return (
-    <>
-      <StageEnvelopeGraph idPrefix="distortion" name="Distortion" />
+    <PageSection leading={<StageEnvelopeGraph idPrefix="distortion" name="Distortion" />}>
       <SynthKnobs
         controls={[
           'line1Distortion',
@@ -19,14 +18,15 @@ function MainPage() {
           'level',
         ]}
       />
-    </>
+    </PageSection>
   );
 }
 
 function LinesPage() {
   return (
-    <>
-      <SynthChoices controls={['line1Wave', 'line2Wave']} />
+    <PageSection
+      leading={<SynthChoiceList controls={['line1Wave', 'line2Wave', 'lineMode', 'voiceMode']} />}
+    >
       <SynthKnobs
         controls={[
           'line1Distortion',
@@ -39,33 +39,40 @@ function LinesPage() {
           'vibratoRate',
         ]}
       />
-      <SynthChoices controls={['lineMode', 'voiceMode']} />
-    </>
+    </PageSection>
   );
 }
 
 function PitchPage() {
-  return <StageEnvelopeEditor idPrefix="pitch" name="Pitch" extraControls={['pitchRange']} />;
+  return (
+    <StageEnvelopeEditor idPrefix="pitch" name="Pitch" extraControls={['pitchRange', 'glide']} />
+  );
 }
 
 function DistortionPage() {
-  return <StageEnvelopeEditor idPrefix="distortion" name="Distortion" />;
+  return (
+    <StageEnvelopeEditor
+      idPrefix="distortion"
+      name="Distortion"
+      extraControls={['velocityToDistortion']}
+    />
+  );
 }
 
 function AmpPage() {
-  return <StageEnvelopeEditor idPrefix="amp" name="Amp" />;
+  return <StageEnvelopeEditor idPrefix="amp" name="Amp" extraControls={[['level', 'Output']]} />;
 }
+
+const LINES = { label: 'Lines', Content: LinesPage };
+const PITCH = { label: 'Pitch', Content: PitchPage };
+const DISTORTION = { label: 'Distortion', Content: DistortionPage };
+const AMP = { label: 'Amp', Content: AmpPage };
 
 export const PD_EDITOR: EngineEditor = {
   label: 'Phase',
   glyph: 'phase',
   describeSource: (state) =>
     `${describeParameter(state, 'line1Wave')} + ${describeParameter(state, 'line2Wave')}`,
-  pages: [
-    { label: 'Main', Content: MainPage },
-    { label: 'Lines', Content: LinesPage },
-    { label: 'Pitch', Content: PitchPage },
-    { label: 'Distortion', Content: DistortionPage },
-    { label: 'Amp', Content: AmpPage },
-  ],
+  pages: [{ label: 'Main', Content: MainPage }, LINES, PITCH, DISTORTION, AMP],
+  sections: [LINES, PITCH, DISTORTION, AMP],
 };

@@ -1,14 +1,14 @@
-import { SUB_FILTER_MODELS, type SynthState } from '@polyrow/project';
+import type { SynthState } from '@polyrow/project';
 
 import { LfoDisplay } from '../components/LfoDisplay';
 import { ModulationMatrix } from '../components/ModulationMatrix';
-import { EnvelopePage, FilterPage } from '../components/SharedPages';
+import { EnvelopesPage, FilterPage, MainGraphs } from '../components/SharedPages';
 import {
   ControlColumn,
-  ControlRow,
+  GrowingRow,
+  PageSection,
+  SynthChoiceList,
   SynthChoices,
-  SynthEnvelopeGraph,
-  SynthFilterGraph,
   SynthKnobs,
 } from '../components/SynthControls';
 import { describeParameter, getSynthValue } from '../describe-parameter';
@@ -16,11 +16,7 @@ import type { EngineEditor } from '../engine-editor';
 
 function MainPage() {
   return (
-    <>
-      <ControlRow>
-        <SynthFilterGraph models={SUB_FILTER_MODELS} />
-        <SynthEnvelopeGraph idPrefix="amp" name="Amp" />
-      </ControlRow>
+    <PageSection leading={<MainGraphs />}>
       <SynthKnobs
         controls={[
           'oscMix',
@@ -33,14 +29,13 @@ function MainPage() {
           'level',
         ]}
       />
-    </>
+    </PageSection>
   );
 }
 
 function OscillatorsPage() {
   return (
-    <>
-      <SynthChoices controls={['osc1Wave', 'osc2Wave', 'sync']} />
+    <PageSection leading={<SynthChoiceList controls={['osc1Wave', 'osc2Wave', 'sync']} />}>
       <SynthKnobs
         controls={[
           'osc1PulseWidth',
@@ -50,25 +45,36 @@ function OscillatorsPage() {
           'oscMix',
           'ringMix',
           'noiseLevel',
-          'glide',
         ]}
       />
-      <SynthKnobs controls={['unison', 'unisonDetune', 'unisonWidth']} />
-      <SynthChoices controls={['voiceMode']} />
-    </>
+    </PageSection>
   );
 }
 
-function LfoSection({ number }: { number: number }) {
+function VoicePage() {
+  return (
+    <PageSection
+      leading={
+        <SynthKnobs
+          controls={['unison', ['unisonDetune', 'Uni detune'], ['unisonWidth', 'Uni width']]}
+        />
+      }
+    >
+      <SynthKnobs controls={['glide', 'level']} columnCount={4} choice="voiceMode" />
+    </PageSection>
+  );
+}
+
+function LfoControls({ number }: { number: number }) {
   const idPrefix = `lfo${number}`;
   return (
     <>
-      <ControlRow>
+      <GrowingRow>
         <LfoDisplay idPrefix={idPrefix} title={`LFO ${number}`} />
         <ControlColumn>
           <SynthKnobs controls={[`${idPrefix}Rate`, `${idPrefix}Fade`]} />
         </ControlColumn>
-      </ControlRow>
+      </GrowingRow>
       <SynthChoices controls={[`${idPrefix}Shape`, `${idPrefix}Sync`]} />
     </>
   );
@@ -76,10 +82,9 @@ function LfoSection({ number }: { number: number }) {
 
 function LfoPage() {
   return (
-    <>
-      <LfoSection number={1} />
-      <LfoSection number={2} />
-    </>
+    <PageSection leading={<LfoControls number={1} />}>
+      <LfoControls number={2} />
+    </PageSection>
   );
 }
 
@@ -92,6 +97,11 @@ function describeSource(state: SynthState): string {
   ].join(' · ');
 }
 
+const FILTER = { label: 'Filter', Content: FilterPage };
+const LFOS = { label: 'LFO', Content: LfoPage };
+const VOICE = { label: 'Voice', Content: VoicePage };
+const MATRIX = { label: 'Matrix', Content: ModulationMatrix };
+
 export const POLY2_EDITOR: EngineEditor = {
   label: 'Poly',
   glyph: 'saws',
@@ -99,9 +109,18 @@ export const POLY2_EDITOR: EngineEditor = {
   pages: [
     { label: 'Main', Content: MainPage },
     { label: 'Osc', Content: OscillatorsPage },
-    { label: 'Filter', Content: FilterPage },
-    { label: 'Env', Content: EnvelopePage },
-    { label: 'LFO', Content: LfoPage },
-    { label: 'Matrix', Content: ModulationMatrix },
+    FILTER,
+    { label: 'Env', Content: EnvelopesPage },
+    LFOS,
+    MATRIX,
+    VOICE,
+  ],
+  sections: [
+    { label: 'Oscillators', Content: OscillatorsPage },
+    FILTER,
+    { label: 'Envelope', Content: EnvelopesPage },
+    LFOS,
+    VOICE,
+    MATRIX,
   ],
 };

@@ -1,39 +1,37 @@
 import { PartialsDisplay } from '../components/PartialsDisplay';
-import { SynthChoices, SynthEnvelope, SynthKnobs } from '../components/SynthControls';
+import { VoiceSection } from '../components/SharedPages';
+import { PageSection, SynthKnobs } from '../components/SynthControls';
 import { describeParameter } from '../describe-parameter';
 import type { EngineEditor } from '../engine-editor';
 
 function MainPage() {
   return (
-    <>
-      <PartialsDisplay />
-      <SynthChoices controls={['model', 'exciter']} />
-      <SynthKnobs controls={['structure', 'brightness', 'damping', 'position']} />
-    </>
+    <PageSection leading={<PartialsDisplay />}>
+      <SynthKnobs
+        controls={['structure', 'brightness', 'damping']}
+        columnCount={5}
+        choice="model"
+      />
+      <SynthKnobs
+        controls={['position', 'hardness', 'velocityToBrightness']}
+        columnCount={5}
+        choice="exciter"
+      />
+    </PageSection>
   );
 }
 
 function PlayingPage() {
-  return (
-    <>
-      <SynthChoices controls={['exciter', 'voiceMode']} />
-      <SynthKnobs controls={['hardness', 'velocityToBrightness', 'spread', 'glide', 'level']} />
-    </>
-  );
+  return <VoiceSection controls={['spread', 'glide', 'level']} />;
 }
 
-function EnvelopePage() {
-  return <SynthEnvelope idPrefix="amp" name="Amp" />;
-}
+const VOICE = { label: 'Voice', Content: PlayingPage };
 
 export const RESONATOR_EDITOR: EngineEditor = {
   label: 'Reso',
   glyph: 'partials',
   describeSource: (state) =>
     `${describeParameter(state, 'model')} · ${describeParameter(state, 'exciter')}`,
-  pages: [
-    { label: 'Main', Content: MainPage },
-    { label: 'Playing', Content: PlayingPage },
-    { label: 'Envelope', Content: EnvelopePage },
-  ],
+  pages: [{ label: 'Main', Content: MainPage }, VOICE],
+  sections: [{ label: 'Resonator', Content: MainPage }, VOICE],
 };

@@ -1,12 +1,10 @@
-import { SUB_FILTER_MODELS } from '@polyrow/project';
-
 import { LfoDisplay } from '../components/LfoDisplay';
-import { EnvelopePage, FilterPage } from '../components/SharedPages';
+import { EnvelopesPage, FilterPage, MainGraphs } from '../components/SharedPages';
 import {
-  ControlRow,
+  GrowingRow,
+  PageSection,
+  SynthChoiceList,
   SynthChoices,
-  SynthEnvelopeGraph,
-  SynthFilterGraph,
   SynthKnobs,
 } from '../components/SynthControls';
 import { describeParameter } from '../describe-parameter';
@@ -14,11 +12,7 @@ import type { EngineEditor } from '../engine-editor';
 
 function MainPage() {
   return (
-    <>
-      <ControlRow>
-        <SynthFilterGraph models={SUB_FILTER_MODELS} />
-        <SynthEnvelopeGraph idPrefix="amp" name="Amp" />
-      </ControlRow>
+    <PageSection leading={<MainGraphs />}>
       <SynthKnobs
         controls={[
           'oscMix',
@@ -31,14 +25,15 @@ function MainPage() {
           'lfoDepth',
         ]}
       />
-    </>
+    </PageSection>
   );
 }
 
 function OscillatorsPage() {
   return (
-    <>
-      <SynthChoices controls={['osc1Wave', 'osc2Wave', 'subWave']} />
+    <PageSection
+      leading={<SynthChoiceList controls={['osc1Wave', 'osc2Wave', 'subWave', 'voiceMode']} />}
+    >
       <SynthKnobs
         controls={[
           'oscMix',
@@ -51,33 +46,35 @@ function OscillatorsPage() {
           'level',
         ]}
       />
-    </>
+    </PageSection>
   );
 }
 
 function ModulationPage() {
   return (
-    <>
-      <ControlRow>
-        <LfoDisplay idPrefix="lfo" title="LFO" />
-      </ControlRow>
+    <PageSection
+      leading={
+        <GrowingRow>
+          <LfoDisplay idPrefix="lfo" title="LFO" />
+        </GrowingRow>
+      }
+    >
+      <SynthChoices controls={['lfoShape', 'lfoTarget', 'lfoSync']} />
       <SynthKnobs controls={['lfoRate', 'lfoDepth', 'glide']} />
-      <SynthChoices controls={['lfoShape', 'lfoTarget']} />
-      <SynthChoices controls={['lfoSync', 'voiceMode']} />
-    </>
+    </PageSection>
   );
 }
+
+const OSCILLATORS = { label: 'Oscillators', Content: OscillatorsPage };
+const FILTER = { label: 'Filter', Content: FilterPage };
+const ENVELOPES = { label: 'Envelope', Content: EnvelopesPage };
+const MODULATION = { label: 'Mod', Content: ModulationPage };
 
 export const SUB_EDITOR: EngineEditor = {
   label: 'Sub',
   glyph: 'lowPass',
   describeSource: (state) =>
     `${describeParameter(state, 'osc1Wave')} + ${describeParameter(state, 'osc2Wave')}`,
-  pages: [
-    { label: 'Main', Content: MainPage },
-    { label: 'Oscillators', Content: OscillatorsPage },
-    { label: 'Filter', Content: FilterPage },
-    { label: 'Envelope', Content: EnvelopePage },
-    { label: 'Mod', Content: ModulationPage },
-  ],
+  pages: [{ label: 'Main', Content: MainPage }, OSCILLATORS, FILTER, ENVELOPES, MODULATION],
+  sections: [OSCILLATORS, FILTER, ENVELOPES, MODULATION],
 };

@@ -1,71 +1,77 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ParameterScrollView } from '@/features/parameters/components/ParameterScrollView';
 import { useAppSelector } from '@/store/hooks';
-import { spacing } from '@polyrow/theme';
-import { ScreenLayout, useLayoutClass } from '@polyrow/ui';
+import { sizes, spacing } from '@polyrow/theme';
+import { ScreenLayout } from '@polyrow/ui';
 
 import { selectAuditionNote } from '../audition';
 import { AuditionKeyboard } from '../components/AuditionKeyboard';
 import { EnginePages } from '../components/EnginePages';
-import { EnginePicker } from '../components/EnginePicker';
+import { EnginePicker, EngineSelect } from '../components/EnginePicker';
 import { SynthHeader } from '../components/SynthHeader';
 import { SynthScope } from '../components/SynthScope';
 import { ENGINE_EDITORS } from '../engines';
+import { useSynthLayout } from '../hooks/useSynthLayout';
 import { selectCurrentSynth } from '../selectors';
 
-const SCOPE_HEIGHTS = { compact: 78, short: 88, wide: 110 };
+const SCOPE_HEIGHTS = {
+  phone: 72,
+  lowPhone: sizes.touchTarget,
+  landscapePhone: sizes.touchTarget,
+  panel: 83,
+};
 
 /** Edits the synth of the selected track. */
 export default function SynthEditorScreen() {
   const synth = useAppSelector(selectCurrentSynth);
   const presetNote = useAppSelector(selectAuditionNote);
-  const layoutClass = useLayoutClass();
-  const [isKeyboardShown, setIsKeyboardShown] = useState(layoutClass === 'wide');
+  const layout = useSynthLayout();
+  const [isKeyboardShown, setIsKeyboardShown] = useState(layout === 'panel');
   const [lastPlayedNote, setLastPlayedNote] = useState<number | null>(null);
   if (!synth) return null;
 
   const editor = ENGINE_EDITORS[synth.state.engine];
-  const isSideBySide = layoutClass === 'short';
+  const isLow = layout === 'lowPhone' || layout === 'landscapePhone';
   const overview = (
-    <>
-      <EnginePicker selectedEngine={synth.state.engine} hasTwoRows={isSideBySide} />
+    <View style={[styles.overview, styles[layout]]}>
+      {isLow ? (
+        <EngineSelect selectedEngine={synth.state.engine} />
+      ) : (
+        <EnginePicker selectedEngine={synth.state.engine} hasTwoRows={layout === 'panel'} />
+      )}
       <SynthScope
         key={synth.id}
-        title={editor.describeSource(synth.state)}
+        title={isLow ? undefined : editor.describeSource(synth.state)}
         note={lastPlayedNote ?? presetNote}
-        height={SCOPE_HEIGHTS[layoutClass]}
+        height={SCOPE_HEIGHTS[layout]}
         isKeyboardShown={isKeyboardShown}
         onToggleKeyboard={() => setIsKeyboardShown(!isKeyboardShown)}
       />
-    </>
+    </View>
   );
+  const isOverviewInHeader = layout === 'landscapePhone';
 
   return (
-    <ScreenLayout isNested header={<SynthHeader synth={synth} />}>
-      <View style={styles.columns}>
-        {isSideBySide && (
-          <ScrollView
-            style={styles.sideColumn}
-            contentContainerStyle={[styles.content, styles.sideContent]}
-          >
-            {overview}
-          </ScrollView>
-        )}
-        <ScrollView style={styles.mainColumn} contentContainerStyle={styles.content}>
-          {!isSideBySide && overview}
-          <EnginePages pages={editor.pages} />
-        </ScrollView>
-      </View>
+    <ScreenLayout
+      isNested
+      header={<SynthHeader synth={synth}>{isOverviewInHeader && overview}</SynthHeader>}
+    >
+      <ParameterScrollView contentContainerStyle={styles.content}>
+        {!isOverviewInHeader && overview}
+        <EnginePages editor={editor} />
+      </ParameterScrollView>
       {isKeyboardShown && <AuditionKeyboard onNotePlayed={setLastPlayedNote} />}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  sideColumn: { flexGrow: 0, flexShrink: 0, width: '38%' },
-  mainColumn: { flex: 1 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  sideContent: { paddingRight: 0 },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  overview: { gap: spacing.sm },
+  phone: {},
+  lowPhone: { flexDirection: 'row' },
+  landscapePhone: { flex: 1.8, flexDirection: 'row' },
+  panel: { flexDirection: 'row', gap: spacing.md },
 });
