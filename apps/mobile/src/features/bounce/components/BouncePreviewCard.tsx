@@ -32,7 +32,7 @@ export function BouncePreviewCard({ preview }: { preview: BouncePreview }) {
   const color = getTrackColor(track.colorIndex);
   return (
     <Card variant="inset" isPadded style={styles.card}>
-      <View style={styles.header}>
+      <View accessible style={styles.header}>
         <NumberBadge text={formatListNumber(trackIndex)} color={color} />
         <AppText variant="label" isDense style={styles.name}>
           {instrumentName ?? track.name}

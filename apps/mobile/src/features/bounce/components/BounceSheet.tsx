@@ -66,6 +66,15 @@ function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
       onClose={onClose}
       title="Bounce in place"
       detail={`${formatCount(rowCount, 'row')} · ${seconds.toFixed(2)} s`}
+      footer={
+        <SheetButtons
+          confirmLabel="Bounce"
+          confirmIcon="flash"
+          isBusy={isApplying || preview.status === 'rendering'}
+          onConfirm={confirmBounce}
+          onCancel={onClose}
+        />
+      }
     >
       <BouncePreviewCard preview={preview} />
       <ListCard role="radiogroup">
@@ -88,13 +97,6 @@ function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
         />
       </ListCard>
       <SegmentedControl label="Tail" options={TAIL_OPTIONS} value={tail} onChange={setTail} />
-      <SheetButtons
-        confirmLabel="Bounce"
-        confirmIcon="flash"
-        isBusy={isApplying || preview.status === 'rendering'}
-        onConfirm={confirmBounce}
-        onCancel={onClose}
-      />
     </ModalSheet>
   );
 }

@@ -1,16 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@polyrow/project';
-import { spacing } from '@polyrow/theme';
-import { AppText, Card, LabelButton, ProgressBar } from '@polyrow/ui';
+import { formatCount, type Track } from '@polyrow/project';
+import { getTrackColor, spacing } from '@polyrow/theme';
+import { AppText, Badge, Card, ProgressBar } from '@polyrow/ui';
 
 interface ExportProgressProps {
   title: string;
   progress: number;
   secondsLeft: number | null;
   sizeText: string;
-  onCancel: () => void;
+  tracks: Track[];
 }
 
 function describeTimeLeft(secondsLeft: number | null): string {
@@ -27,7 +27,7 @@ export function ExportProgress({
   progress,
   secondsLeft,
   sizeText,
-  onCancel,
+  tracks,
 }: ExportProgressProps) {
   useKeepAwake('export', { suppressDeactivateWarnings: true });
   return (
@@ -40,14 +40,22 @@ export function ExportProgress({
               {describeTimeLeft(secondsLeft)} · {sizeText}
             </AppText>
           </View>
-          <AppText variant="display">{Math.floor(progress * 100)}%</AppText>
+          <AppText aria-hidden variant="readout" isDense>
+            {Math.floor(progress * 100)}%
+          </AppText>
         </View>
         <ProgressBar label={title} progress={progress} />
+        <View aria-hidden style={styles.tracks}>
+          {tracks.map(({ id, name, colorIndex }) => (
+            <View key={id} style={styles.track}>
+              <Badge label={name} color={getTrackColor(colorIndex)} />
+            </View>
+          ))}
+        </View>
       </Card>
       <AppText variant="detail" tone="muted" style={styles.hint}>
         The share sheet opens when the files are ready.
       </AppText>
-      <LabelButton label="Cancel export" variant="secondary" size="large" onPress={onCancel} />
     </>
   );
 }
@@ -55,6 +63,8 @@ export function ExportProgress({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tracks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  track: { maxWidth: '32%' },
   text: { flex: 1 },
   hint: { textAlign: 'center' },
 });

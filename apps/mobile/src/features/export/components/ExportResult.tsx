@@ -46,7 +46,7 @@ export function ExportResult({ result, isOutOfSpace, onShareFile }: ExportResult
       )}
       <Card style={styles.card}>
         <View style={styles.summary}>
-          <View style={styles.text}>
+          <View accessible style={styles.text}>
             <AppText variant="bodyStrong">{isPartial ? 'Partly exported' : 'Ready'}</AppText>
             <AppText variant="caption" tone="muted">
               {durationText} · {describePeak(result.peak)}
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
-  fileLabel: { width: 84 },
+  fileLabel: { width: '27%' },
 });

@@ -6,7 +6,14 @@ import { selectProject } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { formatCount, formatDuration, type Project } from '@polyrow/project';
-import { LabelButton, ModalSheet, NoticeBanner, SheetButtons, type SheetProps } from '@polyrow/ui';
+import {
+  LabelButton,
+  ModalSheet,
+  NoticeBanner,
+  SheetButtons,
+  useIsLowWindow,
+  type SheetProps,
+} from '@polyrow/ui';
 
 import {
   estimateExportBytes,
@@ -47,12 +54,14 @@ function OpenExportSheet({ chosenOptions, onOptionsChange, onClose }: OpenExport
   const project = useAppSelector(selectProject);
   const pattern = useAppSelector(selectCurrentPattern);
   const { job, startExport, cancelExport, resetExport, shareFile } = useExportJob();
+  const isLowWindow = useIsLowWindow();
 
   const isPatternRange = chosenOptions.range.kind === 'pattern';
   const options: ExportOptions = isPatternRange
     ? { ...chosenOptions, range: { kind: 'pattern', patternId: pattern.id } }
     : chosenOptions;
   const isRunning = job.phase === 'rendering' || job.phase === 'packing';
+  const isChoosing = job.phase === 'idle' || job.phase === 'failed';
   const problem = findExportProblem(project, options);
   const sizeText = formatByteCount(
     estimateExportBytes(project, { ...options, includeTail: false }),
@@ -64,6 +73,37 @@ function OpenExportSheet({ chosenOptions, onOptionsChange, onClose }: OpenExport
   const detail = `${isPatternRange ? pattern.name : project.name} · ${formatDuration(getRangeSeconds(project, options.range))} · WAV`;
   const sharedPath = job.phase === 'finished' ? job.sharedPath : null;
 
+  function renderButtons() {
+    if (isRunning)
+      return (
+        <LabelButton
+          label="Cancel export"
+          variant="secondary"
+          size="large"
+          onPress={cancelExport}
+        />
+      );
+    if (job.phase === 'finished')
+      return (
+        <SheetButtons
+          cancelLabel="Done"
+          onCancel={onClose}
+          confirmLabel={sharedPath === null ? 'Try again' : 'Share again'}
+          confirmIcon={sharedPath === null ? 'refresh' : 'share-outline'}
+          onConfirm={sharedPath === null ? resetExport : () => shareFile(sharedPath)}
+        />
+      );
+    return (
+      <LabelButton
+        label={`Export ${contentText} · ${sizeText}`}
+        icon="share-outline"
+        size="large"
+        isDisabled={problem !== null}
+        onPress={() => startExport(project, options)}
+      />
+    );
+  }
+
   return (
     <ModalSheet
       isOpen
@@ -71,8 +111,16 @@ function OpenExportSheet({ chosenOptions, onOptionsChange, onClose }: OpenExport
       onClose={isRunning ? cancelExport : onClose}
       title="Export"
       detail={detail}
+      footer={renderButtons()}
     >
-      {job.phase !== 'finished' && (
+      {job.phase === 'failed' && (
+        <NoticeBanner tone="error" title="Could not export" detail={job.message} />
+      )}
+      {isChoosing && problem !== null && (
+        <NoticeBanner tone="warning" title="This cannot be exported" detail={problem} />
+      )}
+      {isChoosing && <OmissionNotices project={project} />}
+      {(isChoosing || (isRunning && !isLowWindow)) && (
         <ExportOptionsForm
           options={options}
           patternId={pattern.id}
@@ -81,48 +129,21 @@ function OpenExportSheet({ chosenOptions, onOptionsChange, onClose }: OpenExport
           onChange={(changes) => onOptionsChange({ ...options, ...changes })}
         />
       )}
-      {(job.phase === 'idle' || job.phase === 'failed') && (
-        <>
-          <OmissionNotices project={project} />
-          {problem !== null && (
-            <NoticeBanner tone="warning" title="This cannot be exported" detail={problem} />
-          )}
-          {job.phase === 'failed' && (
-            <NoticeBanner tone="error" title="Could not export" detail={job.message} />
-          )}
-          <LabelButton
-            label={`Export ${contentText} · ${sizeText}`}
-            icon="share-outline"
-            size="large"
-            isDisabled={problem !== null}
-            onPress={() => startExport(project, options)}
-          />
-        </>
-      )}
       {isRunning && (
         <ExportProgress
           title={`${job.phase === 'packing' ? 'Packing' : 'Rendering'} ${contentText}`}
           progress={job.progress}
           secondsLeft={job.secondsLeft}
           sizeText={sizeText}
-          onCancel={cancelExport}
+          tracks={project.tracks.filter(isRenderedTrack)}
         />
       )}
       {job.phase === 'finished' && (
-        <>
-          <ExportResult
-            result={job.result}
-            isOutOfSpace={sharedPath === null}
-            onShareFile={shareFile}
-          />
-          <SheetButtons
-            cancelLabel="Done"
-            onCancel={onClose}
-            confirmLabel={sharedPath === null ? 'Try again' : 'Share again'}
-            confirmIcon={sharedPath === null ? 'refresh' : 'share-outline'}
-            onConfirm={sharedPath === null ? resetExport : () => shareFile(sharedPath)}
-          />
-        </>
+        <ExportResult
+          result={job.result}
+          isOutOfSpace={sharedPath === null}
+          onShareFile={shareFile}
+        />
       )}
     </ModalSheet>
   );

@@ -9,6 +9,7 @@ import type { LibraryEntry } from '../library-entry';
 import { PatternThumbnail } from './PatternThumbnail';
 
 const PICTURE_ASPECT_RATIO = 1.7;
+const MAX_PICTURE_HEIGHT = 140;
 const PROBLEM_LABELS = { damaged: 'Damaged', newerVersion: 'Needs an app update' };
 
 interface ProjectCardProps {
@@ -38,7 +39,12 @@ export function ProjectCard({ entry, width, isOpening, onOpen, onOpenMenu }: Pro
         onLongPress={() => onOpenMenu(entry)}
         style={styles.card}
       >
-        <View style={styles.picture}>
+        <View
+          style={[
+            styles.picture,
+            { height: Math.min(MAX_PICTURE_HEIGHT, width / PICTURE_ASPECT_RATIO) },
+          ]}
+        >
           {entry.status === 'ready' ? (
             <PatternThumbnail preview={entry.summary.preview} style={styles.thumbnail} />
           ) : (
@@ -47,7 +53,7 @@ export function ProjectCard({ entry, width, isOpening, onOpen, onOpenMenu }: Pro
           {isOpening && <ActivityIndicator color={colors.primaryText} style={styles.spinner} />}
         </View>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {entry.name}
           </AppText>
           {entry.status === 'ready' ? (
@@ -96,7 +102,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   picture: {
-    aspectRatio: PICTURE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,
@@ -106,8 +111,8 @@ const styles = StyleSheet.create({
   },
   thumbnail: { flex: 1, alignSelf: 'stretch' },
   spinner: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  texts: { gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.sm },
+  texts: { flexGrow: 1, gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.sm },
   facts: { flexDirection: 'row', justifyContent: 'space-between' },
-  date: { marginRight: spacing.xl },
+  date: { marginTop: 'auto', marginRight: spacing.xl },
   menuButton: { position: 'absolute', right: -spacing.xxs, bottom: -6 },
 });

@@ -3,8 +3,9 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { spacing } from '@polyrow/theme';
-import { EmptyView, SectionLabel, useLayoutClass } from '@polyrow/ui';
+import { clampValue } from '@polyrow/project';
+import { fontScaleLimits, spacing } from '@polyrow/theme';
+import { EmptyView, SectionLabel, splitIntoRows, useLayoutClass } from '@polyrow/ui';
 
 import type { LibraryEntry } from '../library-entry';
 import { listEntries } from '../list-entries';
@@ -18,8 +19,9 @@ import { ProjectMenu } from './ProjectMenu';
 import { RecoveryBanners } from './RecoveryBanners';
 
 const CARD_GAP = 10;
-const MIN_CARD_WIDTHS = { compact: 168, short: 168, wide: 220 };
-const MIN_COLUMN_COUNT = 2;
+const MIN_CARD_WIDTHS = { compact: 139, short: 160, wide: 220 };
+/** The part of a card's width that grows with the system's text size. */
+const MIN_NAME_WIDTH = 80;
 
 interface ProjectGridProps {
   /** Null while the user is not searching. */
@@ -28,11 +30,12 @@ interface ProjectGridProps {
 }
 
 function useGridLayout() {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const minCardWidth = MIN_CARD_WIDTHS[useLayoutClass()];
+  const textScale = clampValue(fontScale, 1, fontScaleLimits.content);
+  const minCardWidth = MIN_CARD_WIDTHS[useLayoutClass()] + MIN_NAME_WIDTH * (textScale - 1);
   const rowWidth = width - insets.left - insets.right - 2 * spacing.lg + CARD_GAP;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(rowWidth / (minCardWidth + CARD_GAP)));
+  const columnCount = Math.max(1, Math.floor(rowWidth / (minCardWidth + CARD_GAP)));
   return { columnCount, cardWidth: rowWidth / columnCount - CARD_GAP };
 }
 
@@ -75,18 +78,14 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
   return (
     <>
       <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={columnCount}
-        data={listedEntries}
-        numColumns={columnCount}
-        keyExtractor={(entry) => entry.id}
+        // numColumns would need a remount, and lose the scroll position, at each rotation.
+        data={splitIntoRows(listedEntries, columnCount)}
         initialNumToRender={5}
         windowSize={5}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        columnWrapperStyle={styles.row}
         ListHeaderComponent={header}
         ListEmptyComponent={
           entries.length === 0 ? (
@@ -99,14 +98,19 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
             />
           )
         }
-        renderItem={({ item }) => (
-          <ProjectCard
-            entry={item}
-            width={cardWidth}
-            isOpening={item.id === openingTarget}
-            onOpen={openEntry}
-            onOpenMenu={setMenuEntry}
-          />
+        renderItem={({ item: rowEntries }) => (
+          <View style={styles.row}>
+            {rowEntries.map((entry) => (
+              <ProjectCard
+                key={entry.id}
+                entry={entry}
+                width={cardWidth}
+                isOpening={entry.id === openingTarget}
+                onOpen={openEntry}
+                onOpenMenu={setMenuEntry}
+              />
+            ))}
+          </View>
         )}
       />
       <ProjectMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />
@@ -115,8 +119,13 @@ export function ProjectGrid({ query, onSearch }: ProjectGridProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxs, paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
   highlights: { gap: CARD_GAP },
   emptyTitle: { paddingVertical: spacing.md },
-  row: { gap: CARD_GAP, marginBottom: CARD_GAP },
+  row: { flexDirection: 'row', gap: CARD_GAP, marginBottom: CARD_GAP },
 });

@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { shareStoredProject } from '@/features/archive/share-commands';
 import { useAppDispatch } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
-import { ActionListSheet, NoticeBanner, TextPromptSheet, type SheetAction } from '@polyrow/ui';
+import {
+  ActionListSheet,
+  AppText,
+  NoticeBanner,
+  TextPromptSheet,
+  type SheetAction,
+} from '@polyrow/ui';
 
 import { formatByteCount, formatSummary } from '../format-labels';
 import { useProjectByteCount } from '../hooks/useProjectByteCount';
@@ -14,6 +20,9 @@ import {
   renameStoredProject,
   validateProjectName,
 } from '../project-commands';
+
+const DAMAGED_PROJECT_HINT =
+  'Its file is damaged. Share its files to keep the samples, or import a copy that you shared earlier.';
 
 interface ProjectMenuProps {
   /** Null while the menu is closed. */
@@ -106,7 +115,15 @@ function ProjectActions({ entry, onClose, onRename }: ProjectActionsProps) {
       onClose={onClose}
     >
       {entry.status !== 'ready' && (
-        <NoticeBanner title="This project can’t be opened" detail={entry.problem} />
+        <NoticeBanner
+          title="This project can’t be opened"
+          detail={entry.status === 'damaged' ? DAMAGED_PROJECT_HINT : entry.problem}
+        />
+      )}
+      {entry.status === 'damaged' && (
+        <AppText selectable variant="caption" tone="subtle">
+          {entry.problem}
+        </AppText>
       )}
     </ActionListSheet>
   );

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useHardwareBack } from '@/features/workspace/hooks/useHardwareBack';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ErrorView, LoadingView, ScreenLayout, useLayoutClass } from '@polyrow/ui';
 
@@ -17,6 +19,9 @@ export default function ProjectBrowserScreen() {
   const status = useAppSelector(selectLibraryStatus);
   const isCompact = useLayoutClass() === 'compact';
   const [query, setQuery] = useState<string | null>(null);
+  const closeSearch = () => setQuery(null);
+  useHardwareBack(query !== null, closeSearch);
+  useShortcutHandlers({ deselect: closeSearch });
 
   return (
     <ScreenLayout
