@@ -20,7 +20,7 @@ export * from './controls/slider';
 export * from './controls/switch';
 export * from './controls/text-field';
 export * from './controls/tile-button';
-export type { ValueSource } from './controls/value-source';
+export { SourceText, type ValueSource } from './controls/value-source';
 export * from './feedback/badge';
 export * from './feedback/notice-banner';
 export type { NoticeTone } from './feedback/notice-tones';

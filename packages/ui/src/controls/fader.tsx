@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { colors, radii, sizes, spacing } from '@polyrow/theme';
 
@@ -20,35 +20,52 @@ export interface FaderProps extends NormalizedControlProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface VerticalFaderProps extends FaderProps {
+  /** Renders the text under the fader. `dragValue` is for a `SourceText`. */
+  renderReadout?: (dragValue: DerivedValue<number | null>) => ReactNode;
+}
+
 /** Fills its parent's height. A long tick marks `defaultValue`. */
-export function VerticalFader({ meter, isMuted = false, style, ...controlProps }: FaderProps) {
+export function VerticalFader({
+  meter,
+  isMuted = false,
+  renderReadout,
+  style,
+  ...controlProps
+}: VerticalFaderProps) {
   const { defaultValue } = controlProps;
   const [{ height }, handleLayout] = useMeasuredSize();
   const travel = Math.max(0, height - CAP_HEIGHT);
-  const { position, detectorProps, viewProps } = useValueDrag(controlProps, { axis: 'y', travel });
+  const { position, dragValue, detectorProps, viewProps } = useValueDrag(controlProps, {
+    axis: 'y',
+    travel,
+  });
   const capStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -position.get() * travel }],
   }));
   const getTickStyle = (value: number) => ({ bottom: CAP_HEIGHT / 2 + value * travel });
 
   return (
-    <GestureDetector {...detectorProps}>
-      <View {...viewProps} onLayout={handleLayout} style={[styles.vertical, style]}>
-        <View style={styles.lane}>
-          <View style={styles.slot} />
-          {TICK_VALUES.map((value) => (
-            <View key={value} style={[styles.tick, getTickStyle(value)]} />
-          ))}
-          {defaultValue !== undefined && (
-            <View style={[styles.tick, styles.defaultTick, getTickStyle(defaultValue)]} />
-          )}
-          <Animated.View style={[styles.cap, isMuted && styles.mutedCap, capStyle]}>
-            <View style={styles.capLine} />
-          </Animated.View>
+    <>
+      <GestureDetector {...detectorProps}>
+        <View {...viewProps} onLayout={handleLayout} style={[styles.vertical, style]}>
+          <View style={styles.lane}>
+            <View style={styles.slot} />
+            {TICK_VALUES.map((value) => (
+              <View key={value} style={[styles.tick, getTickStyle(value)]} />
+            ))}
+            {defaultValue !== undefined && (
+              <View style={[styles.tick, styles.defaultTick, getTickStyle(defaultValue)]} />
+            )}
+            <Animated.View style={[styles.cap, isMuted && styles.mutedCap, capStyle]}>
+              <View style={styles.capLine} />
+            </Animated.View>
+          </View>
+          {meter}
         </View>
-        {meter}
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      {renderReadout?.(dragValue)}
+    </>
   );
 }
 

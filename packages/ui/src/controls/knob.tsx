@@ -32,6 +32,8 @@ function buildArcPath(origin: number, value: number): string {
 }
 
 export interface KnobProps extends NormalizedControlProps {
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   color?: string;
   /** Draws the arc from the centre. */
   isBipolar?: boolean;
@@ -54,7 +56,11 @@ export function Knob(props: KnobProps) {
   const isInline = props.layout === 'inline';
   const size = props.size ?? (isInline ? sizes.touchTarget : 50);
   const { position, dragValue, detectorProps, viewProps } = useValueDrag(
-    { ...props, valueText: isAutomated ? `${valueText}, automated` : valueText },
+    {
+      ...props,
+      label: props.accessibilityLabel ?? label,
+      valueText: isAutomated ? `${valueText}, automated` : valueText,
+    },
     { axis: 'y', travel: DRAG_TRAVEL },
   );
   const arcProps = useAnimatedProps(() => ({

@@ -1,4 +1,5 @@
-import { clampValue, MIXER_PARAMETERS } from '@polyrow/project';
+import { MIXER_PARAMETERS } from '@polyrow/project';
+import type { ValueSource } from '@polyrow/ui';
 
 const { min: MIN_DB, max: MAX_DB } = MIXER_PARAMETERS.volumeDb;
 /** A fader this near to 0 dB rests on it. */
@@ -18,10 +19,11 @@ const BREAKPOINTS = [
 type Scale = 'position' | 'db';
 
 function interpolateLaw(value: number, from: Scale, to: Scale): number {
+  'worklet';
   let start: Record<Scale, number> = BREAKPOINTS[0];
   for (const end of BREAKPOINTS.slice(1)) {
     if (value <= end[from]) {
-      const fraction = clampValue((value - start[from]) / (end[from] - start[from]), 0, 1);
+      const fraction = Math.max(0, (value - start[from]) / (end[from] - start[from]));
       return start[to] + fraction * (end[to] - start[to]);
     }
     start = end;
@@ -53,5 +55,20 @@ export function getFaderProps(volumeDb: number, onVolumeChange: (volumeDb: numbe
     defaultValue: convertDbToFaderPosition(0),
     accessibilityStep: 0.024,
     onChange: (position: number) => onVolumeChange(convertFaderPositionToDb(position)),
+  };
+}
+
+/** Takes a source of the volume parameter, whose positions are linear in decibels. */
+export function convertSourceToFader({ input, getValue }: ValueSource): ValueSource {
+  return {
+    input,
+    getValue: () => {
+      'worklet';
+      const position = getValue();
+      return position === null
+        ? null
+        : interpolateLaw(MIN_DB + position * (MAX_DB - MIN_DB), 'db', 'position');
+    },
+    formatValue: (position) => formatVolume(convertFaderPositionToDb(position)),
   };
 }

@@ -7,7 +7,10 @@ import { useParameterControl } from '../hooks/useParameterControl';
 import { CursorTarget } from './CursorTarget';
 
 interface ParameterKnobProps extends Partial<
-  Pick<KnobProps, 'label' | 'valueText' | 'color' | 'layout' | 'size' | 'style'>
+  Pick<
+    KnobProps,
+    'label' | 'accessibilityLabel' | 'valueText' | 'color' | 'layout' | 'size' | 'style'
+  >
 > {
   /** For an effect on a return or the master: the track that would hold its lane. */
   trackId: string;

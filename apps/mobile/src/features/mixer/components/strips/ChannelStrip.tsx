@@ -5,9 +5,8 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
 import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
 import { usePlaybackStatus } from '@/features/playback/provider';
-import { toggleMute, toggleSolo } from '@/features/tracker/commands/track-commands';
-import { useAppDispatch } from '@/store/hooks';
-import { getMixerParameterPath, LIMITS, type Track } from '@polyrow/project';
+import { MuteSoloToggles } from '@/features/tracks/components/MuteSoloToggles';
+import { getMixerParameterPath, LIMITS, MIXER_PARAMETERS, type Track } from '@polyrow/project';
 import {
   colors,
   getTrackColor,
@@ -17,12 +16,12 @@ import {
   textStyles,
   withOpacity,
 } from '@polyrow/theme';
-import { AppText, LetterToggle, LevelMeter, PressableBase, VerticalFader } from '@polyrow/ui';
+import { AppText, LevelMeter, PressableBase, SourceText, VerticalFader } from '@polyrow/ui';
 
 import { getEffectName } from '../../effect-labels';
-import { formatVolume, getFaderProps } from '../../fader-law';
+import { convertSourceToFader, formatVolume, getFaderProps } from '../../fader-law';
 
-export const STRIP_WIDTHS = { min: 45, minFull: 54, max: 88 };
+export const STRIP_WIDTHS = { min: 46, minFull: 54, max: 88 };
 export const KNOB_PARAMETER_IDS = ['pan', 'sendA', 'sendB'] as const;
 const SILENT_PEAK = [0, 0];
 
@@ -51,6 +50,8 @@ function EffectNames({ track }: { track: Track }) {
           variant="small"
           tone={slot.bypass ? 'subtle' : 'default'}
           isDense
+          // The box has a fixed height, and the channel's panel repeats the names in scaled text.
+          maxFontSizeMultiplier={1}
           style={[styles.centered, slot.bypass && styles.bypassed]}
         >
           {getEffectName(slot, 'shortName')}
@@ -76,30 +77,40 @@ function TrackFader({ track, trackIndex, color, isSilent, onSelect }: TrackFader
   const control = useParameterControl(track.id, getMixerParameterPath('volumeDb'));
   if (control === null) return null;
   const { controlProps, value, setValue, isAutomated } = control;
+  const faderProps = getFaderProps(value, (volumeDb) => setValue(volumeDb));
+  const valueSource = controlProps.valueSource && convertSourceToFader(controlProps.valueSource);
+  const volumeText = formatVolume(value);
+
   return (
-    <>
-      <VerticalFader
-        {...controlProps}
-        {...getFaderProps(value, (volumeDb) => setValue(volumeDb))}
-        label={`${track.name} volume`}
-        onChangeStart={() => {
-          onSelect();
-          controlProps.onChangeStart();
-        }}
-        isMuted={isSilent}
-        meter={<LevelMeter peaks={peaks} color={color} />}
-        style={styles.fader}
-      />
-      <AppText
-        aria-hidden
-        variant={isAutomated ? 'rowNumberStrong' : 'rowNumber'}
-        color={isAutomated ? color : undefined}
-        isDense
-        style={styles.centered}
-      >
-        {formatVolume(value)}
-      </AppText>
-    </>
+    <VerticalFader
+      {...controlProps}
+      {...faderProps}
+      label={`${track.name} volume`}
+      valueText={faderProps.valueText + (isAutomated ? ', automated' : '')}
+      valueSource={valueSource}
+      onChangeStart={() => {
+        onSelect();
+        controlProps.onChangeStart();
+      }}
+      isMuted={isSilent}
+      meter={<LevelMeter peaks={peaks} color={color} />}
+      renderReadout={(dragValue) => (
+        <AppText
+          aria-hidden
+          variant={isAutomated ? 'rowNumberStrong' : 'rowNumber'}
+          color={isAutomated ? color : undefined}
+          isDense
+          style={styles.centered}
+        >
+          {valueSource ? (
+            <SourceText source={valueSource} dragValue={dragValue} valueText={volumeText} />
+          ) : (
+            volumeText
+          )}
+        </AppText>
+      )}
+      style={styles.fader}
+    />
   );
 }
 
@@ -117,7 +128,6 @@ interface ChannelStripProps {
 // Memoized by hand: the row creates every strip anew, and a fader move must render only its own.
 export const ChannelStrip = memo(function ChannelStrip(props: ChannelStripProps) {
   const { track, trackIndex, width, detail, isSelected, isSilent, onSelect } = props;
-  const dispatch = useAppDispatch();
   const color = isSilent ? colors.foregroundSubtle : getTrackColor(track.colorIndex);
   const selectTrack = () => onSelect(track.id);
 
@@ -155,6 +165,7 @@ export const ChannelStrip = memo(function ChannelStrip(props: ChannelStripProps)
             key={parameterId}
             trackId={track.id}
             path={getMixerParameterPath(parameterId)}
+            accessibilityLabel={`${track.name} ${MIXER_PARAMETERS[parameterId].label}`}
             color={color}
             size={34}
             style={styles.knob}
@@ -167,20 +178,7 @@ export const ChannelStrip = memo(function ChannelStrip(props: ChannelStripProps)
         isSilent={isSilent}
         onSelect={selectTrack}
       />
-      <LetterToggle
-        letter="M"
-        label={`Mute ${track.name}`}
-        isOn={track.muted}
-        color={colors.warning}
-        onPress={() => dispatch(toggleMute(track))}
-      />
-      <LetterToggle
-        letter="S"
-        label={`Solo ${track.name}`}
-        isOn={track.solo}
-        color={colors.primaryText}
-        onPress={() => dispatch(toggleSolo(track))}
-      />
+      <MuteSoloToggles track={track} />
     </View>
   );
 });
