@@ -45,9 +45,20 @@ inline void addToAlignedVector(float* destination, Float4 value) {
 inline Float4 broadcastFloat(float value) { return Float4{value, value, value, value}; }
 inline Float4 convertToFloat(Int4 value) { return __builtin_convertvector(value, Float4); }
 inline Int4 truncateToInt(Float4 value) { return __builtin_convertvector(value, Int4); }
+inline Float4 getMagnitude(Float4 value) { return (Float4)((Int4)value & 0x7fffffff); }
+
+#ifdef __SSE2__
+// One instruction each, which GCC does not derive from the portable form if an operand is constant.
+inline Float4 getMinimum(Float4 first, Float4 second) {
+  return __builtin_ia32_minps(first, second);
+}
+inline Float4 getMaximum(Float4 first, Float4 second) {
+  return __builtin_ia32_maxps(first, second);
+}
+#else
 inline Float4 getMinimum(Float4 first, Float4 second) { return first < second ? first : second; }
 inline Float4 getMaximum(Float4 first, Float4 second) { return first > second ? first : second; }
-inline Float4 getMagnitude(Float4 value) { return (Float4)((Int4)value & 0x7fffffff); }
+#endif
 
 inline Float4 clampVector(Float4 value, float minimum, float maximum) {
   return getMinimum(getMaximum(value, broadcastFloat(minimum)), broadcastFloat(maximum));
