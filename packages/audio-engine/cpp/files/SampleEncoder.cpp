@@ -67,24 +67,28 @@ SampleEncoder::SampleEncoder(WavEncoding encoding, int channelCount)
 template <WavEncoding kEncoding>
 void SampleEncoder::encodeFrames(const float* left, const float* right, int frameCount,
                                  uint8_t* output) {
-  // Copies stay in registers, whereas any byte that is stored could alias a member.
-  const bool isStereo = channelCount_ == 2;
+  // A copy stays in a register, whereas any byte that is stored could alias a member.
   Uint4 ditherState = ditherState_;
-  for (int frame = 0; frame < frameCount; frame += kLaneCount) {
-    const auto loadSamples = [frame, count = frameCount - frame](const float* samples) {
-      return count >= kLaneCount ? loadVector(samples + frame)
-                                 : loadPartialVector(samples + frame, count);
-    };
-    const Float4 lefts = loadSamples(left);
-    if (isStereo) {
-      const Float4 rights = loadSamples(right);
-      const Float4 firstFrames = __builtin_shufflevector(lefts, rights, 0, 4, 1, 5);
-      const Float4 lastFrames = __builtin_shufflevector(lefts, rights, 2, 6, 3, 7);
-      output = storeSamples<kEncoding>(firstFrames, ditherState, output);
-      output = storeSamples<kEncoding>(lastFrames, ditherState, output);
-    } else {
-      output = storeSamples<kEncoding>(lefts, ditherState, output);
+  const auto storeMono = [&](Float4 samples) {
+    output = storeSamples<kEncoding>(samples, ditherState, output);
+  };
+  const auto storeStereo = [&](Float4 lefts, Float4 rights) {
+    storeMono(__builtin_shufflevector(lefts, rights, 0, 4, 1, 5));
+    storeMono(__builtin_shufflevector(lefts, rights, 2, 6, 3, 7));
+  };
+  const int restCount = frameCount % kLaneCount;
+  const int restFrame = frameCount - restCount;
+  if (channelCount_ == 2) {
+    for (int frame = 0; frame < restFrame; frame += kLaneCount) {
+      storeStereo(loadVector(left + frame), loadVector(right + frame));
     }
+    if (restCount > 0) {
+      storeStereo(loadPartialVector(left + restFrame, restCount),
+                  loadPartialVector(right + restFrame, restCount));
+    }
+  } else {
+    for (int frame = 0; frame < restFrame; frame += kLaneCount) storeMono(loadVector(left + frame));
+    if (restCount > 0) storeMono(loadPartialVector(left + restFrame, restCount));
   }
   ditherState_ = ditherState;
 }
