@@ -9,6 +9,11 @@ namespace polyrow {
 template <class Setting>
 class Crossfade {
  public:
+  // True when renderBlock would only render target, so that the caller may do without it.
+  bool isSettledAt(Setting target) const {
+    return isStarted_ && fadedBlockCount_ == kFadeBlockCount && target == current_;
+  }
+
   // render(setting, block) fills block, and must not advance any state.
   template <class Block, class Render>
   void renderBlock(Setting target, Block& output, Render render) {

@@ -87,7 +87,8 @@ class AmbientReverb final : public SmoothedEffect {
     const float ratio = kIntervalRatios[getChoice(kInterval)];
     const float scatter = convertMsToFrames(kShimmerScatterMs) * state_.random.drawUnipolar();
     state_.grains[state_.nextGrainIndex] = {
-        .delay = Grain::computeMinDelay(ratio - 1, frameCount) + scatter,
+        // From a whole frame, a whole ratio reads without interpolation.
+        .delay = std::ceil(Grain::computeMinDelay(ratio - 1, frameCount) + scatter),
         .speed = ratio,
         .frameCount = frameCount};
     state_.nextGrainIndex = (state_.nextGrainIndex + 1) % state_.grains.size();

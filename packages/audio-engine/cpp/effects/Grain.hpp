@@ -31,14 +31,16 @@ struct Grain {
 
     const float progressPerFrame = 1 / static_cast<float>(frameCount);
     const RampSegment progress{static_cast<float>(age) * progressPerFrame, progressPerFrame};
-    transformBlock(frames, [progress](Float4 value, int frame) {
+    const auto [leftGain, rightGain] = gains;
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
       // A polynomial within 2% of sin^2, with the same smooth ends.
       const Float4 position = clampVector(progress.getVector(frame), 0, 1);
       const Float4 parabola = position * (1.f - position);
-      return value * (parabola * parabola * (10.67f + 21.32f * parabola));
-    });
-    addScaledBlock(output.left, frames.left, {gains.left, 0});
-    addScaledBlock(output.right, frames.right, {gains.right, 0});
+      const Float4 window = parabola * parabola * (10.67f + 21.32f * parabola);
+      addToAlignedVector(&output.left[frame], loadVector(&frames.left[frame]) * window * leftGain);
+      addToAlignedVector(&output.right[frame],
+                         loadVector(&frames.right[frame]) * window * rightGain);
+    }
     age += kBlockFrames;
     delay += recordedFrames - static_cast<double>(speed) * kBlockFrames;
   }

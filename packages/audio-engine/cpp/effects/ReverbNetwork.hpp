@@ -36,10 +36,12 @@ class ReverbNetwork {
 
   using LineBlocks = std::array<MonoBlock, kLineCount>;
   using DiffuserBlocks = std::array<MonoBlock, kDiffuserChannelCount>;
+  using LineInputs = std::array<const float*, kLineCount>;
+  using DiffuserOutputs = std::array<float*, kDiffuserChannelCount>;
   using LineVectors = std::array<Float4, kLineGroupCount>;
 
   struct DiffuserStage {
-    std::vector<DelayLine> lines;
+    std::vector<DelayLine> lines;  // The first stage has only two, which its channels share.
     std::array<float, kDiffuserChannelCount> delayRatios{};  // To the diffusion time.
     Crossfade<float> span;
   };
@@ -61,11 +63,14 @@ class ReverbNetwork {
   };
 
   static void readDiffuserStage(const DiffuserStage& stage, float spanFrames,
-                                DiffuserBlocks& output);
+                                const DiffuserOutputs& outputs);
+  void renderDiffuserStage(DiffuserStage& stage, const DiffuserOutputs& outputs) const;
   void updateDecay(const ReverbSettings& settings);
   void diffuseInput(const StereoBlock& input, DiffuserBlocks& channels);
-  void readLines(LineBlocks& blocks);
-  void applyDecay(LineBlocks& blocks);
+  // Returns the line's block, which is either in the line or in scratch.
+  const float* readLine(int index, MonoBlock& scratch);
+  void applyDecay(const LineInputs& inputs, LineBlocks& outputs);
+  void writeLines(const LineBlocks& lines, const DiffuserBlocks& diffused, StereoBlock& output);
 
   float framesPerMs_;
   bool isModulated_;

@@ -91,18 +91,26 @@ class Space final : public SmoothedEffect {
   }
 
   void renderReflections(const Geometry& geometry, StereoBlock& output) const {
-    const auto addTap = [&geometry](MonoBlock& side, const DelayLine& line, float time,
-                                    float gain) {
-      const float* frames =
-          line.getFrames(geometry.preDelay + static_cast<int>(time * geometry.lineFrames));
-      transformBlock(
-          side, [=](Float4 sum, int frame) { return sum + gain * loadVector(frames + frame); });
-    };
-    if (geometry.reflectionGain == 0) return;
-    for (const Reflection& reflection : kReflections) {
-      const float gain = geometry.reflectionGain * reflection.gain;
-      addTap(output.left, inputLine_.left, reflection.leftTime, gain);
-      addTap(output.right, inputLine_.right, reflection.rightTime, gain);
+    if (geometry.reflectionGain == 0) return clearBlock(output);
+    sumReflections(geometry, inputLine_.left, &Reflection::leftTime, output.left);
+    sumReflections(geometry, inputLine_.right, &Reflection::rightTime, output.right);
+  }
+
+  static void sumReflections(const Geometry& geometry, const DelayLine& line,
+                             float Reflection::*time, MonoBlock& output) {
+    std::array<const float*, kReflections.size()> taps{};
+    std::array<float, kReflections.size()> gains{};
+    for (size_t index = 0; index < taps.size(); ++index) {
+      const auto delay = static_cast<int>(kReflections[index].*time * geometry.lineFrames);
+      taps[index] = line.getFrames(geometry.preDelay + delay);
+      gains[index] = geometry.reflectionGain * kReflections[index].gain;
+    }
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+      Float4 sum{};
+#pragma GCC unroll 5
+      for (size_t index = 0; index < taps.size(); ++index)
+        sum += gains[index] * loadVector(taps[index] + frame);
+      storeVector(&output[frame], sum);
     }
   }
 
