@@ -1,13 +1,14 @@
 import { MATRIX_SOURCES, MATRIX_TARGETS, type ParameterValues } from '@polyrow/project';
 
-import { buildStep } from '../../support/engine-projects';
-import { findOnsetFrames, SAMPLE_RATE } from '../../support/engine-rendering';
+import { buildProject, buildStep } from '../../support/engine-projects';
+import { findOnsetFrames, runWithEngine, SAMPLE_RATE } from '../../support/engine-rendering';
 import { renderInstrument, renderTrack } from '../../support/instrument-rendering';
 import {
   computeSpectrum,
   convertNoteToHz,
   measureAliasingDb,
   measureDifferenceDb,
+  measurePeak,
   measureResidualDb,
   measureToneDb,
 } from '../../support/signal-analysis';
@@ -87,6 +88,36 @@ function createRoute(source: string, target: string, amount: number): ParameterV
     mod8Amount: amount,
   };
 }
+
+describe('a change during a note does not overshoot', () => {
+  const HIGHEST_PITCH = createRoute('Velocity', 'Pitch', 1);
+
+  /** The peak just after the change, relative to the higher of the peaks before and later. */
+  function measureOvershoot(before: ParameterValues, change: ParameterValues): Promise<number> {
+    const instrument = buildSteadySynth('poly2', { ...OPEN_FILTER, oscMix: 0, ...before });
+    const steps = [buildStep(0, { notes: [96] })];
+    return runWithEngine(buildProject({ tracks: [{ instrument, steps }] }), async (engine) => {
+      const measureNextPeak = (frameCount: number) =>
+        measurePeak(engine.renderAudio(frameCount).left);
+      engine.playSong();
+      const earlierPeak = measureNextPeak(4096);
+      await engine.editProject((project) => {
+        for (const { state } of project.instruments) {
+          if ('params' in state) Object.assign(state.params, change);
+        }
+      });
+      return measureNextPeak(1024) / Math.max(earlierPeak, measureNextPeak(8192));
+    });
+  }
+
+  test('when a saw at the highest pitch becomes a sine', async () => {
+    expect(await measureOvershoot(HIGHEST_PITCH, { osc1Wave: SINE })).toBeLessThan(1.5);
+  });
+
+  test('when unison copies join at the highest pitch', async () => {
+    expect(await measureOvershoot(HIGHEST_PITCH, { unison: 7 })).toBeLessThan(1.5);
+  });
+});
 
 describe('the matrix', () => {
   const baseParams = { osc1Wave: 1, unison: 2, mod1Source: 1, mod1Amount: 0.2, lfo2Rate: 3 };

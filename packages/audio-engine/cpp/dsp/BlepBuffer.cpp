@@ -13,6 +13,12 @@ namespace {
 constexpr double kCutoff = 0.428;
 constexpr double kKaiserBeta = 7.2;
 
+// As integers, which lets SSE write to another register and saves a copy.
+inline Float4 broadcastLane(Float4 values, int lane) {
+  const int32_t bits = ((Int4)values)[lane];
+  return (Float4)Int4{bits, bits, bits, bits};
+}
+
 }  // namespace
 
 BlepBuffer::BlepBuffer() {
@@ -54,46 +60,45 @@ void BlepBuffer::addResidual(const ResidualTable& table, float time, float scale
   addResidual(table, firstFrame, static_cast<float>(firstFrame) - time, scale);
 }
 
-inline void BlepBuffer::addResidual(const ResidualTable& table, int firstFrame, float fraction,
-                                    float scale) {
-  const float position = fraction * kPhaseCount;
-  const int phase = static_cast<int>(position);
-  const float upperWeight = scale * (position - static_cast<float>(phase));
-  const float lowerWeight = scale - upperWeight;
-  const size_t lane = static_cast<size_t>(firstFrame) % kLaneCount;
-  const float* lowerTaps = &table[phase][kLaneCount - lane];
-  const float* upperTaps = &table[phase + 1][kLaneCount - lane];
-  float* frames = &frames_[firstFrame - lane];
-#pragma GCC unroll 9
-  for (int tap = 0; tap <= kTapCount; tap += kLaneCount) {
-    addToAlignedVector(frames + tap, loadVector(lowerTaps + tap) * lowerWeight +
-                                         loadVector(upperTaps + tap) * upperWeight);
+// A delayed rise lags the naive one by the sum of the last kDelayFrames slopes. At high pitch that
+// lag is many times the waveform's peak, and only the steps' residuals cancel it.
+inline RampSegment BlepBuffer::takeDelayedLine() {
+  const RampSegment line = std::exchange(line_, {});
+  const RampSegment slope{slope_.start + line.step, slope_.step};
+  slope_ = {};
+  if (slope != previousSlope_) {
+    addSlopeChange({slope.start - previousSlope_.start, slope.step - previousSlope_.step});
+  }
+  previousSlope_ = {slope.getValue(kBlockFrames), slope.step};
+  const float meanSlope = slope.start - slope.step * ((kDelayFrames - 1) / 2.f);
+  return {line.start - kDelayFrames * meanSlope, line.step - kDelayFrames * slope.step};
+}
+
+// Corrects the lag of the first frames, whose last kDelayFrames slopes reach into the previous
+// block.
+void BlepBuffer::addSlopeChange(RampSegment change) {
+  Float4 previousFrameCounts = float{kDelayFrames} - Float4{1, 2, 3, 4};
+  for (int frame = 0; frame < kDelayFrames; frame += kLaneCount) {
+    const Float4 meanChanges = change.start - change.step * (previousFrameCounts + 1.f) / 2.f;
+    addToAlignedVector(&frames_[frame], previousFrameCounts * meanChanges);
+    previousFrameCounts -= float{kLaneCount};
   }
 }
 
-void BlepBuffer::addLineStep(int frame, float fraction, float height) {
-  static constexpr FloatMatrix4 kStepsByLane{
-      {{1, 1, 1, 1}, {0, 1, 1, 1}, {0, 0, 1, 1}, {0, 0, 0, 1}}};
-  const auto lane = static_cast<size_t>(frame) % kLaneCount;
-  const auto vectorIndex = static_cast<size_t>(frame) / kLaneCount;
-  addToAlignedVector(&frames_[frame - lane], kStepsByLane[lane] * height);
-  lineJumps_[vectorIndex] += height;
-  addResidual(tables_->step, frame, fraction, height);
-}
-
 void BlepBuffer::readBlock(float* output) {
-  const float vectorSlope = kLaneCount * line_.step;
-  Float4 line = std::exchange(line_, {}).getVector(0);
+  const RampSegment delayedLine = takeDelayedLine();
+  const float vectorSlope = kLaneCount * delayedLine.step;
+  Float4 line = delayedLine.getVector(0);
 #pragma GCC unroll 8
-  for (int firstVector = 0; firstVector < kBlockFrames / kLaneCount; firstVector += kLaneCount) {
+  for (size_t firstVector = 0; firstVector < lineJumps_.size(); firstVector += kLaneCount) {
     const Float4 increments = loadVector(&lineJumps_[firstVector]) + vectorSlope;
     storeVector(&lineJumps_[firstVector], Float4{});
 #pragma GCC unroll 4
     for (int index = 0; index < kLaneCount; ++index) {
-      const int frame = (firstVector + index) * kLaneCount;
+      const size_t frame = (firstVector + index) * kLaneCount;
       storeVector(output + frame, line + loadAlignedVector(&frames_[frame]));
       storeVector(&frames_[frame], Float4{});
-      line += increments[index];
+      line += broadcastLane(increments, index);
     }
   }
 #pragma GCC unroll 8

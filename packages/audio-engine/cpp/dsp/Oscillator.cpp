@@ -46,37 +46,21 @@ void addShape(float* output, uint32_t previousPhase, uint32_t increment, RampSeg
 
 }  // namespace
 
-void SawOscillator::addBlock(BlepBuffer& buffer, uint32_t increment, RampSegment level) {
-  // The band-limited edges are late by kDelayFrames, so the ramp lags by as much.
-  const float lag = static_cast<float>(increment) * BlepBuffer::kDelayFrames;
-  const RampSegment scale = scaleRamp(level, 0x1p-31f);
-  float* frames = buffer.getFrames();
-  if (level.step == 0) {
-    const auto slope = static_cast<float>(increment);
-    const auto previousValue = static_cast<float>(static_cast<int32_t>(phase_));
-    buffer.addLine(scaleRamp({previousValue + slope - lag, slope}, scale.start));
-    forEachCrossing(phase_, increment, kHalfCycle, [&](Crossing crossing) {
-      buffer.addLineStep(crossing.frame, crossing.fraction, -2 * level.start);
-    });
-  } else {
-    addShape(frames, phase_, increment, scale,
-             [lag](Uint4 phases) { return convertToFloat((Int4)phases) - lag; });
-    forEachCrossing(phase_, increment, kHalfCycle, [&](Crossing crossing) {
-      buffer.addStep(crossing.getTime(), -2 * crossing.readRamp(level));
-    });
-  }
+void SawOscillator::addLineSteps(BlepBuffer& buffer, uint32_t previousPhase, uint32_t increment,
+                                 float level) {
+  forEachCrossing(previousPhase, increment, kHalfCycle, [&buffer, level](Crossing crossing) {
+    buffer.addLineStep(crossing.frame, crossing.fraction, -2 * level);
+  });
+}
 
-  // A new frequency reaches the output after the same delay.
-  if (lag != previousLag_) {
-    const float correction = (lag - previousLag_) * scale.start / BlepBuffer::kDelayFrames;
-    Float4 remainingFrames = float{BlepBuffer::kDelayFrames} - Float4{1, 2, 3, 4};
-    for (int frame = 0; frame < BlepBuffer::kDelayFrames; frame += kLaneCount) {
-      addToAlignedVector(frames + frame, remainingFrames * correction);
-      remainingFrames -= float{kLaneCount};
-    }
-    previousLag_ = lag;
-  }
-
+void SawOscillator::addFadingBlock(BlepBuffer& buffer, uint32_t increment, RampSegment level) {
+  const RampSegment scale = scaleRamp(level, kValuePerPhase);
+  addShape(buffer.getFrames(), phase_, increment, scale,
+           [](Uint4 phases) { return convertToFloat((Int4)phases); });
+  buffer.addSlope(scaleRamp(scale, static_cast<float>(increment)));
+  forEachCrossing(phase_, increment, kHalfCycle, [&](Crossing crossing) {
+    buffer.addStep(crossing.getTime(), -2 * crossing.readRamp(level));
+  });
   phase_ += increment * kBlockFrames;
 }
 

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cstdint>
+#include <utility>
 
 #include "dsp/BlepBuffer.hpp"
 #include "dsp/RampCursor.hpp"
@@ -34,17 +35,31 @@ inline Float4 convertPhaseToBipolar(Uint4 phases) {
 // A band-limited rising saw. A pulse is the difference of two.
 class SawOscillator {
  public:
-  void restart(uint32_t phase) {
-    phase_ = phase;
-    previousLag_ = 0;
-  }
+  void restart(uint32_t phase) { phase_ = phase; }
   uint32_t getPhase() const { return phase_; }
 
-  void addBlock(BlepBuffer& buffer, uint32_t increment, RampSegment level);
+  void addBlock(BlepBuffer& buffer, uint32_t increment, RampSegment level) {
+    if (level.step == 0) return addBlock(buffer, increment, level.start);
+    addFadingBlock(buffer, increment, level);
+  }
+
+  void addBlock(BlepBuffer& buffer, uint32_t increment, float level) {
+    const auto slope = static_cast<float>(increment);
+    const auto previousValue = static_cast<float>(static_cast<int32_t>(phase_));
+    buffer.addLine(scaleRamp({previousValue + slope, slope}, level * kValuePerPhase));
+    const uint32_t previousPhase = std::exchange(phase_, phase_ + increment * kBlockFrames);
+    const uint64_t endDistance = (previousPhase - kHalfCycle) + uint64_t{increment} * kBlockFrames;
+    if (endDistance > UINT32_MAX) addLineSteps(buffer, previousPhase, increment, level);
+  }
 
  private:
+  static constexpr float kValuePerPhase = 0x1p-31f;
+
+  static void addLineSteps(BlepBuffer& buffer, uint32_t previousPhase, uint32_t increment,
+                           float level);
+  void addFadingBlock(BlepBuffer& buffer, uint32_t increment, RampSegment level);
+
   uint32_t phase_ = 0;  // At the last rendered frame.
-  float previousLag_ = 0;
 };
 
 // In the order of the catalog's OSCILLATOR_WAVEFORMS.
@@ -70,6 +85,13 @@ class Oscillator {
       addContinuousWaveform(buffer, waveform, increment, level);
     }
     isPulseRunning_ = waveform == Waveform::kPulse;
+  }
+
+  // The same as addBlock, when the previous block had this waveform and level.
+  void addSteadyBlock(BlepBuffer& buffer, Waveform waveform, uint32_t increment, float pulseWidth,
+                      float level) {
+    if (waveform == Waveform::kSaw) return saw_.addBlock(buffer, increment, level);
+    addBlock(buffer, waveform, increment, pulseWidth, {level, 0});
   }
 
  private:

@@ -1,6 +1,8 @@
 #include "instruments/poly2/UnisonOscillator.hpp"
 
+#include <algorithm>
 #include <cmath>
+#include <utility>
 
 #include "dsp/FastMath.hpp"
 
@@ -24,14 +26,19 @@ void UnisonOscillator::restart(float firstPhase, RandomGenerator& random) {
     freeCopies_[copy].restart(convertCyclesToPhase(phase));
     syncedCopies_[copy].restart(phase);
   }
-  level_ = {};
+  hasStarted_ = false;
   for (BlepBuffer* buffer : {&centre_, &left_, &right_}) buffer->clear();
 }
 
 void UnisonOscillator::renderBlock(const Settings& settings, MonoBlock& mid, MonoBlock& side) {
   const int copyCount = settings.copyCount;
-  const RampSegment level = level_.advanceTo(1 / std::sqrt(static_cast<float>(copyCount)));
+  const float targetLevel = 1 / std::sqrt(static_cast<float>(copyCount));
+  if (!std::exchange(hasStarted_, true)) levels_.fill(targetLevel);
+  // A copy that joins during a note fades in, so that the sum does not overshoot.
+  std::fill(levels_.begin() + copyCount, levels_.end(), 0.f);
   for (int copy = 0; copy < copyCount; ++copy) {
+    const auto level =
+        RampSegment::createBetween(std::exchange(levels_[copy], targetLevel), targetLevel);
     // Opposite detunings go to opposite sides, and neighbours alternate.
     const int mirrorCopy = copyCount - 1 - copy;
     const bool isLeft = (copy < mirrorCopy) == (std::min(copy, mirrorCopy) % 2 == 0);

@@ -29,7 +29,8 @@ class UnisonOscillator {
  private:
   std::array<Oscillator, kMaxCopyCount> freeCopies_;
   std::array<SyncOscillator, kMaxCopyCount> syncedCopies_;
-  BlockRamp level_;
+  std::array<float, kMaxCopyCount> levels_{};  // At the previous block's end.
+  bool hasStarted_ = false;
   BlepBuffer centre_;
   BlepBuffer left_;
   BlepBuffer right_;
