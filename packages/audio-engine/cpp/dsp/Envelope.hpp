@@ -40,10 +40,10 @@ class Envelope {
 
   // Returns the level after frameCount frames.
   float advanceFrames(const EnvelopeSettings& settings, float frameCount) {
-    while (stage_ != Stage::kSustain && stage_ != Stage::kFinished) {
+    while (!isSustaining() && !isFinished()) {
       const float stageFrames = getStageFrames(settings);
       const float remainingFrames = remainingFraction_ * stageFrames;
-      if (frameCount + kRoundingFrames < remainingFrames) {
+      if (frameCount + kRoundingFrames < remainingFrames) [[likely]] {
         remainingFraction_ -= frameCount / stageFrames;
         break;
       }

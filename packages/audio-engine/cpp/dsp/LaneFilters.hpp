@@ -32,6 +32,8 @@ struct LaneSvf {
     lowInput = warpedCutoff * coupling;
   }
 
+  Float4 getBandState() const { return bandState; }
+
   // The high-pass output is input - lowpass - damping x bandpass.
   Outputs processFrame(Float4 input) {
     const Float4 difference = input - lowState;
@@ -47,6 +49,38 @@ struct LaneSvf {
   Float4 lowState{};
   Float4 bandFeedback{};
   Float4 coupling{};
+  Float4 lowInput{};
+};
+
+// The low-pass output of LaneSvf in fewer operations. It keeps the band state multiplied by
+// coupling, as the low state receives it, and rescales it when the coefficients change.
+struct LaneLowpass {
+  void setCoefficients(Float4 warpedCutoff, Float4 damping) {
+    const Float4 scale = 2.f / (1.f + warpedCutoff * (warpedCutoff + damping));
+    const Float4 nextCoupling = warpedCutoff * scale;
+    coupledBandState *= nextCoupling / coupling;
+    coupling = nextCoupling;
+    bandFeedback = scale - 1.f;
+    bandInput = coupling * coupling;
+    lowInput = warpedCutoff * coupling;
+  }
+
+  Float4 getBandState() const { return coupledBandState / coupling; }
+
+  Float4 processFrame(Float4 input) {
+    const Float4 difference = input - lowState;
+    const Float4 nextLow = (lowState + coupledBandState) + lowInput * difference;
+    const Float4 output = 0.5f * (lowState + nextLow);
+    coupledBandState = bandFeedback * coupledBandState + bandInput * difference;
+    lowState = nextLow;
+    return output;
+  }
+
+  Float4 coupledBandState{};
+  Float4 lowState{};
+  Float4 coupling = broadcastFloat(1);
+  Float4 bandFeedback{};
+  Float4 bandInput{};
   Float4 lowInput{};
 };
 

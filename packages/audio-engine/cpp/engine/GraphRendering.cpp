@@ -1,5 +1,7 @@
 #include "engine/GraphRendering.hpp"
 
+#include <span>
+
 #include "instruments/VoiceMixer.hpp"
 #include "midi/MidiNoteTarget.hpp"
 
@@ -41,18 +43,20 @@ void applyControls(const std::vector<ControlBinding>& bindings, const ControlVal
   }
 }
 
-void playTrack(const Graph& graph, const TrackNode& track, const HeldControls& heldControls,
-               const RenderBlock& block, ControlValues& controlValues) {
-  const TransportBlock& transport = block.transport;
-  TrackPlayer& player = track.state->player;
+void playTrack(const Graph& graph, const TrackNode& track, const RenderBlock& block) {
   MidiNoteTarget target(track, block.midiWriter);
-  player.playBlock(graph.project->song, *track.settings, transport, target);
-  if (track.settings->controls.empty()) return;
-  player.getAutomation().computeValues(*track.settings, transport, heldControls, controlValues);
-  applyControls(track.instrumentBindings, controlValues);
+  track.state->player.playBlock(graph.project->song, *track.settings, block.transport, target);
 }
 
-void submitVoices(const TrackNode& track, const BlockContext& context, VoiceMixer& voiceMixer) {
+void automateTrack(const TrackNode& track, const HeldControls& heldControls,
+                   const TransportBlock& transport, ControlValues& values) {
+  track.state->player.getAutomation().computeValues(*track.settings, transport, heldControls,
+                                                    values);
+  applyControls(track.instrumentBindings, values);
+}
+
+inline void submitVoices(const TrackNode& track, const BlockContext& context,
+                         VoiceMixer& voiceMixer) {
   for (const InstrumentNode& node : track.instruments) {
     Instrument& instrument = *node.instance->instrument;
     // A retired instrument has no bindings, and keeps its last automated values.
@@ -67,20 +71,29 @@ void submitVoices(const TrackNode& track, const BlockContext& context, VoiceMixe
   }
 }
 
-// True when nothing before the fader reads or changes the track's samples.
-bool canDeferVoices(const Graph& graph, const TrackNode& track, const RenderBlock& block) {
-  if (!block.allowsDeferral || graph.trackLatencyFrames > 0) return false;
-  const ChannelState& channel = *track.channel.state;
-  const TrackState& state = *track.state;
-  return track.isAudible && !track.isSidechainSource && block.probedKey != track.settings->key &&
-         channel.chain.isEmpty() && !channel.delay.isDelaying() && !state.voices.isIdle() &&
-         state.directVoices.isIdle() && state.directDelay.isIdle();
+bool isProbed(const TrackNode& track, const RenderBlock& block) {
+  return block.probedKey != kNoKey && block.probedKey == track.settings->key;
 }
 
-void collectVoices(const TrackNode& track, TrackBlock& output) {
+// True when no effect, delay or sidechain lies between the voices and the fader. Once true, it
+// stays so until the graph changes.
+bool hasDirectPathToFader(const Graph& graph, const TrackNode& track) {
+  const ChannelState& channel = *track.channel.state;
+  return graph.trackLatencyFrames == 0 && track.isAudible && !track.isSidechainSource &&
+         channel.chain.isEmpty() && !channel.delay.isDelaying() &&
+         track.state->directDelay.isIdle();
+}
+
+void collectVoices(const Graph& graph, const TrackNode& track, const RenderBlock& block,
+                   TrackBlock& output) {
   TrackState& state = *track.state;
   output.isIdle = state.voices.isIdle() && state.directVoices.isIdle();
+  output.wasDeferred = output.isDeferred;
+  output.isDeferred = block.allowsDeferral && !state.voices.isIdle() &&
+                      state.directVoices.isIdle() && !isProbed(track, block) &&
+                      (output.wasDeferred || hasDirectPathToFader(graph, track));
   if (output.isDeferred) {
+    if (output.wasDeferred) return;
     output.signal.isSilent = false;
     output.directSignal.isSilent = true;
     return;
@@ -104,44 +117,69 @@ bool processEffects(const ChannelNode& channel, int alignedLatencyFrames, const 
   return signal.isSilent && state.chain.isIdle() && state.delay.isIdle();
 }
 
-void mixBus(const Graph& graph, int busKey, int alignedLatencyFrames, Signal& destination,
-            RenderBlock& block) {
+// Runs a bus up to its fader, which it returns.
+Fader& processBus(const Graph& graph, int busKey, int alignedLatencyFrames, RenderBlock& block) {
   const ChannelNode& channel = graph.buses[busKey];
-  ChannelBlock& bus = block.buses[busKey];
-  block.isIdle &= processEffects(channel, alignedLatencyFrames, block, bus.signal);
-  if (block.probedKey == busKey) block.probe.copyFrom(bus.signal);
+  Signal& signal = block.buses[busKey].signal;
+  block.isIdle &= processEffects(channel, alignedLatencyFrames, block, signal);
+  if (block.probedKey == busKey) block.probe.copyFrom(signal);
   channel.state->fader.applyParameters();
-  bus.peak = channel.state->fader.mixSignal(bus.signal, true, destination);
+  return channel.state->fader;
 }
 
-void mixTrack(const TrackNode& track, TrackBlock& output, RenderBlock& block) {
-  Fader& fader = track.channel.state->fader;
-  VoiceBus& voices = track.state->voices;
-  Signal& masterInput = block.buses[kMasterKey].signal;
-  fader.applyParameters();
-  if (output.isDeferred && fader.hasSteadyGains()) {
-    if (!fader.mixVoices(voices, masterInput, output.peak)) silenceInstruments(track);
-    return;
-  }
-  if (output.isDeferred && !voices.takeBlock(output.signal)) silenceInstruments(track);
+void mixTrackSignal(const TrackNode& track, TrackBlock& output, RenderBlock& block) {
+  if (isProbed(track, block)) block.probe.copyFrom(output.signal);
   const std::array returnInputs{&block.buses[0].signal, &block.buses[1].signal};
-  output.peak = fader.mixSignal(output.signal, track.isAudible, masterInput, returnInputs);
+  output.peak = track.channel.state->fader.mixSignal(output.signal, track.isAudible,
+                                                     block.buses[kMasterKey].signal, returnInputs);
+  if (track.isRetired && output.signal.isSilent && !track.state->isFinished) {
+    silenceInstruments(track);
+    silenceChannel(track.channel);
+    track.state->isFinished = true;
+  }
+}
+
+void mixTrack(const TrackNode& track, TrackBlock& output, RenderBlock& block,
+              VoiceBusBatch& batch) {
+  Fader& fader = track.channel.state->fader;
+  applyControls(track.mixBindings, output.controlValues);
+  fader.applyParameters();
+  if (output.isDeferred) {
+    VoiceBus& voices = track.state->voices;
+    if (fader.hasSteadyGains()) {
+      return fader.mixVoices(voices, batch, block.hasMeters ? &output.peak : nullptr);
+    }
+    output.isDeferred = false;
+    if (!voices.takeBlock(output.signal)) silenceInstruments(track);
+  }
+  // Tracks are added in order, because the rounding of the sum depends on it.
+  if (!output.signal.isSilent) batch.mixBuses();
+  mixTrackSignal(track, output, block);
 }
 
 void mixTracks(const Graph& graph, RenderBlock& block) {
-  for (size_t index = 0; index < graph.tracks.size(); ++index) {
-    const TrackNode& track = graph.tracks[index];
-    TrackBlock& output = block.tracks[index];
-    applyControls(track.mixBindings, output.controlValues);
-    if (block.probedKey == track.settings->key) block.probe.copyFrom(output.signal);
-    mixTrack(track, output, block);
-    block.isIdle &= output.isIdle;
-    if (track.isRetired && output.signal.isSilent && !track.state->isFinished) {
-      silenceInstruments(track);
-      silenceChannel(track.channel);
-      track.state->isFinished = true;
-    }
+  VoiceBusBatch batch(block.buses[kMasterKey].signal);
+  const std::span tracks(graph.tracks);
+  const std::span outputs(block.tracks);
+  for (size_t index = 0; index < tracks.size(); ++index) {
+    mixTrack(tracks[index], outputs[index], block, batch);
+    block.isIdle &= outputs[index].isIdle;
   }
+  batch.mixBuses();
+  if (!batch.hasFailedBus()) return;
+  for (const TrackNode& track : graph.tracks) {
+    if (track.state->voices.hasFailed()) silenceInstruments(track);
+  }
+}
+
+void runTrackEffects(const Graph& graph, const TrackNode& track, const RenderBlock& block,
+                     TrackBlock& output) {
+  if (track.isRetired && track.state->isFinished) return;
+  applyControls(track.effectBindings, output.controlValues);
+  output.isIdle &= processEffects(track.channel, graph.trackLatencyFrames, block, output.signal);
+  track.state->directDelay.delaySignal(output.directSignal, graph.trackLatencyFrames);
+  output.signal.addSignal(output.directSignal);
+  output.isIdle &= output.directSignal.isSilent;
 }
 
 }  // namespace
@@ -164,7 +202,8 @@ void activateGraph(const Graph& graph) {
   }
 }
 
-void silenceGraph(const Graph& graph) {
+void silenceGraph(const Graph& graph, RenderBlock& block) {
+  for (TrackBlock& output : block.tracks) output.isDeferred = false;
   for (const ChannelNode& bus : graph.buses) silenceChannel(bus);
   graph.dryDelay->resetState();
   for (const TrackNode& track : graph.tracks) {
@@ -178,52 +217,59 @@ void silenceGraph(const Graph& graph) {
 
 void renderInstruments(const Graph& graph, TrackGroup group, const HeldControls& heldControls,
                        VoiceMixer& voiceMixer, RenderBlock& block) {
-  for (size_t index = group.firstIndex; index < graph.tracks.size(); index += group.stride) {
-    const TrackNode& track = graph.tracks[index];
+  const std::span tracks(graph.tracks);
+  const std::span outputs(block.tracks);
+  for (size_t index = group.firstIndex; index < tracks.size(); index += group.stride) {
+    const TrackNode& track = tracks[index];
     if (!track.isRetired) {
-      playTrack(graph, track, heldControls, block, block.tracks[index].controlValues);
+      if (track.state->player.hasEventsIn(block.transport)) [[unlikely]] {
+        playTrack(graph, track, block);
+      }
+      if (!track.settings->controls.empty()) {
+        automateTrack(track, heldControls, block.transport, outputs[index].controlValues);
+      }
     }
     submitVoices(track, block.transport.context, voiceMixer);
   }
   voiceMixer.finishBlock();
-  for (size_t index = group.firstIndex; index < graph.tracks.size(); index += group.stride) {
-    block.tracks[index].isDeferred = canDeferVoices(graph, graph.tracks[index], block);
-    collectVoices(graph.tracks[index], block.tracks[index]);
+  for (size_t index = group.firstIndex; index < tracks.size(); index += group.stride) {
+    collectVoices(graph, tracks[index], block, outputs[index]);
   }
 }
 
-void processTrackEffects(const Graph& graph, size_t trackIndex, RenderBlock& block) {
-  const TrackNode& track = graph.tracks[trackIndex];
-  TrackBlock& output = block.tracks[trackIndex];
-  if (track.isRetired && track.state->isFinished) return;
-  applyControls(track.effectBindings, output.controlValues);
-  output.isIdle &= processEffects(track.channel, graph.trackLatencyFrames, block, output.signal);
-  track.state->directDelay.delaySignal(output.directSignal, graph.trackLatencyFrames);
-  output.signal.addSignal(output.directSignal);
-  output.isIdle &= output.directSignal.isSilent;
+void processTrackEffects(const Graph& graph, TrackGroup group, RenderBlock& block) {
+  const std::span outputs(block.tracks);
+  for (size_t index = group.firstIndex; index < outputs.size(); index += group.stride) {
+    TrackBlock& output = outputs[index];
+    // The first deferred block tells the empty chain and the delays that the track sounds.
+    if (output.isDeferred && output.wasDeferred) continue;
+    runTrackEffects(graph, graph.tracks[index], block, output);
+  }
 }
 
 void mixChannels(const Graph& graph, RenderBlock& block) {
   for (ChannelBlock& bus : block.buses) bus.signal.isSilent = true;
-  block.output.isSilent = true;
   block.probe.isSilent = true;
   block.isIdle = true;
 
-  Signal& masterInput = block.buses[kMasterKey].signal;
+  ChannelBlock& master = block.buses[kMasterKey];
   mixTracks(graph, block);
-  graph.dryDelay->delaySignal(masterInput, graph.returnLatencyFrames);
+  graph.dryDelay->delaySignal(master.signal, graph.returnLatencyFrames);
   for (int key = 0; key < kReturnCount; ++key) {
-    mixBus(graph, key, graph.returnLatencyFrames, masterInput, block);
+    ChannelBlock& bus = block.buses[key];
+    Fader& fader = processBus(graph, key, graph.returnLatencyFrames, block);
+    bus.peak = fader.mixSignal(bus.signal, true, master.signal);
   }
-  mixBus(graph, kMasterKey, 0, block.output, block);
+  processBus(graph, kMasterKey, 0, block).scaleSignal(master.signal);
+  if (!block.hasMeters) return;
+  const StereoBlock& output = master.signal.getBlock();
+  master.peak = {measurePeak(output.left.data()), measurePeak(output.right.data())};
 }
 
 void renderAllStages(const Graph& graph, const HeldControls& heldControls, VoiceMixer& voiceMixer,
                      RenderBlock& block) {
   renderInstruments(graph, {}, heldControls, voiceMixer, block);
-  for (size_t index = 0; index < graph.tracks.size(); ++index) {
-    processTrackEffects(graph, index, block);
-  }
+  processTrackEffects(graph, {}, block);
   mixChannels(graph, block);
 }
 

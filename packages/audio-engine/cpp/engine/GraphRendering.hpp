@@ -17,14 +17,14 @@ struct TrackGroup {
 void activateGraph(const Graph& graph);
 
 // Ends every voice and tail at once.
-void silenceGraph(const Graph& graph);
+void silenceGraph(const Graph& graph, RenderBlock& block);
 
 // Stage 1: steps, automation and voices. block.transport is already filled.
 void renderInstruments(const Graph& graph, TrackGroup group, const HeldControls& heldControls,
                        VoiceMixer& voiceMixer, RenderBlock& block);
 
-// Stage 2: one track's effects.
-void processTrackEffects(const Graph& graph, size_t trackIndex, RenderBlock& block);
+// Stage 2: the tracks' effects.
+void processTrackEffects(const Graph& graph, TrackGroup group, RenderBlock& block);
 
 // Stage 3: faders, sends, returns and the master.
 void mixChannels(const Graph& graph, RenderBlock& block);

@@ -65,6 +65,7 @@ void LiveRenderer::renderBlock() {
   RenderBlock& block = *block_;
   block.probedKey = probedKey_;
   block.midiWriter = &midiWriter_;
+  block.hasMeters = true;
   block.allowsDeferral = !capture_ || capture_->isFinished();
   transport_.advanceBlock(block.transport);
   midiWriter_.writeTransport(*graph_, block.transport);
@@ -73,7 +74,7 @@ void LiveRenderer::renderBlock() {
   status_.recordBlock(*graph_, block);
   if (capture_) capture_->recordBlock(*graph_, block);
 
-  output_ = block.output.getBlock();
+  output_ = block.buses[kMasterKey].signal.getBlock();
   outputPosition_ = 0;
   metronome_.addClicks(block.transport, graph_->getLatencyFrames(kMasterKey), output_);
   if (isFadingOut_) {
@@ -104,7 +105,7 @@ void LiveRenderer::playMidiInput(const MidiInputCommand& command) {
 }
 
 void LiveRenderer::silenceNow() {
-  silenceGraph(*graph_);
+  silenceGraph(*graph_, *block_);
   midiWriter_.writeSilence(transport_.getFrame());
   transport_.clearPlayhead();
   isSounding_ = false;

@@ -16,7 +16,8 @@ struct ChannelBlock {
 
 struct TrackBlock : ChannelBlock {
   bool isIdle = true;
-  bool isDeferred = false;  // signal's samples are still in the track's VoiceBus.
+  bool isDeferred = false;   // signal's samples are still in the track's VoiceBus.
+  bool wasDeferred = false;  // In the previous block, with the same graph.
   ControlValues controlValues;
   Signal directSignal;  // Bypasses the track's effects.
   Signal sidechain;     // The instruments' output, if an effect listens to it.
@@ -37,10 +38,10 @@ struct RenderBlock {
   MidiEventWriter* midiWriter = nullptr;  // Null outside live playback.
   std::vector<TrackBlock> tracks;
   std::array<ChannelBlock, kBusCount> buses;
-  Signal output;
   // Lets a track without effects go from its voices straight into the mix. It requires that one
   // thread runs all stages, and that nothing reads the tracks' signals afterwards.
   bool allowsDeferral = false;
+  bool hasMeters = false;  // Without it, the peaks of some channels are not measured.
   int probedKey = kNoKey;  // The channel to copy to probe, after its effects and before its fader.
   Signal probe;
   bool isIdle = true;  // No voice sounds and no effect holds sound.

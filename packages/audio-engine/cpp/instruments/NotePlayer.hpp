@@ -26,6 +26,8 @@ class ScheduledValue {
     endFrame_ = startFrame + frameCount;
   }
 
+  bool isChangingAfter(int64_t frame) const { return frame < endFrame_; }
+
   float getValue(int64_t frame) const {
     if (frame >= endFrame_) return target_;
     if (frame <= startFrame_) return origin_;
@@ -70,27 +72,43 @@ class NotePlayer {
  private:
   static constexpr int64_t kNever = std::numeric_limits<int64_t>::max();
 
+  // The note's scheduled values at the centre of a block.
+  struct Controls {
+    float note = 0;
+    float velocity = 0;
+    float gain = 0;  // Includes the velocity's.
+    float pan = 0;
+  };
+
+  bool startVoice(const VoiceSettings& settings);
+  void updateControls();
+  void restartFilter(const FilterSettings& settings);
+  void setJobGains(const VoiceSettings& settings, MixJob& job);
   std::pair<float, float> renderAmplitude(const EnvelopeSettings& settings, MixJob& job);
   void renderGainCurve(const EnvelopeSettings& settings, MonoBlock& curve);
-  PanGains computeChannelGains(float gain, float pan);
+  void updatePanGains(float pan);
 
+  // The members that every block reads come first, so that they share cache lines.
   std::unique_ptr<Voice> voice_;
   int cutFadeFrames_;
   bool hasStarted_ = false;
   bool isReleased_ = false;
   bool isFinished_ = true;
+  bool areControlsStale_ = true;
   int64_t nextFrame_ = 0;  // The first frame that is not rendered yet.
   int64_t releaseFrame_ = kNever;
   int64_t cutFrame_ = kNever;
+  Controls controls_;
+  Envelope envelope_;
+  float appliedPan_ = 0;
+  // The first two lanes of each are the left and the right channel.
+  Float4 panGains_{1, 1};
+  Float4 channelGains_{};
+  VoiceFilterState filterState_;
   ScheduledValue note_;
   ScheduledValue pitchOffset_;
   ScheduledValue gain_;
   ScheduledValue pan_;
-  Envelope envelope_;
-  float appliedPan_ = 0;
-  PanGains panGains_{1, 1};
-  PanGains channelGains_{0, 0};
-  VoiceFilterState filterState_;
   NoteEvent startEvent_;
   NoteBehavior behavior_;
 };

@@ -45,19 +45,23 @@ void PolyphonicInstrument::queueEvent(const NoteEvent& event) {
 
 void PolyphonicInstrument::renderVoices(const BlockContext& context, VoiceMixer& mixer,
                                         VoiceAccumulator& output) {
-  if (parameters_.isChanging()) {
+  if (parameters_.isChanging()) [[unlikely]] {
     const bool isSounding = !activePlayers_.empty() && activePlayers_.front()->hasStarted();
     parameters_.advanceBlock(!isSounding);
     settings_ = patch_->applyParameters(parameters_.getValues());
   }
-  if (!events_.empty()) applyDueEvents(context.frame);
+  if (!events_.empty()) [[unlikely]] {
+    applyDueEvents(context.frame);
+  }
 
   bool hasFinishedPlayer = false;
   for (NotePlayer* player : activePlayers_) {
     player->renderBlock(context, settings_, mixer, output);
     hasFinishedPlayer |= player->isFinished();
   }
-  if (hasFinishedPlayer) freeFinishedPlayers();
+  if (hasFinishedPlayer) [[unlikely]] {
+    freeFinishedPlayers();
+  }
 }
 
 void PolyphonicInstrument::resetState() {
@@ -69,7 +73,7 @@ void PolyphonicInstrument::resetState() {
 }
 
 // A voice's block reaches into the next block, so that block's events are due as well.
-void PolyphonicInstrument::applyDueEvents(int64_t blockFrame) {
+[[gnu::noinline]] void PolyphonicInstrument::applyDueEvents(int64_t blockFrame) {
   const int64_t endFrame = blockFrame + int64_t{2} * kBlockFrames;
   auto event = events_.begin();
   for (; event != events_.end() && event->frame < endFrame; ++event) {
@@ -162,7 +166,7 @@ NotePlayer& PolyphonicInstrument::acquirePlayer() {
   return *activePlayers_.back();
 }
 
-void PolyphonicInstrument::freeFinishedPlayers() {
+[[gnu::noinline]] void PolyphonicInstrument::freeFinishedPlayers() {
   for (NotePlayer* player : activePlayers_) {
     if (player->isFinished()) freePlayers_.push_back(player);
   }

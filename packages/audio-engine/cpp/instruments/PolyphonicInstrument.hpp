@@ -35,14 +35,14 @@ class PolyphonicInstrument final : public Instrument {
   NotePlayer& acquirePlayer();
   void freeFinishedPlayers();
 
+  // The vectors never outgrow the capacity that the constructor reserves.
+  std::vector<NotePlayer*> activePlayers_;  // Oldest first.
+  std::vector<NoteEvent> events_;           // By frame, then by arrival.
+  VoiceSettings settings_;
   std::unique_ptr<Patch> patch_;
   ParameterSmoother parameters_;
-  VoiceSettings settings_;
   float sampleRate_;
-  // The vectors below never outgrow the capacity that the constructor reserves.
-  std::vector<NoteEvent> events_;  // By frame, then by arrival.
   std::vector<NotePlayer> players_;
-  std::vector<NotePlayer*> activePlayers_;  // Oldest first.
   std::vector<NotePlayer*> freePlayers_;
   std::vector<NoteEvent> heldNotes_;  // The keys that are down in kMono and kLegato, oldest first.
   std::optional<NoteEvent> latestNote_;

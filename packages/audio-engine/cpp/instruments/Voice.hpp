@@ -52,7 +52,7 @@ class Voice {
 // Advances a modulation envelope by one block and returns its level there.
 inline float advanceEnvelope(Envelope& envelope, const EnvelopeSettings& settings,
                              const VoiceContext& context) {
-  if (context.isFirstBlock) {
+  if (context.isFirstBlock) [[unlikely]] {
     envelope.startAttack(settings);
     return envelope.advanceFrames(settings, kBlockFrames / 2.f);
   }

@@ -46,6 +46,19 @@ inline float findLargestLane(Float4 value) {
   return std::max({value[0], value[1], value[2], value[3]});
 }
 
+// values is one block, aligned to a vector.
+inline float measurePeak(const float* values) {
+  FloatMatrix4 peaks{};
+#pragma GCC unroll 32
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+    // Several maxima are in flight, because each takes several cycles.
+    Float4& peak = peaks[frame / kLaneCount % peaks.size()];
+    peak = getMaximum(peak, getMagnitude(loadAlignedVector(values + frame)));
+  }
+  return findLargestLane(
+      getMaximum(getMaximum(peaks[0], peaks[1]), getMaximum(peaks[2], peaks[3])));
+}
+
 // Sums mapVector of every vector in 16 lanes, and returns the sum of those lanes' magnitudes.
 template <class MapVector>
 float sumBlock(const StereoBlock& block, MapVector mapVector) {

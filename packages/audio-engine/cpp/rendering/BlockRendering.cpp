@@ -36,12 +36,6 @@ Pipeline::Task createTask(Chunks& chunks, ProcessBlock processBlock) {
   };
 }
 
-void processGroupEffects(const Graph& graph, TrackGroup group, RenderBlock& block) {
-  for (size_t index = group.firstIndex; index < graph.tracks.size(); index += group.stride) {
-    processTrackEffects(graph, index, block);
-  }
-}
-
 // Effects follow their instruments at once, while the samples are in the cache. Only a sidechain
 // makes them a stage of their own, since it may come from another group.
 void addTrackStages(const RenderJob& job, const Graph& graph, Chunks& chunks, Pipeline& pipeline) {
@@ -54,11 +48,11 @@ void addTrackStages(const RenderJob& job, const Graph& graph, Chunks& chunks, Pi
     const auto voiceMixer = std::make_shared<VoiceMixer>(static_cast<float>(job.sampleRate));
     instrumentTasks.push_back(createTask(chunks, [=, &graph](RenderBlock& block) {
       renderInstruments(graph, group, {}, *voiceMixer, block);
-      if (!hasSidechain) processGroupEffects(graph, group, block);
+      if (!hasSidechain) processTrackEffects(graph, group, block);
     }));
     if (!hasSidechain) continue;
     effectTasks.push_back(createTask(
-        chunks, [&graph, group](RenderBlock& block) { processGroupEffects(graph, group, block); }));
+        chunks, [&graph, group](RenderBlock& block) { processTrackEffects(graph, group, block); }));
   }
   pipeline.addStage(instrumentTasks);
   pipeline.addStage(effectTasks);

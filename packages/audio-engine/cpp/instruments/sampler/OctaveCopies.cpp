@@ -111,6 +111,13 @@ Short8 loadTapPair(const int16_t* first, const int16_t* second) {
   return (Short8)Long2{loadVector<int64_t>(first), loadVector<int64_t>(second)};
 }
 
+// The lanes hold integers, and are shuffled as floats, for which SSE has a single instruction. The
+// sums fit 32 bits, because the weights' magnitudes add up to about kWeightScale.
+Int4 addAdjacentLanes(Float4 first, Float4 second) {
+  return (Int4)__builtin_shufflevector(first, second, 0, 2, 4, 6) +
+         (Int4)__builtin_shufflevector(first, second, 1, 3, 5, 7);
+}
+
 void interpolateBlock(const int16_t* frames, const int16_t* kernel, uint64_t position,
                       uint64_t step, float gain, float* output) {
   // Returns two partial sums each for the next two output frames.
@@ -123,15 +130,19 @@ void interpolateBlock(const int16_t* frames, const int16_t* kernel, uint64_t pos
         loadTapPair(kernel + kTapCount * getPhase(first), kernel + kTapCount * getPhase(second));
     return (Float4)multiplyAndAddPairs(taps, weights);
   };
+  // A tile's loads all come before its sums, so that no sum waits for them in the processor's
+  // queue.
+  constexpr int kTileFrames = 16;
+#pragma GCC unroll 2
+  for (int frame = 0; frame < kBlockFrames; frame += kTileFrames) {
+    std::array<Float4, kTileFrames / 2> products;
 #pragma GCC unroll 8
-  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    // Shuffled as floats, for which SSE has a single instruction. The sums fit 32 bits, because the
-    // weights' magnitudes add up to about kWeightScale.
-    const Float4 first = multiplyNextTaps();
-    const Float4 second = multiplyNextTaps();
-    const Int4 sums = (Int4)__builtin_shufflevector(first, second, 0, 2, 4, 6) +
-                      (Int4)__builtin_shufflevector(first, second, 1, 3, 5, 7);
-    storeVector(output + frame, convertToFloat(sums) * gain);
+    for (Float4& product : products) product = multiplyNextTaps();
+#pragma GCC unroll 4
+    for (size_t index = 0; index < products.size(); index += 2) {
+      const Int4 sums = addAdjacentLanes(products[index], products[index + 1]);
+      storeVector(output + frame + 2 * index, convertToFloat(sums) * gain);
+    }
   }
 }
 

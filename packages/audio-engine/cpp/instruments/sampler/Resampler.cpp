@@ -65,16 +65,11 @@ void Resampler::readBlockAtNewSpeed(const SampleSource& source, double speed, St
   if (source.isStereo()) blendBlock(output.right, previousOutput.right, fadeIn);
 }
 
-void Resampler::readBlock(const SampleSource& source, StereoBlock& output) const {
-  for (int channel = 0; channel < source.timeline.getChannelCount(); ++channel) {
-    float* frames = channel == 0 ? output.left.data() : output.right.data();
-    if (method_.type == MethodType::kOctaveCopy) {
-      source.copies->readBlock(channel, method_.index, position_, speed_, frames);
-    } else if (method_.type == MethodType::kOriginal) {
-      source.timeline.readFrames(channel, static_cast<int64_t>(position_), kBlockFrames, frames);
-    } else {
-      interpolateTimeline(source, channel, frames);
-    }
+void Resampler::readTimelineChannel(const SampleSource& source, int channel, float* output) const {
+  if (method_.type == MethodType::kOriginal) {
+    source.timeline.readFrames(channel, static_cast<int64_t>(position_), kBlockFrames, output);
+  } else {
+    interpolateTimeline(source, channel, output);
   }
 }
 

@@ -56,7 +56,16 @@ class Resampler {
 
   Method selectMethod(const SampleSource& source, double speed) const;
   void readBlockAtNewSpeed(const SampleSource& source, double speed, StereoBlock& output);
-  void readBlock(const SampleSource& source, StereoBlock& output) const;
+  void readBlock(const SampleSource& source, StereoBlock& output) const {
+    readChannel(source, 0, output.left.data());
+    if (source.isStereo()) readChannel(source, 1, output.right.data());
+  }
+  void readChannel(const SampleSource& source, int channel, float* output) const {
+    if (method_.type != MethodType::kOctaveCopy)
+      return readTimelineChannel(source, channel, output);
+    source.copies->readBlock(channel, method_.index, position_, speed_, output);
+  }
+  void readTimelineChannel(const SampleSource& source, int channel, float* output) const;
   void interpolateTimeline(const SampleSource& source, int channel, float* output) const;
 
   double position_ = 0;

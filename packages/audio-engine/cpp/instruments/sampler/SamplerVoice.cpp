@@ -41,8 +41,6 @@ SamplerVoice::SamplerVoice(const SamplerSettings& settings, const KeyMap& keyMap
 
 void SamplerVoice::startNote(const NoteEvent& event) {
   selection_ = keyMap_.selectAudio(event).value_or(selection_);
-  rateRatio_ =
-      selection_.source.timeline.getSampleRate() / static_cast<double>(settings_.sampleRate);
   tailFrameCount_ = 0;
   startFraction_ = event.startFraction;
   randomSeed_ = event.randomSeed;
@@ -59,16 +57,12 @@ void SamplerVoice::renderBlock(const VoiceContext& context, VoiceOutput& output)
   output.pan = zone.pan;
   output.filter = settings_.filter;
   float semitones = context.note - static_cast<float>(selection_.rootNote) + zone.tuneSemitones;
-  if (!settings_.structure.routes.empty()) {
-    const Modulation modulation = advanceModulation(context);
-    applyModulation(modulation, output);
-    semitones += kPitchRangeSemitones * modulation.getSum(ModulationDestination::kPitch);
-    if (context.isFirstBlock) startFraction_ += modulation.getSum(ModulationDestination::kStart);
+  if (!settings_.structure.routes.empty()) semitones += modulateVoice(context, output);
+  if (context.isFirstBlock) [[unlikely]] {
+    startPlayback(startFraction_);
   }
-  if (context.isFirstBlock) startPlayback(startFraction_);
-  if (semitones != semitones_) {
-    semitones_ = semitones;
-    pitchRatio_ = computeExp2(std::clamp(semitones / 12, -10.f, 10.f));
+  if (context.isFirstBlock || semitones != semitones_) [[unlikely]] {
+    setPitch(semitones);
   }
 
   const bool hasEnded = renderSource(context.transport.bpm, output.signal);
@@ -77,7 +71,25 @@ void SamplerVoice::renderBlock(const VoiceContext& context, VoiceOutput& output)
                             output.signal);
   }
   applyResonantFilter(output);
-  if (hasEnded) finishAfterTail(output);
+  if (hasEnded) [[unlikely]] {
+    finishAfterTail(output);
+  }
+}
+
+[[gnu::noinline]] float SamplerVoice::modulateVoice(const VoiceContext& context,
+                                                    VoiceOutput& output) {
+  const Modulation modulation = advanceModulation(context);
+  applyModulation(modulation, output);
+  if (context.isFirstBlock) startFraction_ += modulation.getSum(ModulationDestination::kStart);
+  return kPitchRangeSemitones * modulation.getSum(ModulationDestination::kPitch);
+}
+
+void SamplerVoice::setPitch(float semitones) {
+  semitones_ = semitones;
+  pitchRatio_ = computeExp2(std::clamp(semitones / 12, -10.f, 10.f));
+  const double rateRatio =
+      selection_.source.timeline.getSampleRate() / static_cast<double>(settings_.sampleRate);
+  pitchedSpeed_ = limitSpeed(rateRatio * pitchRatio_);
 }
 
 SamplerVoice::Modulation SamplerVoice::advanceModulation(const VoiceContext& context) {
@@ -131,10 +143,10 @@ void SamplerVoice::applyModulation(const Modulation& modulation, VoiceOutput& ou
   }
 }
 
-bool SamplerVoice::renderSource(float bpm, StereoBlock& output) {
+inline bool SamplerVoice::renderSource(float bpm, StereoBlock& output) {
   if (settings_.structure.stretchBars > 0) return renderStretchedSource(bpm, output);
   const SampleTimeline& timeline = selection_.source.timeline;
-  resampler_.renderBlock(selection_.source, limitSpeed(rateRatio_ * pitchRatio_), output);
+  resampler_.renderBlock(selection_.source, pitchedSpeed_, output);
   return !timeline.isLooped() && resampler_.getPosition() >= timeline.getIntroFrameCount();
 }
 
@@ -153,14 +165,14 @@ bool SamplerVoice::renderStretchedSource(float bpm, StereoBlock& output) {
   if (isRepitched) {
     resampler_.renderBlock(source, speed, output);
   } else {
-    stretcher_.renderBlock(source, speed, limitSpeed(rateRatio_ * pitchRatio_), output);
+    stretcher_.renderBlock(source, speed, pitchedSpeed_, output);
   }
   if (source.timeline.isLooped() || remainingFrames >= kBlockFrames + kEndFadeFrames) return false;
   fadeOutAt(static_cast<int>(std::max(remainingFrames, 0.0)), output);
   return remainingFrames <= kBlockFrames;
 }
 
-void SamplerVoice::applyResonantFilter(VoiceOutput& output) {
+inline void SamplerVoice::applyResonantFilter(VoiceOutput& output) {
   const auto filterChannels = [&](auto& filters) {
     filters[0].processBlock(output.filter, settings_.sampleRate, output.signal.left);
     if (output.isStereo)

@@ -38,8 +38,11 @@ class SamplerVoice final : public Voice {
   };
 
   Modulation advanceModulation(const VoiceContext& context);
+  // Returns the pitch offset in semitones.
+  float modulateVoice(const VoiceContext& context, VoiceOutput& output);
   float sampleFreeRunningLfo(const LfoSettings& lfo, const BlockContext& transport) const;
   void startPlayback(float startFraction);
+  void setPitch(float semitones);
   void applyModulation(const Modulation& modulation, VoiceOutput& output) const;
   // Both return true once the source has ended.
   bool renderSource(float bpm, StereoBlock& output);
@@ -49,12 +52,12 @@ class SamplerVoice final : public Voice {
 
   const SamplerSettings& settings_;
   const KeyMap& keyMap_;
-  NoteSelection selection_;
-  double rateRatio_ = 1;  // The sample's rate over the output's.
+  Resampler resampler_;
   float semitones_ = 0;
   float pitchRatio_ = 1;
+  double pitchedSpeed_ = 1;  // In timeline frames per output frame, without a stretch.
+  NoteSelection selection_;
   int tailFrameCount_ = 0;  // Rendered since the source ended.
-  Resampler resampler_;
   float startFraction_ = 0;
   uint32_t randomSeed_ = 0;
   Envelope modEnvelope_;

@@ -75,6 +75,7 @@ class SubPatch final : public Patch {
   }
 
   VoiceSettings applyParameters(std::span<const float> values) override {
+    ++settings_.revision;
     applyOscillatorParameters(values);
     settings_.filter.applyParameters(values.subspan(kFirstFilterParameter), settings_.sampleRate);
     settings_.lfo = {readChoice<LfoShape>(values[kLfoShape]), values[kLfoRate],
