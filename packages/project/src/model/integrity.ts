@@ -56,8 +56,8 @@ function findMissingTargetProblem(project: Project): string | null {
   ];
   for (const { kind, targets, ids } of references) {
     const targetIds = new Set(listIds(targets));
-    const missingId = ids.filter((id) => id !== null).find((id) => !targetIds.has(id));
-    if (missingId !== undefined) return describeMissingTarget(kind, missingId);
+    const missingId = ids.find((id) => id !== null && !targetIds.has(id));
+    if (typeof missingId === 'string') return describeMissingTarget(kind, missingId);
   }
   return null;
 }
