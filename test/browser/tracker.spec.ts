@@ -110,9 +110,13 @@ test('undo scrolls back to the edit', async ({ page }) => {
   await expect(page.getByLabel('Synth row 0: empty')).toBeInViewport();
 });
 
-test('the view follows the playhead to the next page', async ({ page }) => {
+test('the view follows the playhead, and returns to the cursor on Stop', async ({ page }) => {
   await getButton(page, 'Play').tap();
   await expect(getCell(page, 24)).toBeInViewport();
+
+  await getButton(page, 'Stop').tap();
+
+  await expect(getCell(page, 0)).toBeInViewport();
 });
 
 test('a key played during playback is recorded away from the cursor', async ({ page }) => {

@@ -1,15 +1,12 @@
 import { clampValue } from '@polyrow/project';
 import { gridSizes } from '@polyrow/theme';
 
+import type { GridMetrics } from './grid-metrics';
 import type { Cursor, GridPosition } from './tracker-slice';
 import type { ValueFormat } from './value-format';
 
-const { fieldOffsets, rowHeight } = gridSizes;
+const SELECTED_COMMAND_SLOT_COUNT = gridSizes.fieldOffsets.commands.length;
 
-const SELECTED_COMMAND_SLOT_COUNT = fieldOffsets.commands.length;
-export const COMMAND_VALUE_OFFSET = 32;
-const NOTE_WIDTH = 35;
-const DIGIT_WIDTH = 7;
 const FIELD_GAP = 3;
 
 export interface ColumnLayout {
@@ -28,11 +25,11 @@ export interface RowWindow {
 export type FieldPosition = Pick<Cursor, 'field' | 'commandIndex'>;
 
 export function layOutColumns(
+  { selectedTrackWidth, trackWidth, trackWidthWide }: GridMetrics,
   trackCount: number,
   selectedIndex: number,
   isWide: boolean,
 ): ColumnLayout[] {
-  const { selectedTrackWidth, trackWidth, trackWidthWide } = gridSizes;
   const otherWidth = isWide ? trackWidthWide : trackWidth;
   return Array.from({ length: trackCount }, (_, index) => {
     const left = index * otherWidth + (index > selectedIndex ? selectedTrackWidth - otherWidth : 0);
@@ -48,6 +45,7 @@ export function getColumnsWidth(columns: readonly ColumnLayout[]): number {
 
 /** The cell nearest to a point of the grid's content. */
 export function findCellAt(
+  { rowHeight }: GridMetrics,
   columns: readonly ColumnLayout[],
   rowCount: number,
   x: number,
@@ -61,7 +59,11 @@ export function findCellAt(
 }
 
 /** commandIndex counts the slots that the column shows. */
-export function findFieldAt({ left, commandSlotCount }: ColumnLayout, x: number): FieldPosition {
+export function findFieldAt(
+  { fieldOffsets }: GridMetrics,
+  { left, commandSlotCount }: ColumnLayout,
+  x: number,
+): FieldPosition {
   const offset = x - left + FIELD_GAP;
   if (commandSlotCount === 0 || offset < fieldOffsets.instrument)
     return { field: 'note', commandIndex: 0 };
@@ -77,13 +79,17 @@ export function getFirstShownCommandIndex({ field, commandIndex }: FieldPosition
 }
 
 /** The extent of a field's text within its column. */
-export function getFieldFrame({ field, commandIndex }: FieldPosition, valueFormat: ValueFormat) {
-  if (field === 'note') return { left: fieldOffsets.note, width: NOTE_WIDTH };
-  if (field === 'instrument') return { left: fieldOffsets.instrument, width: 2 * DIGIT_WIDTH };
-  const valueWidth = (valueFormat === 'decimal' ? 3 : 2) * DIGIT_WIDTH;
+export function getFieldFrame(
+  { fieldOffsets, noteWidth, digitWidth, commandValueOffset }: GridMetrics,
+  { field, commandIndex }: FieldPosition,
+  valueFormat: ValueFormat,
+) {
+  if (field === 'note') return { left: fieldOffsets.note, width: noteWidth };
+  if (field === 'instrument') return { left: fieldOffsets.instrument, width: 2 * digitWidth };
+  const valueWidth = (valueFormat === 'decimal' ? 3 : 2) * digitWidth;
   if (field === 'volume') return { left: fieldOffsets.volume, width: valueWidth };
   const left = fieldOffsets.commands[commandIndex > 0 ? 1 : 0];
-  return { left, width: COMMAND_VALUE_OFFSET + valueWidth };
+  return { left, width: commandValueOffset + valueWidth };
 }
 
 export function listRows({ startRow, endRow }: RowWindow): number[] {

@@ -126,6 +126,8 @@ export const selectSelectionBounds = createSelector(
 export const selectPads = createSelector(
   [selectCurrentInstrument, (state: RootState) => selectProject(state).samples],
   listPads,
+  // A sampler's knobs change the instrument but not its pads.
+  { memoizeOptions: { resultEqualityCheck: dequal } },
 );
 
 export const selectPadBankCount = (state: RootState) =>

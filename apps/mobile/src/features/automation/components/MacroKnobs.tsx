@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
@@ -18,19 +18,30 @@ import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { MacroSheet } from './MacroSheet';
 
+// An unassigned macro takes the space of a knob.
+const KNOB_TEXT_HEIGHT = 33;
+const RING_INSET = 6;
+
 interface MacroKnobsProps {
   columnCount?: number;
+  knobSize?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The selected track's eight macros. */
-export function MacroKnobs({ columnCount }: MacroKnobsProps) {
+export function MacroKnobs({ columnCount, knobSize = 50, style }: MacroKnobsProps) {
   const macroCount = useAppSelector((state) => selectCurrentTrack(state).macros.length);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   return (
     <>
-      <KnobGrid columnCount={columnCount}>
+      <KnobGrid columnCount={columnCount} style={style}>
         {Array.from({ length: macroCount }, (_, index) => (
-          <MacroKnob key={index} macroIndex={index} onAssign={() => setEditedIndex(index)} />
+          <MacroKnob
+            key={index}
+            macroIndex={index}
+            size={knobSize}
+            onAssign={() => setEditedIndex(index)}
+          />
         ))}
       </KnobGrid>
       <MacroSheet macroIndex={editedIndex} onMacroIndexChange={setEditedIndex} />
@@ -40,10 +51,11 @@ export function MacroKnobs({ columnCount }: MacroKnobsProps) {
 
 interface MacroKnobProps {
   macroIndex: number;
+  size: number;
   onAssign: () => void;
 }
 
-function MacroKnob({ macroIndex, onAssign }: MacroKnobProps) {
+function MacroKnob({ macroIndex, size, onAssign }: MacroKnobProps) {
   const track = useAppSelector(selectCurrentTrack);
   const macro = getMacro(track, macroIndex);
   const valueText = useAppSelector((state) => {
@@ -64,6 +76,7 @@ function MacroKnob({ macroIndex, onAssign }: MacroKnobProps) {
         trackId={track.id}
         path={getMacroParameterPath(macroIndex)}
         valueText={valueText}
+        size={size}
         color={getTrackColor(track.colorIndex)}
       />
     );
@@ -73,9 +86,9 @@ function MacroKnob({ macroIndex, onAssign }: MacroKnobProps) {
       role="button"
       aria-label={`Assign ${macro.name}`}
       onPress={onAssign}
-      style={styles.unassigned}
+      style={[styles.unassigned, { minHeight: size + KNOB_TEXT_HEIGHT }]}
     >
-      <View style={styles.ring}>
+      <View style={[styles.ring, { width: size - RING_INSET, height: size - RING_INSET }]}>
         <Icon name="add" color={colors.foregroundSubtle} />
       </View>
       <AppText variant="captionMedium" tone="subtle" isDense>
@@ -86,10 +99,8 @@ function MacroKnob({ macroIndex, onAssign }: MacroKnobProps) {
 }
 
 const styles = StyleSheet.create({
-  unassigned: { minHeight: 83, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  unassigned: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
   ring: {
-    width: 44,
-    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

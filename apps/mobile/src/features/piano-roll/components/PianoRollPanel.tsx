@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentInstrument } from '@/features/selection/selectors';
-import { selectCurrentTrackLength } from '@/features/tracker/selectors';
-import { TrackHeader } from '@/features/tracks/components/TrackHeader';
+import { EditorHeader } from '@/features/tracker/components/panel/EditorHeader';
 import { useAppSelector } from '@/store/hooks';
-import { formatCount } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
 import { useLayoutClass, useMeasuredSize } from '@polyrow/ui';
 
@@ -32,17 +29,6 @@ interface PianoRollPanelProps {
   isDocked: boolean;
 }
 
-function RollHeader({ actions }: { actions: ReactNode }) {
-  const instrumentName = useAppSelector((state) => selectCurrentInstrument(state)?.name);
-  const length = formatCount(useAppSelector(selectCurrentTrackLength), 'row');
-  return (
-    <TrackHeader
-      subtitle={instrumentName ? `${instrumentName} · ${length}` : length}
-      actions={<View style={styles.controls}>{actions}</View>}
-    />
-  );
-}
-
 /** The selected track's steps as bars. Fills its parent, and keeps its view when it rotates. */
 export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
   const isPortrait = useLayoutClass() === 'compact';
@@ -67,7 +53,7 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
 
   return (
     <View style={styles.panel} onLayout={onLayout}>
-      <RollHeader
+      <EditorHeader
         actions={
           isPortrait ? (
             <ToolSwitch />

@@ -11,7 +11,7 @@ import {
 import { colors } from '@polyrow/theme';
 import { AppText, ListItem, ModalSheet } from '@polyrow/ui';
 
-import { SectionColumns } from './SectionColumns';
+import { REFERENCE_SHEET_WIDTH, SectionColumns } from './SectionColumns';
 
 interface CommandReferenceSheetProps {
   isOpen: boolean;
@@ -53,7 +53,7 @@ export function CommandReferenceSheet({ onSelect, context, ...sheet }: CommandRe
   }
 
   return (
-    <ModalSheet {...sheet} title="Commands">
+    <ModalSheet {...sheet} maxWidth={REFERENCE_SHEET_WIDTH} title="Commands">
       <SectionColumns
         sections={COMMAND_GROUPS.map((group) => ({
           title: group,

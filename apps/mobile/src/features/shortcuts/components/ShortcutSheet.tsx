@@ -8,7 +8,7 @@ import type { ShortcutBinding } from '../bindings';
 import { EDITOR_SHORTCUTS } from '../editor-shortcuts';
 import { describeCombination, listKeyLabels } from '../key-labels';
 import { NoteKeyDiagram } from './NoteKeyDiagram';
-import { SectionColumns, type ReferenceSection } from './SectionColumns';
+import { REFERENCE_SHEET_WIDTH, SectionColumns, type ReferenceSection } from './SectionColumns';
 
 const IS_APPLE = Platform.OS === 'ios';
 
@@ -88,7 +88,7 @@ function ShortcutList() {
 
 export function ShortcutSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>) {
   return (
-    <ModalSheet {...props} title="Keyboard shortcuts">
+    <ModalSheet {...props} maxWidth={REFERENCE_SHEET_WIDTH} title="Keyboard shortcuts">
       <ShortcutList />
     </ModalSheet>
   );

@@ -3,11 +3,13 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { editProject } from '@/features/project/edit-project';
 import { settingsChanged } from '@/features/settings/settings-slice';
 import { TRACK_LIMIT_HINT } from '@polyrow/project';
 
 import { renderTracker } from '../../../../../../test/support/render-tracker';
 import { createTrackerProject } from '../../../../../../test/support/tracker-session';
+import { leaveEditorMode } from '../commands/back-command';
 
 const CELL_LABEL = /^track\d+ row \d+:/;
 const PLAYING_STATUS = { isPlaying: true, patternId: 'patternA' };
@@ -32,6 +34,14 @@ describe('rendering', () => {
     typeKey('KeyX');
     const renderedProps = listCellProps().filter((props) => !previousProps.has(props));
     expect(renderedProps.map((props) => props['aria-label'])).toEqual(['track0 row 0: D-4']);
+  });
+
+  test('a fader move renders no cell', async () => {
+    const { dispatch } = await renderTracks([{ row: 2, notes: [60] }]);
+    const getCellProps = () => screen.getByLabelText('track0 row 2: C-4').props;
+    const previousProps = getCellProps();
+    act(() => void dispatch(editProject('Volume', ({ tracks }) => void (tracks[0].volumeDb = -6))));
+    expect(getCellProps()).toBe(previousProps);
   });
 
   test('each playhead moves to its own row without a render', async () => {
@@ -151,6 +161,53 @@ describe('keypad', () => {
     activateElement('E-4');
     expect(screen.getByLabelText('track0 row 5: E-4')).toBeOnTheScreen();
   });
+});
+
+describe('screen reader', () => {
+  const getCursor = () => screen.getByRole('adjustable', { name: 'Grid cursor' });
+  const performAction = (actionName: string) =>
+    fireEvent(getCursor(), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  test('a downward swipe reads the next row', async () => {
+    await renderTracks([{ row: 1, notes: [60], velocity: 40 }]);
+    performAction('decrement');
+    expect(getCursor()).toHaveAccessibilityValue({ text: 'Row 1, C-4, volume 40, in track0' });
+  });
+
+  test("the cursor's actions edit a field", async () => {
+    const { getSteps } = await renderTracks([{ row: 0, notes: [60], velocity: 40 }]);
+    ['Next field', 'Next field', 'Raise the value'].forEach(performAction);
+    expect(getSteps()).toMatchObject([{ notes: [60], velocity: 41 }]);
+  });
+
+  test("VoiceOver's double tap places the cursor on a cell's note", async () => {
+    await renderTracks([]);
+    fireEvent(screen.getByLabelText('track0 row 5: empty'), 'accessibilityTap');
+    expect(getCursor()).toHaveAccessibilityValue({ text: 'Row 5, empty, in track0' });
+  });
+});
+
+test.each([
+  [0.8, 24],
+  [2, 29],
+])('at a text scale of %d, rows are %d points high', async (fontScale, height) => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, fontScale } });
+  await renderTracks([]);
+  expect(screen.getByLabelText('track0 row 2: empty')).toHaveStyle({ height, top: 2 * height });
+  act(() => Dimensions.set({ window }));
+});
+
+test("the keys start on the octave of the track's notes", async () => {
+  await renderTracks([{ row: 4, notes: [38] }]);
+  expect(screen.getByRole('button', { name: 'D-2' })).toBeOnTheScreen();
+});
+
+test('Back ends a selection before it leaves the project', async () => {
+  const { dispatch, typeKey } = await renderTracks([]);
+  typeKey('ArrowDown', { hasShift: true });
+  const results = await act(async () => [dispatch(leaveEditorMode()), dispatch(leaveEditorMode())]);
+  expect(results).toEqual([true, false]);
 });
 
 test('a long press and drag selects a block across tracks', async () => {

@@ -1,6 +1,6 @@
 import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
-import { selectCurrentPattern } from '@/features/selection/selectors';
+import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 import { clampValue, getSteps } from '@polyrow/project';
 
@@ -29,6 +29,17 @@ function selectCursorPosition(state: RootState): GridPosition {
   return { trackIndex: selectCurrentTrackIndex(state), row: selectCursorRow(state) };
 }
 
+/** Turns the keys to the note at the cursor, or else to the track's first note. */
+export function showKeysForTrack(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const trackSteps = getSteps(selectCurrentPattern(state), selectCurrentTrack(state).id);
+    const step = [selectCursorStep(state), ...trackSteps].find((other) => other?.notes.length);
+    const [note] = step?.notes ?? [];
+    if (note !== undefined) dispatch(showKeyForNote(note));
+  };
+}
+
 /** Leaves the selection as it is. The keys turn to the note there, or to a new track's range. */
 export function placeCursor(trackIndex: number, cursor: Partial<Cursor>): AppThunk {
   return (dispatch, getState) => {
@@ -37,11 +48,7 @@ export function placeCursor(trackIndex: number, cursor: Partial<Cursor>): AppThu
     const isNewTrack = trackIndex !== selectCurrentTrackIndex(getState());
     if (isNewTrack) dispatch(trackSelected(track.id));
     dispatch(cursorMoved(cursor));
-    const trackSteps = isNewTrack ? getSteps(selectCurrentPattern(getState()), track.id) : [];
-    const [note] = [selectCursorStep(getState()), ...trackSteps].flatMap(
-      (step) => step?.notes ?? [],
-    );
-    if (note !== undefined) dispatch(showKeyForNote(note));
+    if (isNewTrack || selectCursorStep(getState())?.notes.length) dispatch(showKeysForTrack());
   };
 }
 

@@ -3,20 +3,28 @@ import { scrollTo, useAnimatedReaction, useReducedMotion } from 'react-native-re
 
 import { selectIsPlaying } from '@/features/playback/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { gridSizes } from '@polyrow/theme';
 import type { Size } from '@polyrow/ui';
 
 import { getRevealOffset, type ColumnLayout } from '../grid-layout';
 import { selectCurrentTrackIndex, selectCursorRow } from '../selectors';
 import type { GridPosition } from '../tracker-slice';
+import { useGridMetrics } from './useGridMetrics';
 import type { GridScroll } from './useGridScroll';
 import { usePlayheadRow } from './usePlayheadRow';
 
-const { rowHeight, trackWidth } = gridSizes;
 const PAGE_ALIGNMENT_ROWS = 4;
 
-/** Keeps the cursor, the moving end of the selection and the followed playhead in view. */
-export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewport: Size): void {
+/**
+ * Keeps the cursor, the moving end of the selection and the followed playhead in view.
+ * fieldEnd is the right edge of the cursor's field within its column.
+ */
+export function useAutoScroll(
+  scroll: GridScroll,
+  columns: ColumnLayout[],
+  viewport: Size,
+  fieldEnd: number,
+): void {
+  const { rowHeight, trackWidth } = useGridMetrics();
   const { verticalRef, horizontalRef, offsetX, offsetY, isFollowSuspended } = scroll;
   const cursor = useAppSelector((state) => state.tracker.cursor);
   const cursorRow = useAppSelector(selectCursorRow);
@@ -30,10 +38,14 @@ export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewp
   const revealTrack = useEffectEvent((index: number) => {
     const column = columns[index];
     if (column === undefined || viewport.width === 0) return;
-    // A neighbour stays in view on each side, one tap away.
-    const margin = Math.min(trackWidth, Math.max(0, viewport.width - column.width) / 2);
+    // A neighbour stays in view on each side, one tap away. A selection shows only its edge.
+    const neighborWidth = selectionHead ? trackWidth / 3 : trackWidth;
+    const margin = Math.min(neighborWidth, Math.max(0, viewport.width - column.width) / 2);
     const end = column.left + column.width + margin;
-    const x = getRevealOffset(offsetX.get(), viewport.width, column.left - margin, end);
+    // Where the column is wider than the viewport, its start gives way to the cursor's field.
+    const hiddenWidth = index === trackIndex ? Math.max(0, fieldEnd - viewport.width) : 0;
+    const start = column.left - margin + hiddenWidth;
+    const x = getRevealOffset(offsetX.get(), viewport.width, start, end);
     horizontalRef.current?.scrollTo({ x, animated: isAnimated });
   });
 
@@ -47,8 +59,15 @@ export function useAutoScroll(scroll: GridScroll, columns: ColumnLayout[], viewp
 
   const revealCursor = useEffectEvent(() => revealCell({ trackIndex, row: cursorRow }));
 
+  // Keys write at the cursor once playback stops, so the view returns from the playhead's page.
+  const leavePlayhead = useEffectEvent(() => {
+    if (!isPlaying && isFollowing && !isFollowSuspended.get())
+      revealCell({ trackIndex, row: cursorRow });
+  });
+
   useEffect(() => revealTrack(trackIndex), [trackIndex, viewport.width]);
-  useEffect(() => revealCursor(), [cursor, cursorRow, viewport.height]);
+  useEffect(() => revealCursor(), [cursor, cursorRow, trackIndex, viewport.height, rowHeight]);
+  useEffect(() => leavePlayhead(), [isPlaying]);
   useEffect(() => {
     if (selectionHead) revealCell(selectionHead);
   }, [selectionHead]);

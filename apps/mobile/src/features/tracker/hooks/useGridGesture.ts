@@ -16,21 +16,23 @@ import {
   tapCell,
 } from '../commands/pointer-commands';
 import { findCellAt, findFieldAt, getColumnsWidth, type ColumnLayout } from '../grid-layout';
+import { useGridMetrics } from './useGridMetrics';
 
 const TAP_SLOP = 12;
 const POINTER_DRAG_DISTANCE = 6;
 
 /** One gesture for the whole grid, which finds the cell from the position of the touch. */
 export function useGridGesture(columns: ColumnLayout[], rowCount: number) {
+  const metrics = useGridMetrics();
   const dispatch = useAppDispatch();
   const { isSecondaryPress } = useServices();
   const hoverPoint = useSharedValue<Point | null>(null);
 
   function locatePoint(x: number, y: number) {
-    const cell = findCellAt(columns, rowCount, x, y);
+    const cell = findCellAt(metrics, columns, rowCount, x, y);
     const column = columns[cell.trackIndex];
     const isInColumn = column !== undefined && x < getColumnsWidth(columns);
-    return { cell, field: isInColumn ? findFieldAt(column, x) : NOTE_FIELD };
+    return { cell, field: isInColumn ? findFieldAt(metrics, column, x) : NOTE_FIELD };
   }
 
   function startSelectionAt(x: number, y: number) {

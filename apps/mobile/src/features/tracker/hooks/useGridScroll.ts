@@ -9,12 +9,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { gridSizes } from '@polyrow/theme';
 
+import { useGridMetrics } from './useGridMetrics';
+
 /** The grid renders again only when it has scrolled this far. */
 export const ROW_CHUNK_SIZE = 8;
-const CHUNK_HEIGHT = ROW_CHUNK_SIZE * gridSizes.rowHeight;
+
 const CHUNK_WIDTH = gridSizes.trackWidth;
 
 export function useGridScroll() {
+  const chunkHeight = ROW_CHUNK_SIZE * useGridMetrics().rowHeight;
   const verticalRef = useAnimatedRef<Animated.ScrollView>();
   const horizontalRef = useAnimatedRef<Animated.ScrollView>();
   const offsetX = useSharedValue(0);
@@ -39,7 +42,7 @@ export function useGridScroll() {
     },
   );
   useAnimatedReaction(
-    () => Math.round(offsetY.get() / CHUNK_HEIGHT) * ROW_CHUNK_SIZE,
+    () => Math.round(offsetY.get() / chunkHeight) * ROW_CHUNK_SIZE,
     (row, previousRow) => {
       if (row !== previousRow) scheduleOnRN(setCoarseRow, row);
     },

@@ -3,9 +3,8 @@ import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-nati
 import { usePlaybackStatus } from '@/features/playback/provider';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { gridSizes } from '@polyrow/theme';
 
-const { rowHeight } = gridSizes;
+import { useGridMetrics } from './useGridMetrics';
 
 /** The row that a track plays, or -1 unless the pattern on screen is playing. */
 export function usePlayheadRow(trackIndex: number): DerivedValue<number> {
@@ -19,6 +18,7 @@ export function usePlayheadRow(trackIndex: number): DerivedValue<number> {
 }
 
 export function usePlayheadStyle(row: DerivedValue<number>) {
+  const { rowHeight } = useGridMetrics();
   return useAnimatedStyle(() => ({
     opacity: row.get() < 0 ? 0 : 1,
     transform: [{ translateY: row.get() * rowHeight }],

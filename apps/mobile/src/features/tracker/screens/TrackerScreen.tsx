@@ -14,11 +14,18 @@ import { KeypadPanel } from '../components/panel/KeypadPanel';
 import { ModeSwitch } from '../components/panel/ModeSwitch';
 import { TrackerSheets } from '../components/sheets/TrackerSheets';
 import { useFollowedPattern } from '../hooks/useFollowedPattern';
+import { useTrackKeyRange } from '../hooks/useTrackKeyRange';
 import { useTrackerShortcuts } from '../hooks/useTrackerShortcuts';
 import { selectIsRollOpen } from '../selectors';
 import { sheetOpened } from '../tracker-slice';
 
 const SIDE_KEYPAD_WIDTH = 360;
+
+/** A component of its own, so that selecting a track does not render the whole screen. */
+function KeyRangeEffect() {
+  useTrackKeyRange();
+  return null;
+}
 
 export default function TrackerScreen() {
   const dispatch = useAppDispatch();
@@ -63,7 +70,7 @@ export default function TrackerScreen() {
             style={styles.toolsButton}
           />
         </View>
-        <KeypadPanel style={isShort ? styles.sideKeypad : styles.bottomKeypad} />
+        <KeypadPanel isTall={isShort} style={isShort ? styles.sideKeypad : styles.bottomKeypad} />
       </View>
     );
   }
@@ -72,6 +79,7 @@ export default function TrackerScreen() {
     <View style={styles.fill}>
       {renderEditor()}
       <TrackerSheets />
+      <KeyRangeEffect />
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AutomationPanel } from '@/features/automation/components/AutomationPanel';
 import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
 import { MacroSheet } from '@/features/automation/components/MacroSheet';
 import { BounceButton } from '@/features/bounce/components/BounceButton';
+import { ParameterScrollView } from '@/features/parameters/components/ParameterScrollView';
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { GrooveSheet } from '@/features/tables/components/GrooveSheet';
@@ -20,6 +21,8 @@ import { TrackActionsSheet } from '../components/TrackActionsSheet';
 import { TrackHeader } from '../components/TrackHeader';
 import { TrackInstrumentSheet } from '../components/TrackInstrumentSheet';
 import { TrackLengthCard } from '../components/TrackLengthCard';
+
+const WIDE_KNOB_SIZE = 62;
 
 type SettingsSheet = 'instrument' | 'groove' | 'tables' | 'track';
 
@@ -59,7 +62,7 @@ export default function TrackSettingsScreen({
         />
       }
     >
-      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+      <ParameterScrollView scrollRef={scrollView} contentContainerStyle={styles.content}>
         <View style={!isCompact && styles.row}>
           <View style={!isCompact && styles.fill}>
             {layoutClass === 'wide' && (
@@ -89,7 +92,7 @@ export default function TrackSettingsScreen({
           />
         </View>
         {isCompact && <OtherFields onOpenSheet={setOpenSheet} />}
-      </ScrollView>
+      </ParameterScrollView>
       <TrackInstrumentSheet {...getSheetProps('instrument')} />
       <GrooveSheet {...getSheetProps('groove')} />
       <NoteTablesSheet {...getSheetProps('tables')} />
@@ -150,6 +153,7 @@ function OtherFields({ onOpenSheet }: FieldsProps) {
 }
 
 function MacroSection() {
+  const isWide = useLayoutClass() === 'wide';
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   return (
     <>
@@ -159,7 +163,7 @@ function MacroSection() {
           <LabelButton label="Edit targets" variant="plain" onPress={() => setEditedIndex(0)} />
         }
       />
-      <MacroKnobs />
+      <MacroKnobs knobSize={isWide ? WIDE_KNOB_SIZE : undefined} style={styles.knobs} />
       <MacroSheet macroIndex={editedIndex} onMacroIndexChange={setEditedIndex} />
     </>
   );
@@ -176,5 +180,6 @@ const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   fields: { gap: spacing.sm },
   automation: { flexGrow: 1, gap: spacing.sm },
+  knobs: { flexGrow: 1 },
   fill: { flex: 1 },
 });

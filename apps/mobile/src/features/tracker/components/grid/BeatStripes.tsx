@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, gridSizes } from '@polyrow/theme';
+import { colors } from '@polyrow/theme';
 
 import { listRows, type RowWindow } from '../../grid-layout';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 
 const BEATS_PER_BAR = 4;
 
@@ -12,6 +13,7 @@ interface BeatStripesProps {
 }
 
 export function BeatStripes({ rowWindow, rowsPerBeat }: BeatStripesProps) {
+  const { rowHeight } = useGridMetrics();
   return listRows(rowWindow)
     .filter((row) => row % rowsPerBeat === 0)
     .map((row) => (
@@ -20,7 +22,7 @@ export function BeatStripes({ rowWindow, rowsPerBeat }: BeatStripesProps) {
         style={[
           styles.beat,
           row % (rowsPerBeat * BEATS_PER_BAR) === 0 && styles.bar,
-          { top: row * gridSizes.rowHeight },
+          { top: row * rowHeight, height: rowHeight },
         ]}
       />
     ));
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: gridSizes.rowHeight,
+
     backgroundColor: colors.beatRow,
   },
   bar: { backgroundColor: colors.barRow },

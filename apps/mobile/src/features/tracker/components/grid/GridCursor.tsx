@@ -7,6 +7,7 @@ import type { Point, Size } from '@polyrow/ui';
 
 import { getFieldFrame, type ColumnLayout } from '../../grid-layout';
 import { useAutoScroll } from '../../hooks/useAutoScroll';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
 import {
   selectCurrentTrackIndex,
@@ -15,7 +16,7 @@ import {
   selectValueFormat,
 } from '../../selectors';
 
-const { rowHeight, cursorBorderWidth } = gridSizes;
+const { cursorBorderWidth } = gridSizes;
 const CURSOR_PADDING = 4.5;
 
 interface GridCursorProps {
@@ -27,11 +28,13 @@ interface GridCursorProps {
 
 /** The cursor and the pointer's highlight. Only this component renders when the cursor moves. */
 export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursorProps) {
+  const metrics = useGridMetrics();
+  const { rowHeight } = metrics;
   const cursor = useAppSelector(selectCursor);
   const column = columns[useAppSelector(selectCurrentTrackIndex)];
   const hasSelection = useAppSelector(selectHasSelection);
-  const { left, width } = getFieldFrame(cursor, useAppSelector(selectValueFormat));
-  useAutoScroll(scroll, columns, viewport);
+  const { left, width } = getFieldFrame(metrics, cursor, useAppSelector(selectValueFormat));
+  useAutoScroll(scroll, columns, viewport, left + width + CURSOR_PADDING);
 
   const hoverStyle = useAnimatedStyle(() => {
     const point = hoverPoint.get();
@@ -46,7 +49,7 @@ export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursor
 
   return (
     <>
-      <Animated.View style={[styles.hover, hoverStyle]} />
+      <Animated.View style={[styles.hover, { height: rowHeight }, hoverStyle]} />
       {column && !hasSelection && (
         <View
           testID="grid-cursor"
@@ -54,6 +57,7 @@ export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursor
             styles.cursor,
             {
               top: cursor.row * rowHeight,
+              height: rowHeight,
               left: column.left + left - CURSOR_PADDING,
               width: width + 2 * CURSOR_PADDING,
             },
@@ -67,13 +71,11 @@ export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursor
 const styles = StyleSheet.create({
   hover: {
     position: 'absolute',
-    height: rowHeight,
     backgroundColor: colors.gridLine,
     pointerEvents: 'none',
   },
   cursor: {
     position: 'absolute',
-    height: rowHeight,
     borderWidth: cursorBorderWidth,
     borderColor: colors.cursor,
     borderRadius: radii.cell,

@@ -4,18 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { gridSizes, radii, withOpacity } from '@polyrow/theme';
 
-const { rowHeight, heldNoteBarWidth } = gridSizes;
+const { heldNoteBarWidth } = gridSizes;
 const VERTICAL_INSET = 4;
 const MIN_HEIGHT = 5;
 
 interface HeldNoteBarProps {
   row: number;
   lengthRows: number;
+  rowHeight: number;
   color: string;
 }
 
 // Memoized for the same reason as StepCell.
-export const HeldNoteBar = memo(function HeldNoteBar({ row, lengthRows, color }: HeldNoteBarProps) {
+export const HeldNoteBar = memo(function HeldNoteBar(props: HeldNoteBarProps) {
+  const { row, lengthRows, rowHeight, color } = props;
   const height = Math.max(MIN_HEIGHT, lengthRows * rowHeight - 2 * VERTICAL_INSET);
   return (
     <LinearGradient

@@ -2,14 +2,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAppSelector } from '@/store/hooks';
-import { colors, gridSizes, textStyles } from '@polyrow/theme';
+import { colors, textStyles } from '@polyrow/theme';
 
 import { listRows, type RowWindow } from '../../grid-layout';
+import { scaleTextStyle } from '../../grid-metrics';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { usePlayheadRow, usePlayheadStyle } from '../../hooks/usePlayheadRow';
 import { selectCurrentTrackIndex } from '../../selectors';
 import { formatRow } from '../../value-format';
-
-const { rowHeight, gutterWidth } = gridSizes;
 
 interface RowGutterProps {
   rowWindow: RowWindow;
@@ -19,6 +19,9 @@ interface RowGutterProps {
 
 /** Row numbers, and the playhead of the selected track. */
 export function RowGutter({ rowWindow, rowCount, rowsPerBeat }: RowGutterProps) {
+  const metrics = useGridMetrics();
+  const { rowHeight, gutterWidth } = metrics;
+  const numberStyle = [styles.number, scaleTextStyle('rowNumber', metrics), { width: gutterWidth }];
   const playheadRow = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));
   const playheadStyle = usePlayheadStyle(playheadRow);
   const allNumbers = listRows({ startRow: 0, endRow: rowCount }).map(formatRow).join('\n');
@@ -28,20 +31,22 @@ export function RowGutter({ rowWindow, rowCount, rowsPerBeat }: RowGutterProps) 
   }));
 
   return (
-    <View aria-hidden style={styles.gutter}>
+    <View aria-hidden style={[styles.gutter, { width: gutterWidth }]}>
       {listRows(rowWindow).map((row) => (
         <Text
           key={row}
           allowFontScaling={false}
-          style={[styles.number, row % rowsPerBeat === 0 && styles.beat, { top: row * rowHeight }]}
+          style={[numberStyle, row % rowsPerBeat === 0 && styles.beat, { top: row * rowHeight }]}
         >
           {formatRow(row)}
         </Text>
       ))}
-      <Animated.View style={[styles.playhead, playheadStyle]}>
+      <Animated.View
+        style={[styles.playhead, { width: gutterWidth, height: rowHeight }, playheadStyle]}
+      >
         <Animated.Text
           allowFontScaling={false}
-          style={[styles.number, styles.playing, { height: rowCount * rowHeight }, numbersStyle]}
+          style={[numberStyle, styles.playing, { height: rowCount * rowHeight }, numbersStyle]}
         >
           {allNumbers}
         </Animated.Text>
@@ -51,20 +56,15 @@ export function RowGutter({ rowWindow, rowCount, rowsPerBeat }: RowGutterProps) 
 }
 
 const styles = StyleSheet.create({
-  gutter: { width: gutterWidth, borderRightWidth: 1, borderRightColor: colors.outline },
+  gutter: { borderRightWidth: 1, borderRightColor: colors.outline },
   number: {
-    ...textStyles.rowNumber,
     position: 'absolute',
-    width: gutterWidth,
-    lineHeight: rowHeight,
     textAlign: 'center',
     color: colors.foregroundSubtle,
     userSelect: 'none',
   },
   beat: { fontFamily: textStyles.rowNumberStrong.fontFamily, color: colors.foreground },
   playhead: {
-    width: gutterWidth,
-    height: rowHeight,
     overflow: 'hidden',
     backgroundColor: colors.primary,
   },

@@ -3,19 +3,17 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { colors, gridSizes, radii, sizes } from '@polyrow/theme';
+import { colors, radii, sizes } from '@polyrow/theme';
 import type { Point } from '@polyrow/ui';
 
 import { dragSelection } from '../../commands/pointer-commands';
 import { findCellAt, type ColumnLayout } from '../../grid-layout';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
 import { selectSelectionBounds } from '../../selectors';
 import { selectionChanged, type GridSelection } from '../../tracker-slice';
 
-const { rowHeight } = gridSizes;
 const HANDLE_SIZE = 15;
-/** How far inside its corner a handle points, so that grabbing it selects the same cell. */
-const HANDLE_INSET = rowHeight / 2;
 
 interface SelectionOverlayProps {
   columns: ColumnLayout[];
@@ -34,6 +32,7 @@ interface SelectionHandleProps extends SelectionOverlayProps {
 function SelectionHandle(props: SelectionHandleProps) {
   const { columns, rowCount, corner, inwardSign, selection } = props;
   const { offsetX, offsetY } = props.scroll;
+  const metrics = useGridMetrics();
   const dispatch = useAppDispatch();
   // Relative to the viewport, because the grid may scroll during the drag.
   const grabPoint = useSharedValue<Point>(corner);
@@ -42,14 +41,15 @@ function SelectionHandle(props: SelectionHandleProps) {
     .runOnJS(true)
     .minDistance(1)
     .onStart(() => {
-      const inset = inwardSign * HANDLE_INSET;
+      // The handle points inside its corner, so that grabbing it selects the same cell.
+      const inset = (inwardSign * metrics.rowHeight) / 2;
       grabPoint.set({ x: corner.x + inset - offsetX.get(), y: corner.y + inset - offsetY.get() });
       dispatch(selectionChanged(selection));
     })
     .onUpdate(({ translationX, translationY }) => {
       const x = grabPoint.get().x + translationX + offsetX.get();
       const y = grabPoint.get().y + translationY + offsetY.get();
-      dispatch(dragSelection(findCellAt(columns, rowCount, x, y)));
+      dispatch(dragSelection(findCellAt(metrics, columns, rowCount, x, y)));
     });
 
   const left = Math.max(corner.x, HANDLE_SIZE / 2) - sizes.touchTarget / 2;
@@ -67,6 +67,7 @@ function SelectionHandle(props: SelectionHandleProps) {
 }
 
 export function SelectionOverlay(props: SelectionOverlayProps) {
+  const { rowHeight } = useGridMetrics();
   const bounds = useAppSelector(selectSelectionBounds);
   const firstColumn = bounds && props.columns[bounds.firstTrackIndex];
   const lastColumn = bounds && props.columns[bounds.lastTrackIndex];

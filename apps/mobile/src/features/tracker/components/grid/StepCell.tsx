@@ -1,43 +1,35 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
+import { Text, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
-import {
-  COMMAND_DEFINITIONS,
-  findCommandProblem,
-  formatListNumber,
-  formatNote,
-  type Instrument,
-  type Step,
-  type Track,
-} from '@polyrow/project';
-import { colors, gridSizes, textStyles, withOpacity } from '@polyrow/theme';
+import { formatListNumber, formatNote, type Step } from '@polyrow/project';
+import { withOpacity } from '@polyrow/theme';
 
 import { NOTE_FIELD, tapCell } from '../../commands/pointer-commands';
-import { COMMAND_VALUE_OFFSET } from '../../grid-layout';
-import { getGridTrackColor } from '../../track-color';
+import { describeStep } from '../../describe-step';
+import type { GridMetrics } from '../../grid-metrics';
 import { formatFieldValue, type ValueFormat } from '../../value-format';
+import { getCellStyles } from './cell-styles';
 
-const { rowHeight, fieldOffsets, chordBadge } = gridSizes;
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+const ACTIVATE_ACTIONS = [{ name: 'activate', label: 'Place the cursor' }];
 const NARROW_NOTE_OFFSET = 10;
 
+/** Holds no track or instrument, which change with every move of one of their knobs. */
 interface StepCellProps {
   row: number;
   step: Step | undefined;
-  track: Track;
+  trackName: string;
   trackIndex: number;
-  instruments: readonly Instrument[];
+  color: string;
+  isMuted: boolean;
+  /** -1 without an instrument. */
+  instrumentIndex: number;
+  /** The codes of the step's commands that do nothing on its instrument, joined by spaces. */
+  unusableCodes: string;
   commandSlotCount: number;
   firstCommandIndex: number;
   valueFormat: ValueFormat;
-}
-
-function describeStep(step: Step | undefined): string {
-  if (step === undefined) return 'empty';
-  const commands = step.cmds.map(({ code, value }) => `${COMMAND_DEFINITIONS[code].name} ${value}`);
-  const notes = step.noteOff ? ['note off'] : step.notes.map(formatNote);
-  return [...notes, ...commands].join(', ');
+  metrics: GridMetrics;
 }
 
 /** The dots of all empty fields are one text, spaced to the fields, to keep the view count low. */
@@ -54,7 +46,7 @@ function createPlaceholder(step: Step | undefined, commandCount: number, slotCou
 
 function FieldText({ style, children }: { style: StyleProp<TextStyle>; children: string }) {
   return (
-    <Text allowFontScaling={false} style={[styles.text, style]}>
+    <Text allowFontScaling={false} style={style}>
       {children}
     </Text>
   );
@@ -62,23 +54,28 @@ function FieldText({ style, children }: { style: StyleProp<TextStyle>; children:
 
 // Memoized by hand: the column creates every cell anew, and an edit must render only its own rows.
 export const StepCell = memo(function StepCell(props: StepCellProps) {
-  const { row, step, track, trackIndex, instruments, commandSlotCount, valueFormat } = props;
+  const { row, step, trackName, trackIndex, color, isMuted, instrumentIndex } = props;
+  const { commandSlotCount, valueFormat } = props;
   const dispatch = useAppDispatch();
-  const color = getGridTrackColor(track);
+  const { rowHeight, fieldOffsets, commandValueOffset, chordBadge } = props.metrics;
+  const styles = getCellStyles(props.metrics);
+
   const hasFields = commandSlotCount > 0;
   const noteLeft = hasFields ? fieldOffsets.note : NARROW_NOTE_OFFSET;
   const [rootNote] = step?.notes ?? [];
-  const instrumentId = step?.instrumentId ?? track.instrumentId;
-  const instrumentIndex = instruments.findIndex(({ id }) => id === instrumentId);
-  const context = { instrument: instruments[instrumentIndex] ?? null, macros: track.macros };
+
   const commands = step?.cmds.slice(props.firstCommandIndex).slice(0, commandSlotCount) ?? [];
+
+  const placeCursor = () => dispatch(tapCell({ trackIndex, row }, NOTE_FIELD, false));
 
   return (
     <View
       accessible
-      aria-label={`${track.name} row ${row}: ${describeStep(step)}`}
+      role="cell"
+      aria-label={`${trackName} row ${row}: ${describeStep(step)}`}
       accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={() => dispatch(tapCell({ trackIndex, row }, NOTE_FIELD, false))}
+      onAccessibilityAction={placeCursor}
+      onAccessibilityTap={placeCursor}
       style={[styles.cell, { top: row * rowHeight }]}
     >
       <FieldText style={[styles.placeholder, { left: noteLeft }]}>
@@ -94,7 +91,10 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       )}
       {step && step.notes.length > 1 && (
         <View
-          style={[styles.badge, { left: noteLeft + 25, backgroundColor: withOpacity(color, 0.24) }]}
+          style={[
+            styles.badge,
+            { left: noteLeft + chordBadge.offset, backgroundColor: withOpacity(color, 0.24) },
+          ]}
         >
           <Text allowFontScaling={false} style={styles.badgeText}>
             {step.notes.length}
@@ -103,24 +103,24 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       )}
       {step && hasFields && rootNote !== undefined && (
         <>
-          <FieldText style={[styles.instrument, track.muted && styles.dimmed]}>
+          <FieldText style={[styles.instrument, isMuted && styles.dimmed]}>
             {instrumentIndex < 0 ? '--' : formatListNumber(instrumentIndex)}
           </FieldText>
-          <FieldText style={[styles.volume, track.muted && styles.dimmed]}>
+          <FieldText style={[styles.volume, isMuted && styles.dimmed]}>
             {formatFieldValue(step.velocity, valueFormat)}
           </FieldText>
         </>
       )}
       {commands.map(({ code, value }, slot) => {
         const left = fieldOffsets.commands[slot] ?? 0;
-        const isDimmed = track.muted || findCommandProblem(code, context) !== null;
+        const isDimmed = isMuted || props.unusableCodes.split(' ').includes(code);
         return [
           <FieldText key="code" style={[styles.code, { left }, isDimmed && styles.dimmed]}>
             {code}
           </FieldText>,
           <FieldText
             key="value"
-            style={[styles.value, { left: left + COMMAND_VALUE_OFFSET }, isDimmed && styles.dimmed]}
+            style={[styles.value, { left: left + commandValueOffset }, isDimmed && styles.dimmed]}
           >
             {formatFieldValue(value, valueFormat)}
           </FieldText>,
@@ -131,41 +131,4 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       )}
     </View>
   );
-});
-
-const fieldText = { ...textStyles.field, lineHeight: rowHeight, letterSpacing: -0.3 };
-
-const styles = StyleSheet.create({
-  cell: { position: 'absolute', left: 0, right: 0, height: rowHeight },
-  text: { position: 'absolute', top: 0, userSelect: 'none' },
-  placeholder: {
-    ...textStyles.fieldStrong,
-    lineHeight: rowHeight,
-    letterSpacing: -1.2,
-    width: gridSizes.selectedTrackWidth,
-    color: colors.placeholder,
-  },
-  note: { ...textStyles.note, lineHeight: rowHeight, letterSpacing: -0.2 },
-  noteOff: { ...fieldText, letterSpacing: 0, color: colors.foregroundMuted },
-  instrument: { ...fieldText, left: fieldOffsets.instrument, color: colors.fieldInstrument },
-  volume: { ...fieldText, left: fieldOffsets.volume, color: colors.fieldVolume },
-  code: { ...fieldText, color: colors.fieldCommand },
-  value: { ...fieldText, color: colors.fieldValue },
-  dimmed: { color: colors.foregroundSubtle },
-  badge: {
-    ...chordBadge,
-    position: 'absolute',
-    top: (rowHeight - chordBadge.height) / 2,
-    borderRadius: 4,
-  },
-  badgeText: { ...textStyles.rowNumberStrong, textAlign: 'center', color: colors.foreground },
-  moreMarker: {
-    position: 'absolute',
-    top: 2,
-    right: 1,
-    borderTopWidth: 5,
-    borderLeftWidth: 5,
-    borderTopColor: colors.fieldCommand,
-    borderLeftColor: 'transparent',
-  },
 });

@@ -4,12 +4,20 @@ import Animated from 'react-native-reanimated';
 import { selectInstruments } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { getSteps, getTrackLengthRows, listNoteSpans, type Track } from '@polyrow/project';
-import { colors, gridSizes, withOpacity } from '@polyrow/theme';
+import {
+  findCommandProblem,
+  getSteps,
+  getTrackLengthRows,
+  listNoteSpans,
+  type Step,
+  type Track,
+} from '@polyrow/project';
+import { colors, withOpacity } from '@polyrow/theme';
 
 import { getFirstShownCommandIndex, listRows } from '../../grid-layout';
 import type { ColumnLayout, RowWindow } from '../../grid-layout';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { usePlayheadRow, usePlayheadStyle } from '../../hooks/usePlayheadRow';
 import { isPlayedFromPads } from '../../pads';
 import { selectCursor, selectValueFormat } from '../../selectors';
@@ -17,6 +25,8 @@ import { getGridTrackColor } from '../../track-color';
 import { HeldNoteBar } from './HeldNoteBar';
 import { StepCell } from './StepCell';
 import { TrackEndRegion } from './TrackEndRegion';
+
+const EMPTY_CELL_PROPS = { instrumentIndex: -1, unusableCodes: '' };
 
 interface TrackColumnProps {
   track: Track;
@@ -33,6 +43,7 @@ export function TrackColumn({
   rowWindow,
   isSelected,
 }: TrackColumnProps) {
+  const metrics = useGridMetrics();
   const steps = useAppSelector((state) => getSteps(selectCurrentPattern(state), track.id));
   const lengthRows = useAppSelector((state) =>
     getTrackLengthRows(selectCurrentPattern(state), track),
@@ -54,6 +65,17 @@ export function TrackColumn({
       span.step.row < rowWindow.endRow && span.step.row + span.lengthRows > rowWindow.startRow,
   );
 
+  function getInstrumentProps(step: Step | undefined) {
+    if (step === undefined) return EMPTY_CELL_PROPS;
+    const instrumentId = step.instrumentId ?? track.instrumentId;
+    const instrumentIndex = instruments.findIndex(({ id }) => id === instrumentId);
+    const context = { instrument: instruments[instrumentIndex] ?? null, macros: track.macros };
+    const unusableCommands = step.cmds.filter(
+      ({ code }) => findCommandProblem(code, context) !== null,
+    );
+    return { instrumentIndex, unusableCodes: unusableCommands.map(({ code }) => code).join(' ') };
+  }
+
   return (
     <Animated.View
       style={[
@@ -62,24 +84,36 @@ export function TrackColumn({
         columnStyle,
       ]}
     >
-      <Animated.View testID={`playhead-${trackIndex}`} style={[styles.playhead, playheadStyle]} />
+      <Animated.View
+        testID={`playhead-${trackIndex}`}
+        style={[styles.playhead, { height: metrics.rowHeight }, playheadStyle]}
+      />
       {listRows({ ...rowWindow, endRow: Math.min(rowWindow.endRow, lengthRows) }).map((row) => (
         <StepCell
           key={row}
           row={row}
           step={stepsByRow.get(row)}
-          track={track}
+          trackName={track.name}
           trackIndex={trackIndex}
-          instruments={instruments}
+          color={color}
+          isMuted={track.muted}
+          {...getInstrumentProps(stepsByRow.get(row))}
           commandSlotCount={layout.commandSlotCount}
           firstCommandIndex={
             scrolledCursor?.row === row ? getFirstShownCommandIndex(scrolledCursor) : 0
           }
           valueFormat={valueFormat}
+          metrics={metrics}
         />
       ))}
       {heldSpans.map(({ step: { row }, lengthRows: heldRows }) => (
-        <HeldNoteBar key={row} row={row} lengthRows={heldRows} color={color} />
+        <HeldNoteBar
+          key={row}
+          row={row}
+          lengthRows={heldRows}
+          rowHeight={metrics.rowHeight}
+          color={color}
+        />
       ))}
       {lengthRows < rowWindow.endRow && (
         <TrackEndRegion
@@ -103,7 +137,6 @@ const styles = StyleSheet.create({
     borderRightColor: colors.outline,
   },
   playhead: {
-    height: gridSizes.rowHeight,
     backgroundColor: colors.playheadFill,
     borderTopWidth: 1,
     borderBottomWidth: 1,

@@ -4,13 +4,13 @@ import Animated from 'react-native-reanimated';
 
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
+import { MuteSoloToggles } from '@/features/tracks/components/MuteSoloToggles';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { findInstrument, getTrackLengthRows, type Track } from '@polyrow/project';
 import { colors, spacing, withOpacity } from '@polyrow/theme';
-import { AppText, Icon, LetterToggle, PressableBase } from '@polyrow/ui';
+import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { placeCursor } from '../../commands/cursor-commands';
-import { toggleMute, toggleSolo } from '../../commands/track-commands';
 import type { ColumnLayout } from '../../grid-layout';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { selectCurrentTrackIndex } from '../../selectors';
@@ -47,7 +47,7 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
         />
       )}
       <PressableBase
-        aria-label={`Track ${track.name}, ${lengthRows} rows`}
+        aria-label={`Track ${track.name}, ${lengthRows} rows${track.muted ? ', muted' : ''}${track.solo ? ', solo' : ''}`}
         aria-selected={isSelected}
         accessibilityHint={isSelected ? 'Opens the track settings' : 'Selects the track'}
         hasPressScale={false}
@@ -65,7 +65,7 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
           ) : (
             <Icon name="repeat" size={12} color={colors.foregroundSubtle} />
           )}
-          <AppText variant="rowNumber" tone="muted" isDense>
+          <AppText variant="rowNumber" tone="muted" isDense style={styles.length}>
             {lengthRows}
           </AppText>
           {isSelected && (
@@ -76,24 +76,7 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
         </View>
         <TrackLevelBar trackIndex={trackIndex} color={color} />
       </PressableBase>
-      {!isNarrow && (
-        <>
-          <LetterToggle
-            letter="M"
-            label={`Mute ${track.name}`}
-            isOn={track.muted}
-            color={colors.warning}
-            onPress={() => dispatch(toggleMute(track))}
-          />
-          <LetterToggle
-            letter="S"
-            label={`Solo ${track.name}`}
-            isOn={track.solo}
-            color={colors.primary}
-            onPress={() => dispatch(toggleSolo(track))}
-          />
-        </>
-      )}
+      {!isNarrow && <MuteSoloToggles track={track} />}
     </Animated.View>
   );
 }
@@ -112,5 +95,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1, justifyContent: 'flex-end', paddingLeft: 10, paddingBottom: 5 },
   narrowSummary: { paddingLeft: 6 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 3, marginBottom: spacing.xxs },
+  length: { flexShrink: 0 },
   instrument: { flexShrink: 1, marginLeft: spacing.xxs },
 });

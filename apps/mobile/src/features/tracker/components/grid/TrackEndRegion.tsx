@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors, gridSizes, spacing, withOpacity } from '@polyrow/theme';
+import { colors, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Icon } from '@polyrow/ui';
 
 import type { RowWindow } from '../../grid-layout';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 
-const { rowHeight, trackWidth } = gridSizes;
-// Divides rowHeight, so that the hatching does not shift as the row window moves.
-const HATCH_SPACING = 8;
+// A whole number, so that the hatching does not shift as the row window moves.
+const HATCH_LINES_PER_ROW = 3;
 
 interface TrackEndRegionProps {
   lengthRows: number;
@@ -17,23 +17,27 @@ interface TrackEndRegionProps {
   color: string;
 }
 
-function createHatchPath(width: number, height: number): string {
-  const lineCount = Math.ceil((width + height) / HATCH_SPACING);
+function createHatchPath(width: number, height: number, lineSpacing: number): string {
+  const lineCount = Math.ceil((width + height) / lineSpacing);
   return Array.from(
     { length: lineCount },
-    (_, index) => `M0 ${index * HATCH_SPACING}l${width} ${-width}`,
+    (_, index) => `M0 ${index * lineSpacing}l${width} ${-width}`,
   ).join('');
 }
 
 /** The rows past a track's length: dimmed, hatched and labelled with the length. */
 export function TrackEndRegion({ lengthRows, rowWindow, width, color }: TrackEndRegionProps) {
+  const { rowHeight, trackWidth } = useGridMetrics();
   const startRow = Math.max(lengthRows, rowWindow.startRow);
   const height = (rowWindow.endRow - startRow) * rowHeight;
   return (
     <>
       <View style={[styles.hatch, { top: startRow * rowHeight, height }]}>
         <Svg width={width} height={height}>
-          <Path d={createHatchPath(width, height)} stroke={colors.gridLine} />
+          <Path
+            d={createHatchPath(width, height, rowHeight / HATCH_LINES_PER_ROW)}
+            stroke={colors.gridLine}
+          />
         </Svg>
       </View>
       <View
@@ -41,7 +45,11 @@ export function TrackEndRegion({ lengthRows, rowWindow, width, color }: TrackEnd
         aria-label={`The track loops after ${lengthRows} rows`}
         style={[
           styles.label,
-          { top: lengthRows * rowHeight, borderTopColor: withOpacity(color, 0.7) },
+          {
+            top: lengthRows * rowHeight,
+            height: rowHeight,
+            borderTopColor: withOpacity(color, 0.7),
+          },
         ]}
       >
         <Icon name="repeat" size={13} color={color} />
@@ -69,7 +77,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: rowHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

@@ -5,16 +5,16 @@ import Animated, { scrollTo, useAnimatedStyle, useSharedValue } from 'react-nati
 import { selectTracks } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
-import { colors, gridSizes, spacing } from '@polyrow/theme';
+import { colors, spacing } from '@polyrow/theme';
 import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { requestNewTrack } from '../../commands/track-commands';
 import { getColumnsWidth, type ColumnLayout } from '../../grid-layout';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
 import { TrackColumnHeader } from './TrackColumnHeader';
 import { TrackListButton } from './TrackListButton';
 
-const { trackHeaderHeight, trackWidthWide } = gridSizes;
 const SWIPE_DISTANCE = 10;
 const LABELLED_BUTTON_WIDTH = 96;
 
@@ -30,6 +30,7 @@ interface TrackHeaderRowProps {
 export function TrackHeaderRow(props: TrackHeaderRowProps) {
   const { columns, contentWidth, isTrackInView, onOpenTrackSettings } = props;
   const { offsetX, horizontalRef } = props.scroll;
+  const { trackHeaderHeight, trackWidthWide } = useGridMetrics();
   const dispatch = useAppDispatch();
   const tracks = useAppSelector(selectTracks);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
@@ -45,7 +46,7 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
   const addButtonWidth = Math.min(contentWidth - columnsWidth, trackWidthWide);
   const isLabelled = addButtonWidth >= LABELLED_BUTTON_WIDTH;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height: trackHeaderHeight }]}>
       <TrackListButton tracks={tracks} isTrackInView={isTrackInView} />
       <GestureDetector gesture={swipe}>
         <View style={styles.viewport}>
@@ -86,7 +87,6 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    height: trackHeaderHeight,
     flexDirection: 'row',
     backgroundColor: colors.surfaceLow,
     borderBottomWidth: 1,

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
 import type { Track } from '@polyrow/project';
-import { colors, gridSizes, sizes, spacing } from '@polyrow/theme';
+import { colors, sizes, spacing } from '@polyrow/theme';
 import { PressableBase } from '@polyrow/ui';
 
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { getGridTrackColor } from '../../track-color';
 import { sheetOpened } from '../../tracker-slice';
 
@@ -18,13 +19,14 @@ interface TrackListButtonProps {
 /** A dot for each track, lit while the track is in view. */
 export function TrackListButton({ tracks, isTrackInView }: TrackListButtonProps) {
   const dispatch = useAppDispatch();
+  const { gutterWidth } = useGridMetrics();
   const isCrowded = tracks.length > MIN_DOT_COUNT;
   return (
     <PressableBase
       aria-label="All tracks"
-      hitSlop={{ right: sizes.touchTarget - gridSizes.gutterWidth }}
+      hitSlop={{ right: sizes.touchTarget - gutterWidth }}
       onPress={() => dispatch(sheetOpened('trackList'))}
-      style={styles.button}
+      style={[styles.button, { width: gutterWidth }]}
     >
       <View style={styles.dots}>
         {Array.from({ length: Math.max(MIN_DOT_COUNT, tracks.length) }, (_, index) => {
@@ -48,7 +50,6 @@ export function TrackListButton({ tracks, isTrackInView }: TrackListButtonProps)
 
 const styles = StyleSheet.create({
   button: {
-    width: gridSizes.gutterWidth,
     alignItems: 'center',
     justifyContent: 'center',
     borderRightWidth: 1,

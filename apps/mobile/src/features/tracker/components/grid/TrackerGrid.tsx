@@ -10,20 +10,21 @@ import { useMeasuredSize } from '@polyrow/ui';
 
 import { getColumnsWidth, layOutColumns } from '../../grid-layout';
 import { useGridGesture } from '../../hooks/useGridGesture';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { ROW_CHUNK_SIZE, useGridScroll } from '../../hooks/useGridScroll';
 import { selectCurrentTrackIndex, selectGridRowCount } from '../../selectors';
 import { BeatStripes } from './BeatStripes';
+import { CursorControl } from './CursorControl';
 import { GridCursor } from './GridCursor';
 import { RowGutter } from './RowGutter';
 import { SelectionOverlay } from './SelectionOverlay';
 import { TrackColumn } from './TrackColumn';
 import { TrackHeaderRow } from './TrackHeaderRow';
 
-const { rowHeight, gutterWidth, trackWidth, trackHeaderHeight } = gridSizes;
-const OVERSCAN_WIDTH = 2 * trackWidth;
+const OVERSCAN_WIDTH = 2 * gridSizes.trackWidth;
 const OVERSCAN_ROWS = 1.5 * ROW_CHUNK_SIZE;
 // Until its first layout, the grid renders a phone's worth of cells.
-const UNMEASURED_VIEWPORT = { width: 360, height: 16 * rowHeight };
+const UNMEASURED_VIEWPORT = { width: 360, height: 16 * gridSizes.rowHeight };
 
 interface TrackerGridProps {
   /** Whether every track shows its instrument, volume and first command. */
@@ -33,6 +34,8 @@ interface TrackerGridProps {
 
 /** Renders only the rows and tracks near the viewport. */
 export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
+  const metrics = useGridMetrics();
+  const { rowHeight, gutterWidth, trackWidth, trackHeaderHeight } = metrics;
   const tracks = useAppSelector(selectTracks);
   const selectedIndex = useAppSelector(selectCurrentTrackIndex);
   const rowCount = useAppSelector(selectGridRowCount);
@@ -40,7 +43,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
   const [size, onLayout] = useMeasuredSize();
   const { scroll, onHorizontalScroll, onVerticalScroll, coarseX, coarseRow } = useGridScroll();
   const { verticalRef, horizontalRef } = scroll;
-  const columns = layOutColumns(tracks.length, selectedIndex, isWide);
+  const columns = layOutColumns(metrics, tracks.length, selectedIndex, isWide);
   const { gesture, hoverPoint } = useGridGesture(columns, rowCount);
 
   const viewport = {
@@ -67,6 +70,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
         isTrackInView={(index) => isInView(index, 0)}
         onOpenTrackSettings={onOpenTrackSettings}
       />
+      <CursorControl />
       <Animated.ScrollView
         ref={verticalRef}
         onScroll={onVerticalScroll}

@@ -41,7 +41,7 @@ export function CommandCard({ command, commandIndex }: CommandCardProps) {
             {formatFieldValue(command.value, valueFormat)}
           </AppText>
         </AppText>
-        <AppText variant="caption" tone={problem ? 'warning' : 'muted'}>
+        <AppText variant="caption" tone={problem ? 'warning' : 'muted'} isDense numberOfLines={2}>
           {problem ?? describeCommand(command, context).join('')}
         </AppText>
       </View>
@@ -62,6 +62,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMedium,
   },
   currentCard: { borderColor: colors.foregroundSubtle },
-  texts: { flex: 1, gap: spacing.xxs },
-  slider: { flex: 0.9 },
+  texts: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
+    gap: spacing.xxs,
+  },
+  slider: { flexGrow: 1, flexBasis: 64 },
 });

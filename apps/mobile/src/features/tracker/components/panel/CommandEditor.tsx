@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
+  COMMAND_CODES,
   COMMAND_DEFINITIONS,
   describeCommand,
   findCommandProblem,
   LIMITS,
   type CommandCode,
+  type CommandContext,
   type FxCmd,
   type Instrument,
 } from '@polyrow/project';
@@ -21,6 +23,9 @@ import { CommandSlider } from './CommandSlider';
 import { KeypadButton } from './KeypadButton';
 import { MeaningLine } from './MeaningLine';
 
+/** Three rows of four keys, of which the last opens the whole list. */
+const TALL_CODE_COUNT = 11;
+
 function listSuggestedCodes(instrument: Instrument | null): CommandCode[] {
   if (instrument?.type !== 'sampler') return ['RTRG', 'CHNC', 'GLID', 'NTBL'];
   const { slices, keyMode } = instrument.state;
@@ -28,16 +33,29 @@ function listSuggestedCodes(instrument: Instrument | null): CommandCode[] {
   return keyMode === 'kit' ? ['RTRG', 'CHNC', 'PTCH', 'REV'] : ['RTRG', 'CHNC', 'GLID', 'SSTA'];
 }
 
-function CommandChoices() {
+/** The suggestions first, and then the other commands that the instrument can use. */
+function listUsableCodes(context: CommandContext): CommandCode[] {
+  const usableCodes = COMMAND_CODES.filter((code) => findCommandProblem(code, context) === null);
+  const codes = new Set([...listSuggestedCodes(context.instrument), ...usableCodes]);
+  return [...codes].slice(0, TALL_CODE_COUNT);
+}
+
+interface CommandEditorProps {
+  isTall: boolean;
+}
+
+function CommandChoices({ isTall }: CommandEditorProps) {
   const dispatch = useAppDispatch();
   const currentCode = useAppSelector((state) => selectCursorCommand(state)?.code);
-  const suggestedCodes = listSuggestedCodes(useAppSelector(selectCommandContext).instrument);
+  const context = useAppSelector(selectCommandContext);
+  const suggestedCodes = isTall ? listUsableCodes(context) : listSuggestedCodes(context.instrument);
+  const faceStyle = [styles.choiceFace, isTall && styles.gridFace];
   const codes =
     currentCode && !suggestedCodes.includes(currentCode)
       ? [...suggestedCodes.slice(0, -1), currentCode]
       : suggestedCodes;
   return (
-    <View style={styles.choices}>
+    <View style={[styles.choices, isTall && styles.grid]}>
       {codes.map((code) => {
         const isCurrent = code === currentCode;
         const { name } = COMMAND_DEFINITIONS[code];
@@ -47,10 +65,14 @@ function CommandChoices() {
             aria-label={name}
             aria-selected={isCurrent}
             onPress={() => dispatch(enterCommand(code))}
-            style={styles.choice}
-            faceStyle={[styles.choiceFace, isCurrent && styles.currentFace]}
+            style={isTall ? styles.gridChoice : styles.choice}
+            faceStyle={[faceStyle, isCurrent && styles.currentFace]}
           >
-            <AppText variant="label" tone={isCurrent ? 'onPrimary' : 'default'} isDense>
+            <AppText
+              variant={isTall ? 'smallStrong' : 'label'}
+              tone={isCurrent ? 'onPrimary' : 'default'}
+              isDense
+            >
               {name}
             </AppText>
             <AppText
@@ -66,7 +88,8 @@ function CommandChoices() {
       <KeypadButton
         aria-label="All commands"
         onPress={() => dispatch(sheetOpened('commands'))}
-        faceStyle={styles.choiceFace}
+        style={isTall && styles.gridChoice}
+        faceStyle={faceStyle}
       >
         <Icon name="apps" size={14} />
         <AppText variant="small" tone="muted" isDense>
@@ -82,14 +105,14 @@ function formatCommandDetail({ code, value }: FxCmd): string {
   return code === 'NTBL' ? '' : `${value} of ${LIMITS.maxCommandValue}`;
 }
 
-export function CommandEditor() {
+export function CommandEditor({ isTall }: CommandEditorProps) {
   const command = useAppSelector(selectCursorCommand);
   const { commandIndex } = useAppSelector(selectCursor);
   const context = useAppSelector(selectCommandContext);
   const problem = command && findCommandProblem(command.code, context);
   return (
     <View style={styles.editor}>
-      <CommandChoices />
+      <CommandChoices isTall={isTall} />
       {command ? (
         <>
           <MeaningLine
@@ -104,7 +127,8 @@ export function CommandEditor() {
       ) : (
         <View style={styles.prompt}>
           <AppText variant="detail" tone="muted" isDense>
-            Choose a command to change how this step plays.
+            {' '}
+            Choose a command for this step.
           </AppText>
         </View>
       )}
@@ -117,6 +141,9 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: spacing.xs },
   choice: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 66 },
   choiceFace: { height: sizes.controlLarge, gap: 1 },
+  grid: { flexWrap: 'wrap' },
+  gridChoice: { flexGrow: 1, width: '23%' },
+  gridFace: { height: sizes.touchTarget },
   currentFace: { backgroundColor: colors.fieldCommand, borderColor: colors.fieldCommand },
   prompt: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

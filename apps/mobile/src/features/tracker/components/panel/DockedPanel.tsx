@@ -2,20 +2,15 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
-import { selectCurrentInstrument, selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { clampValue, formatCount, formatListNumber } from '@polyrow/project';
-import { colors, getTrackColor, sizes, spacing } from '@polyrow/theme';
-import { AppText, IconButton, NumberBadge, SegmentedControl } from '@polyrow/ui';
+import { clampValue } from '@polyrow/project';
+import { colors, sizes, spacing } from '@polyrow/theme';
+import { IconButton, SegmentedControl } from '@polyrow/ui';
 
-import {
-  selectCurrentTrackIndex,
-  selectCurrentTrackLength,
-  selectIsPanelCollapsed,
-  selectPanelMode,
-} from '../../selectors';
+import { selectIsPanelCollapsed, selectPanelMode } from '../../selectors';
 import { macrosOpened, panelToggled, rollVisibilityChanged } from '../../tracker-slice';
 import { EditToolsButton } from './EditToolsButton';
+import { EditorHeader } from './EditorHeader';
 import { EntryControls } from './EntryControls';
 import { NoteKeypad } from './NoteKeypad';
 import { StepInspector } from './StepInspector';
@@ -25,10 +20,10 @@ const MODES = [
   { value: 'roll', label: 'Piano roll' },
   { value: 'macros', label: 'Macros' },
 ] as const;
-const HEADER_HEIGHT = 48;
-const HEIGHT_SHARE = 0.32;
-const MIN_HEIGHT = 264;
-const MAX_HEIGHT = 344;
+const HEIGHT_SHARE = 0.34;
+const MIN_HEIGHT = 304;
+const MAX_HEIGHT = 440;
+const MACRO_KNOB_SIZE = 72;
 const NARROW_INSPECTOR_WIDTH = 320;
 const REGULAR_MIN_WINDOW_WIDTH = 1100;
 
@@ -56,25 +51,6 @@ function DockModeSwitch() {
   );
 }
 
-function DockHeader() {
-  const track = useAppSelector(selectCurrentTrack);
-  const trackIndex = useAppSelector(selectCurrentTrackIndex);
-  const instrumentName = useAppSelector((state) => selectCurrentInstrument(state)?.name);
-  const length = formatCount(useAppSelector(selectCurrentTrackLength), 'row');
-  return (
-    <View style={styles.header}>
-      <NumberBadge text={formatListNumber(trackIndex)} color={getTrackColor(track.colorIndex)} />
-      <AppText variant="bodyStrong" isDense style={styles.name}>
-        {track.name}
-      </AppText>
-      <AppText variant="caption" tone="muted" isDense style={styles.detail}>
-        {instrumentName ? `${instrumentName} · ${length}` : length}
-      </AppText>
-      <DockModeSwitch />
-    </View>
-  );
-}
-
 function DockedKeys() {
   return (
     <View style={styles.keys}>
@@ -89,10 +65,14 @@ function DockedKeys() {
   );
 }
 
-function DockedMacros() {
+function DockedMacros({ isSingleRow }: { isSingleRow: boolean }) {
   return (
     <ScrollView contentContainerStyle={styles.macros}>
-      <MacroKnobs />
+      <MacroKnobs
+        columnCount={isSingleRow ? 8 : 4}
+        knobSize={MACRO_KNOB_SIZE}
+        style={styles.knobs}
+      />
     </ScrollView>
   );
 }
@@ -106,7 +86,7 @@ export function DockedPanel() {
     return (
       <View style={styles.dock}>
         <View style={styles.editor}>
-          <DockHeader />
+          <EditorHeader actions={<DockModeSwitch />} />
         </View>
       </View>
     );
@@ -120,10 +100,10 @@ export function DockedPanel() {
         {mode === 'roll' ? (
           <PianoRollPanel modeSwitch={<DockModeSwitch />} isDocked />
         ) : (
-          <DockHeader />
+          <EditorHeader actions={<DockModeSwitch />} />
         )}
         {mode === 'keys' && <DockedKeys />}
-        {mode === 'macros' && <DockedMacros />}
+        {mode === 'macros' && <DockedMacros isSingleRow={isRegular} />}
       </View>
       <StepInspector style={{ width: isRegular ? sizes.inspector : NARROW_INSPECTOR_WIDTH }} />
     </View>
@@ -138,19 +118,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.outlineStrong,
   },
   editor: { flex: 1 },
-  header: {
-    height: HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  name: { flexShrink: 1 },
-  detail: { flex: 1 },
+
   modeSwitch: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   keys: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  macros: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  macros: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  knobs: { flexGrow: 1, backgroundColor: colors.surfaceMedium },
   entryControls: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

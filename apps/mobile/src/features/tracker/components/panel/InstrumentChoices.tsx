@@ -68,7 +68,7 @@ export function InstrumentChoices() {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  choice: { width: '32.7%' },
+  choice: { flexGrow: 1, width: '30%', maxWidth: '33%' },
   face: {
     height: sizes.touchTarget,
     flexDirection: 'row',

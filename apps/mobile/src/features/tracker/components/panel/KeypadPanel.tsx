@@ -9,6 +9,7 @@ import type { CursorField } from '../../tracker-slice';
 import { CommandEditor } from './CommandEditor';
 import { CommandSlots } from './CommandSlots';
 import { EntryControls } from './EntryControls';
+import { FieldCards } from './FieldCards';
 import { ModeSwitch } from './ModeSwitch';
 import { NoteFieldEditor } from './NoteFieldEditor';
 import { NoteKeypad } from './NoteKeypad';
@@ -17,22 +18,25 @@ import { SelectionToolbar } from './SelectionToolbar';
 /** Below this width the toolbar's 44-point targets fit only with narrower margins. */
 const REGULAR_MIN_WIDTH = 374;
 
-function FieldEditor({ field }: { field: CursorField }) {
+function FieldEditor({ field, isTall }: { field: CursorField; isTall: boolean }) {
   if (field === 'note') return <NoteKeypad />;
-  if (field === 'command') return <CommandEditor />;
+  if (field === 'command') return <CommandEditor isTall={isTall} />;
   return (
     <ScrollView contentContainerStyle={styles.scrollContent}>
+      {isTall && <FieldCards />}
       <NoteFieldEditor field={field} />
     </ScrollView>
   );
 }
 
 interface KeypadPanelProps {
+  /** Beside the grid, the panel has room for more than one editor's controls. */
+  isTall: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** The phone's editor for whichever field the cursor is on. */
-export function KeypadPanel({ style }: KeypadPanelProps) {
+export function KeypadPanel({ isTall, style }: KeypadPanelProps) {
   const field = useAppSelector(selectCursorField);
   const hasSelection = useAppSelector(selectHasSelection);
   const [{ width }, onLayout] = useMeasuredSize();
@@ -49,7 +53,7 @@ export function KeypadPanel({ style }: KeypadPanelProps) {
           </>
         )}
       </View>
-      <FieldEditor field={field} />
+      <FieldEditor field={field} isTall={isTall} />
     </View>
   );
 }
@@ -70,5 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   narrowToolbar: { gap: spacing.xxs },
-  scrollContent: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.sm },
 });

@@ -22,7 +22,7 @@ export function NoteFieldEditor({ field }: NoteFieldEditorProps) {
   }
   return (
     <Card variant="dashed" isPadded style={styles.prompt}>
-      <AppText variant="detail" tone="muted" isDense>
+      <AppText variant="detail" tone="muted" isDense numberOfLines={2} style={styles.promptText}>
         Enter a note on this row to set its {field}.
       </AppText>
       <LabelButton
@@ -36,4 +36,5 @@ export function NoteFieldEditor({ field }: NoteFieldEditorProps) {
 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  promptText: { textAlign: 'center' },
 });

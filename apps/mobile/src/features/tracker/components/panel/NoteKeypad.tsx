@@ -25,6 +25,7 @@ function EmptySamplerPrompt({ trackId }: { trackId: string }) {
 export function NoteKeypad() {
   const track = useAppSelector(selectCurrentTrack);
   const pads = useAppSelector(selectPads);
+
   const color = getTrackColor(track.colorIndex);
   if (pads === null) return <PianoKeypad color={color} />;
   if (pads.length === 0) return <EmptySamplerPrompt trackId={track.id} />;

@@ -1,87 +1,45 @@
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { selectInstruments } from '@/features/project/selectors';
-import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { formatListNumber, formatNote, LIMITS } from '@polyrow/project';
-import { colors, getTrackColor, radii, spacing } from '@polyrow/theme';
-import { AppText, LabelButton } from '@polyrow/ui';
+import { formatNote, LIMITS } from '@polyrow/project';
+import { colors, spacing } from '@polyrow/theme';
+import { AppText, LabelButton, useMeasuredSize } from '@polyrow/ui';
 
 import { clearCursorStep, moveToFreeCommandSlot } from '../../commands/field-commands';
-import {
-  selectCursor,
-  selectCursorField,
-  selectCursorInstrument,
-  selectCursorStep,
-  selectValueFormat,
-} from '../../selectors';
-import { cursorMoved, sheetOpened, type CursorField } from '../../tracker-slice';
-import { formatFieldValue, formatRow } from '../../value-format';
+import { selectCursor, selectCursorStep } from '../../selectors';
+import { sheetOpened } from '../../tracker-slice';
+import { formatRow } from '../../value-format';
 import { CommandCard } from './CommandCard';
-import { KeypadButton } from './KeypadButton';
+import { FieldCards } from './FieldCards';
 import { NoteFieldEditor } from './NoteFieldEditor';
 
-interface FieldCardProps {
-  field: CursorField;
-  label: string;
-  valueText: string | null;
-  color: string;
-}
+/** Scrolls to the card of the cursor's command, or to the top when commandIndex is null. */
+function useCommandReveal(commandIndex: number | null) {
+  const scrollRef = useRef<ScrollView>(null);
+  const [{ height }, onViewportLayout] = useMeasuredSize();
+  const [cardBottoms, setCardBottoms] = useState<Record<number, number>>({});
+  const bottom = commandIndex === null ? 0 : (cardBottoms[commandIndex] ?? 0);
+  const y = Math.max(0, bottom - height);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }, [y, commandIndex]);
 
-function FieldCard({ field, label, valueText, color }: FieldCardProps) {
-  const dispatch = useAppDispatch();
-  const isCurrent = useAppSelector(selectCursorField) === field;
-  return (
-    <KeypadButton
-      aria-label={`${label}: ${valueText ?? 'empty'}`}
-      aria-selected={isCurrent}
-      onPress={() => dispatch(cursorMoved({ field }))}
-      style={styles.field}
-      faceStyle={[styles.fieldFace, isCurrent && styles.currentFace]}
-    >
-      <AppText variant="small" tone="muted" isDense>
-        {label}
-      </AppText>
-      <AppText variant="transport" color={valueText ? color : colors.foregroundSubtle} isDense>
-        {valueText ?? '--'}
-      </AppText>
-    </KeypadButton>
-  );
-}
+  function storeCardLayout(index: number, layout: LayoutRectangle) {
+    const cardBottom = layout.y + layout.height;
+    setCardBottoms((bottoms) =>
+      bottoms[index] === cardBottom ? bottoms : { ...bottoms, [index]: cardBottom },
+    );
+  }
 
-function FieldCards() {
-  const step = useAppSelector(selectCursorStep);
-  const { colorIndex } = useAppSelector(selectCurrentTrack);
-  const valueFormat = useAppSelector(selectValueFormat);
-  const instrumentIndex = useAppSelector((state) =>
-    selectInstruments(state).findIndex(({ id }) => id === selectCursorInstrument(state)?.id),
-  );
-  const [rootNote, ...otherNotes] = step?.notes ?? [];
-  const hasNotes = step !== undefined && rootNote !== undefined;
-  const chordSuffix = otherNotes.length > 0 ? ` +${otherNotes.length}` : '';
-  const silentText = step?.noteOff ? 'OFF' : null;
-  return (
-    <View style={styles.row}>
-      <FieldCard
-        field="note"
-        label="Note"
-        valueText={hasNotes ? formatNote(rootNote) + chordSuffix : silentText}
-        color={getTrackColor(colorIndex)}
-      />
-      <FieldCard
-        field="instrument"
-        label="Instrument"
-        valueText={hasNotes && instrumentIndex >= 0 ? formatListNumber(instrumentIndex) : null}
-        color={colors.fieldInstrument}
-      />
-      <FieldCard
-        field="volume"
-        label="Volume"
-        valueText={hasNotes ? formatFieldValue(step.velocity, valueFormat) : null}
-        color={colors.fieldVolume}
-      />
-    </View>
-  );
+  return { scrollRef, onViewportLayout, storeCardLayout };
 }
 
 interface StepInspectorProps {
@@ -91,9 +49,13 @@ interface StepInspectorProps {
 /** Everything about the step at the cursor, beside the tablet's docked panel. */
 export function StepInspector({ style }: StepInspectorProps) {
   const dispatch = useAppDispatch();
-  const { row, field } = useAppSelector(selectCursor);
+  const { row, field, commandIndex } = useAppSelector(selectCursor);
   const step = useAppSelector(selectCursorStep);
   const commands = step?.cmds ?? [];
+  const hasFieldEditor = field === 'instrument' || field === 'volume';
+  const { scrollRef, onViewportLayout, storeCardLayout } = useCommandReveal(
+    field === 'command' && commands.length > 0 ? Math.min(commandIndex, commands.length - 1) : null,
+  );
 
   function addCommand() {
     if (dispatch(moveToFreeCommandSlot())) dispatch(sheetOpened('commands'));
@@ -109,31 +71,58 @@ export function StepInspector({ style }: StepInspectorProps) {
           {commands.length} of {LIMITS.commandCount} commands
         </AppText>
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        onLayout={onViewportLayout}
+        contentContainerStyle={styles.content}
+      >
         <FieldCards />
-        {(field === 'instrument' || field === 'volume') && <NoteFieldEditor field={field} />}
+        {field === 'note' && step !== undefined && step.notes.length > 1 && (
+          <AppText variant="field" tone="muted" isDense style={styles.chord}>
+            {step.notes.map(formatNote).join(' ')}
+          </AppText>
+        )}
+        {hasFieldEditor && <NoteFieldEditor field={field} />}
         {commands.map((command, index) => (
-          <CommandCard key={index} command={command} commandIndex={index} />
+          <View
+            key={index}
+            onLayout={({ nativeEvent }) => storeCardLayout(index, nativeEvent.layout)}
+          >
+            <CommandCard command={command} commandIndex={index} />
+          </View>
         ))}
-        <View style={styles.row}>
-          <LabelButton
-            label="Add command"
-            icon="add"
-            variant="tonal"
-            isAtLimit={commands.length >= LIMITS.commandCount}
-            onPress={addCommand}
-            style={styles.field}
-          />
-          <LabelButton
-            label="Clear step"
-            icon="backspace-outline"
-            variant="secondary"
-            isDisabled={step === undefined}
-            onPress={() => dispatch(clearCursorStep())}
-            style={styles.field}
-          />
-        </View>
+        {commands.length === 0 && !hasFieldEditor && (
+          <View style={styles.prompt}>
+            <AppText
+              variant="detail"
+              tone="subtle"
+              isDense
+              numberOfLines={3}
+              style={styles.promptText}
+            >
+              Commands change how a step plays: retrigger, chance, glide and more.
+            </AppText>
+          </View>
+        )}
       </ScrollView>
+      <View style={styles.footer}>
+        <LabelButton
+          label="Add command"
+          icon="add"
+          variant="tonal"
+          isAtLimit={commands.length >= LIMITS.commandCount}
+          onPress={addCommand}
+          style={styles.button}
+        />
+        <LabelButton
+          label="Clear step"
+          icon="backspace-outline"
+          variant="secondary"
+          isDisabled={step === undefined}
+          onPress={() => dispatch(clearCursorStep())}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
@@ -141,21 +130,21 @@ export function StepInspector({ style }: StepInspectorProps) {
 const styles = StyleSheet.create({
   inspector: { borderLeftWidth: 1, borderLeftColor: colors.outlineStrong },
   header: {
-    height: 48,
+    height: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,
   },
-  content: { gap: 6, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', gap: 6 },
-  field: { flex: 1 },
-  fieldFace: {
-    alignItems: 'flex-start',
-    gap: spacing.xs,
+  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
+  chord: { paddingHorizontal: spacing.xs },
+  prompt: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
+  promptText: { textAlign: 'center' },
+  footer: {
+    flexDirection: 'row',
+    gap: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: 9,
-    borderRadius: radii.card,
+    paddingVertical: spacing.xs,
   },
-  currentFace: { borderColor: colors.foregroundSubtle },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,16 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
-import { spacing } from '@polyrow/theme';
+import { sizes, spacing } from '@polyrow/theme';
 import {
   AppText,
   ListCard,
   ListItem,
   ModalSheet,
   SectionLabel,
-  Switch,
+  SwitchItem,
   TileButton,
+  useDenseTextScale,
+  useLayoutClass,
   type IconName,
 } from '@polyrow/ui';
 
@@ -72,7 +74,10 @@ function EditTools({ onClose }: { onClose: () => void }) {
   const row = useAppSelector(selectCursorRow);
   const { isChordEntry } = useAppSelector(selectEntryOptions);
 
-  function renderTools(tools: EditTool[]) {
+  const isShort = useLayoutClass() === 'short';
+  const hasLargeText = useDenseTextScale() > 1;
+
+  function renderTools(tools: EditTool[], tileStyle: StyleProp<ViewStyle>) {
     return (
       <View style={styles.tools}>
         {tools.map(({ label, icon, command }) => (
@@ -84,7 +89,7 @@ function EditTools({ onClose }: { onClose: () => void }) {
               onClose();
               dispatch(command);
             }}
-            style={styles.tool}
+            style={isShort ? styles.singleRowTool : tileStyle}
           />
         ))}
       </View>
@@ -94,9 +99,9 @@ function EditTools({ onClose }: { onClose: () => void }) {
   return (
     <>
       <SectionLabel title={hasSelection ? 'Shape the selection' : 'Whole track'} />
-      {renderTools(TRACK_TOOLS)}
+      {renderTools(TRACK_TOOLS, hasLargeText ? styles.wideTool : styles.tool)}
       <SectionLabel title={hasSelection ? 'Move the selection' : `Row ${formatRow(row)}`} />
-      {renderTools(STEP_TOOLS)}
+      {renderTools(STEP_TOOLS, styles.tool)}
       <View style={styles.transposition}>
         <AppText variant="labelMedium" tone="muted">
           Transpose
@@ -104,16 +109,11 @@ function EditTools({ onClose }: { onClose: () => void }) {
         <TransposeButtons />
       </View>
       <ListCard>
-        <ListItem
+        <SwitchItem
           title="Chord entry"
           subtitle="Build a chord one key at a time"
-          trailing={
-            <Switch
-              label="Chord entry"
-              value={isChordEntry}
-              onChange={() => dispatch(toggleChordEntry())}
-            />
-          }
+          value={isChordEntry}
+          onChange={() => dispatch(toggleChordEntry())}
         />
         <ListItem
           title="Entry options"
@@ -128,8 +128,9 @@ function EditTools({ onClose }: { onClose: () => void }) {
 
 export function EditToolsSheet() {
   const sheet = useTrackerSheet('tools');
+  const isShort = useLayoutClass() === 'short';
   return (
-    <ModalSheet {...sheet} title="Edit">
+    <ModalSheet {...sheet} title="Edit" maxWidth={isShort ? sizes.contentMaxWidth : undefined}>
       <EditTools onClose={sheet.onClose} />
     </ModalSheet>
   );
@@ -138,6 +139,8 @@ export function EditToolsSheet() {
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tool: { flexGrow: 1, flexBasis: '30%' },
+  wideTool: { flexGrow: 1, flexBasis: '45%' },
+  singleRowTool: { flexGrow: 1, paddingHorizontal: spacing.xs },
   transposition: {
     flexDirection: 'row',
     alignItems: 'center',

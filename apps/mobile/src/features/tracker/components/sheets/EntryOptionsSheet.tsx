@@ -6,7 +6,7 @@ import { settingsChanged } from '@/features/settings/settings-slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { PITCH_CLASS_NAMES, SCALES, type MusicalKey, type ScaleId } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { ListCard, ListItem, ModalSheet, SectionLabel, Select, Switch } from '@polyrow/ui';
+import { ListCard, ModalSheet, SectionLabel, Select, SwitchItem } from '@polyrow/ui';
 
 import { useTrackerSheet } from '../../hooks/useTrackerSheet';
 import { selectEntryOptions } from '../../selectors';
@@ -18,23 +18,6 @@ const SCALE_OPTIONS = (Object.keys(SCALES) as ScaleId[]).map((value) => ({
   value,
   label: SCALES[value].name,
 }));
-
-interface SwitchItemProps {
-  title: string;
-  subtitle: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-function SwitchItem({ title, subtitle, ...switchProps }: SwitchItemProps) {
-  return (
-    <ListItem
-      title={title}
-      subtitle={subtitle}
-      trailing={<Switch label={title} {...switchProps} />}
-    />
-  );
-}
 
 function EntryOptions() {
   const dispatch = useAppDispatch();

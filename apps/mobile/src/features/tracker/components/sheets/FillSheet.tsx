@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
 import {
@@ -10,8 +10,16 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
 import { formatCount, formatNote, LIMITS, listFillHits, type FillRhythm } from '@polyrow/project';
-import { getTrackColor } from '@polyrow/theme';
-import { FilterChip, ModalSheet, NumberStepper, SegmentedControl, SheetButtons } from '@polyrow/ui';
+import { getTrackColor, sizes, spacing } from '@polyrow/theme';
+import {
+  FilterChip,
+  ModalSheet,
+  NumberStepper,
+  SegmentedControl,
+  SheetButtons,
+  useIsLowWindow,
+  useLayoutClass,
+} from '@polyrow/ui';
 
 import { createSeed, fillSelection, selectBlockRange } from '../../commands/block-commands';
 import { findUsualRhythm } from '../../fill-presets';
@@ -46,10 +54,42 @@ function selectFillRowCount(state: RootState): number {
   return endRow - startRow;
 }
 
+interface PadChipsProps {
+  pads: Pad[];
+  note: number;
+  onSelect: (pad: Pad) => void;
+}
+
+/** One bank of pads wraps where there is height for it; otherwise the pads scroll sideways. */
+function PadChips({ pads, note, onSelect }: PadChipsProps) {
+  const isScrolling = useIsLowWindow() || pads.length > PADS_PER_BANK;
+  const chips = pads.map((pad) => (
+    <FilterChip
+      key={pad.note}
+      label={pad.name}
+      isSelected={pad.note === note}
+      onPress={() => onSelect(pad)}
+    />
+  ));
+  if (!isScrolling) return <View style={[styles.pads, styles.wrappedPads]}>{chips}</View>;
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.pads}
+      >
+        {chips}
+      </ScrollView>
+    </View>
+  );
+}
+
 /** Stays open after a fill, so that a whole beat is built in one visit. */
-function FillForm({ onClose }: { onClose: () => void }) {
+function OpenFillSheet({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
-  const { colorIndex } = useAppSelector(selectCurrentTrack);
+  const isShort = useLayoutClass() === 'short';
+  const { name: trackName, colorIndex } = useAppSelector(selectCurrentTrack);
   const rowsPerBeat = useAppSelector((state) => selectCurrentPattern(state).rowsPerBeat);
   const isLayered = useAppSelector((state) => isKit(selectCurrentInstrument(state)));
   const velocity = useAppSelector((state) => state.tracker.lastVelocity);
@@ -74,64 +114,61 @@ function FillForm({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <>
-      {pads?.length ? (
-        <ScrollView
-          horizontal={pads.length > PADS_PER_BANK}
-          scrollEnabled={pads.length > PADS_PER_BANK}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[styles.pads, pads.length <= PADS_PER_BANK && styles.wrappedPads]}
-        >
-          {pads.map((pad) => (
-            <FilterChip
-              key={pad.note}
-              label={pad.name}
-              isSelected={pad.note === note}
-              onPress={() => selectPad(pad)}
-            />
-          ))}
-        </ScrollView>
-      ) : (
-        <NumberStepper
-          label="Note"
-          value={note}
-          valueText={noteName}
-          min={0}
-          max={LIMITS.maxNote}
-          onChange={setNote}
+    <ModalSheet
+      isOpen
+      onClose={onClose}
+      title="Fill"
+      detail={`${formatCount(rowCount, 'row')} of ${trackName}`}
+      maxWidth={isShort ? sizes.contentMaxWidth : undefined}
+      footer={
+        <SheetButtons
+          confirmLabel={`Fill with ${noteName}`}
+          confirmIcon="color-fill-outline"
+          cancelLabel="Done"
+          onConfirm={applyFill}
+          onCancel={onClose}
         />
-      )}
-      <FillPreview hits={hits} rowsPerBeat={rowsPerBeat} color={getTrackColor(colorIndex)} />
-      <SegmentedControl
-        label="Rhythm"
-        options={RHYTHM_KINDS}
-        value={rhythm.kind}
-        onChange={(kind) => setRhythm(createRhythm(kind, rowsPerBeat))}
-      />
-      <RhythmControls rhythm={rhythm} rowsPerBeat={rowsPerBeat} onChange={setRhythm} />
-      <SheetButtons
-        confirmLabel={`Fill with ${noteName}`}
-        confirmIcon="color-fill-outline"
-        cancelLabel="Done"
-        onConfirm={applyFill}
-        onCancel={onClose}
-      />
-    </>
-  );
-}
-
-export function FillSheet() {
-  const sheet = useTrackerSheet('fill');
-  const trackName = useAppSelector((state) => selectCurrentTrack(state).name);
-  const rowCount = useAppSelector(selectFillRowCount);
-  return (
-    <ModalSheet {...sheet} title="Fill" detail={`${trackName} · ${formatCount(rowCount, 'row')}`}>
-      <FillForm onClose={sheet.onClose} />
+      }
+    >
+      <View style={[styles.form, isShort && styles.columns]}>
+        <View style={[styles.form, isShort && styles.column]}>
+          {pads?.length ? (
+            <PadChips pads={pads} note={note} onSelect={selectPad} />
+          ) : (
+            <NumberStepper
+              label="Note"
+              value={note}
+              valueText={noteName}
+              min={0}
+              max={LIMITS.maxNote}
+              onChange={setNote}
+            />
+          )}
+          <FillPreview hits={hits} rowsPerBeat={rowsPerBeat} color={getTrackColor(colorIndex)} />
+        </View>
+        <View style={[styles.form, isShort && styles.column]}>
+          <SegmentedControl
+            label="Rhythm"
+            options={RHYTHM_KINDS}
+            value={rhythm.kind}
+            onChange={(kind) => setRhythm(createRhythm(kind, rowsPerBeat))}
+          />
+          <RhythmControls rhythm={rhythm} rowsPerBeat={rowsPerBeat} onChange={setRhythm} />
+        </View>
+      </View>
     </ModalSheet>
   );
 }
 
+export function FillSheet() {
+  const { isOpen, onClose } = useTrackerSheet('fill');
+  return isOpen ? <OpenFillSheet onClose={onClose} /> : null;
+}
+
 const styles = StyleSheet.create({
+  form: { gap: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1 },
   pads: { columnGap: 6 },
   wrappedPads: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { StyleSheet, View } from 'react-native';
 
-import { LIMITS, type FillRhythm } from '@polyrow/project';
+import { formatPercent, LIMITS, type FillRhythm } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import { FilterChip, LabelButton, NumberStepper } from '@polyrow/ui';
 
@@ -92,7 +92,7 @@ function RandomControls({ rhythm, onChange }: RhythmControlsProps<'random'>) {
       <NumberStepper
         label="Density"
         value={rhythm.probability}
-        valueText={`${Math.round(rhythm.probability * 100)}%`}
+        valueText={formatPercent(rhythm.probability)}
         min={0.1}
         max={0.9}
         step={0.1}
