@@ -7,7 +7,7 @@ import {
   renderAppWithProjects,
 } from '../../../../../../test/support/library-screen';
 import { renderApp } from '../../../../../../test/support/render-app';
-import { createSong } from '../../../../../../test/support/stored-projects';
+import { createSong, listFilesRecursively } from '../../../../../../test/support/stored-projects';
 import { createTestServices } from '../../../../../../test/support/test-services';
 
 async function submitName(name: string) {
@@ -50,6 +50,24 @@ test('a damaged project says so, and a tap names the cause', async () => {
   await forceQuitAndRelaunch(services);
   await pressButton(/^Song, Damaged/);
   expect(screen.getByText(/project.json is not UTF-8 JSON/)).toBeOnTheScreen();
+});
+
+test('a project that a power loss emptied is restored from its backup, with its samples', async () => {
+  const song = createSong('Song', ['kick.wav']);
+  const services = await renderAppWithProjects(song);
+  await screen.findByText('Song');
+  const directory = `projects/${song.id}`;
+  await services.fileStorage.copyFile(
+    `${directory}/project.json`,
+    `${directory}/project.backup.json`,
+  );
+  await services.fileStorage.writeText(`${directory}/project.json`, '');
+  await forceQuitAndRelaunch(services);
+  await pressButton(/^Song, Damaged/);
+  await pressButton(/^Restore the earlier version/);
+  await screen.findByRole('button', { name: getCardLabel('Song 2') });
+  const files = listFilesRecursively(services.rootDirectory);
+  expect(files.filter((name) => name.endsWith('kick.wav'))).toHaveLength(2);
 });
 
 test('a list that cannot be read can be tried again', async () => {

@@ -11,13 +11,14 @@ import {
   type SheetAction,
 } from '@polyrow/ui';
 
-import { formatByteCount, formatSummary } from '../format-labels';
+import { formatByteCount, formatEditTime, formatSummary } from '../format-labels';
 import { useProjectByteCount } from '../hooks/useProjectByteCount';
 import type { LibraryEntry } from '../library-entry';
 import {
   deleteProject,
   duplicateProject,
   renameStoredProject,
+  restoreProjectBackup,
   validateProjectName,
 } from '../project-commands';
 
@@ -90,6 +91,14 @@ function ProjectActions({ entry, onClose, onRename }: ProjectActionsProps) {
             onPress: shareProject,
           },
         ];
+  if (entry.status === 'damaged' && entry.backupSavedAtMs !== null) {
+    actions.unshift({
+      label: 'Restore the earlier version',
+      detail: `Saved ${formatEditTime(entry.backupSavedAtMs)}. It becomes a new project.`,
+      icon: 'time-outline',
+      onPress: () => dispatch(restoreProjectBackup(entry)),
+    });
+  }
   const deleteAction: SheetAction = {
     label: 'Delete',
     icon: 'trash-outline',
