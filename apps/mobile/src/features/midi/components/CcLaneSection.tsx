@@ -22,6 +22,7 @@ import {
   ListCard,
   PressableBase,
   SectionLabel,
+  useLayoutClass,
 } from '@polyrow/ui';
 
 import { formatController, getControllerName } from '../controllers';
@@ -33,7 +34,9 @@ export function CcLaneSection() {
   const { applyEdit } = useProjectEditor();
   const track = useAppSelector(selectCurrentTrack);
   const patternId = useAppSelector((state) => selectCurrentPattern(state).id);
-  const [openCc, setOpenCc] = useState<number | null>(null);
+  // A tablet has room for an editor from the start.
+  const initialCc = useLayoutClass() === 'wide' ? track.ccLanes[0]?.cc : undefined;
+  const [openCc, setOpenCc] = useState(initialCc ?? null);
   const [openSheet, setOpenSheet] = useState<'add' | 'change' | null>(null);
   const isFull = track.ccLanes.length >= LIMITS.ccLaneCount;
   const changedCc = openSheet === 'change' ? openCc : null;
@@ -126,7 +129,7 @@ function LaneRow({ lane, isOpen, onPress, onChangeController }: LaneRowProps) {
         <AppText variant="fieldStrong" color={color} isDense>
           {formatController(lane.cc)}
         </AppText>
-        <AppText variant="labelMedium" numberOfLines={1} style={styles.name}>
+        <AppText variant="labelMedium" isDense style={styles.name}>
           {getControllerName(lane.cc)}
         </AppText>
         {!isOpen && (

@@ -1,6 +1,6 @@
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { ModalSheet, SectionLabel, type SheetProps } from '@polyrow/ui';
+import { ModalSheet, SectionLabel, useLayoutClass, type SheetProps } from '@polyrow/ui';
 
 import { getControllerName, NAMED_CONTROLLERS, OTHER_CONTROLLERS } from '../controllers';
 import { NumberGrid } from './NumberGrid';
@@ -14,6 +14,7 @@ interface ControllerSheetProps extends SheetProps {
 /** Offers the controllers that have no lane on the selected track. */
 export function ControllerSheet({ value, onChange, ...sheetProps }: ControllerSheetProps) {
   const lanes = useAppSelector((state) => selectCurrentTrack(state).ccLanes);
+  const isCompact = useLayoutClass() === 'compact';
   const createCell = (cc: number) => ({
     value: cc,
     isDisabled: cc !== value && lanes.some((lane) => lane.cc === cc),
@@ -40,7 +41,7 @@ export function ControllerSheet({ value, onChange, ...sheetProps }: ControllerSh
       <NumberGrid
         label="CC"
         cells={OTHER_CONTROLLERS.map(createCell)}
-        columnCount={5}
+        columnCount={isCompact ? 6 : 10}
         value={value}
         onChange={selectController}
       />

@@ -72,7 +72,7 @@ function OutputRow({ port }: { port: ListedPort }) {
           onChange={(value) => dispatch(portOptionsChanged({ id, latencyOffsetMs: value }))}
           style={styles.stepper}
         />
-        <AppText variant="detail" tone="muted" style={styles.clockLabel}>
+        <AppText variant="detail" tone="muted" isDense style={styles.clockLabel}>
           Send clock
         </AppText>
         <Switch

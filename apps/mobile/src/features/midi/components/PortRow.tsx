@@ -25,7 +25,7 @@ export function PortRow({ port, light, children }: PortRowProps) {
     <View style={styles.row}>
       <Icon name={CONNECTION_ICONS[port.connection]} size={sizes.iconLarge} />
       <View style={styles.texts}>
-        <AppText tone={port.isConnected ? 'default' : 'muted'} numberOfLines={2}>
+        <AppText tone={port.isConnected ? 'default' : 'muted'} numberOfLines={3}>
           {port.name}
         </AppText>
         <View style={styles.status}>
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
@@ -74,5 +74,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.disabled,
   },
   activeLight: { backgroundColor: colors.success },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The 44-point targets reach into the row's padding.
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -spacing.xs,
+  },
 });

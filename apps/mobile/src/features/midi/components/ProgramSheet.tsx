@@ -8,11 +8,10 @@ import { spacing } from '@polyrow/theme';
 import {
   AppText,
   ListCard,
-  ListItem,
   ModalSheet,
   NumberStepper,
   Slider,
-  Switch,
+  SwitchItem,
   type ChangeBoundaryProps,
   type SheetProps,
 } from '@polyrow/ui';
@@ -41,16 +40,11 @@ function ProgramForm() {
   return (
     <>
       <ListCard>
-        <ListItem
-          title="Bank"
+        <SwitchItem
+          title="Send bank"
           subtitle={midiBank === null ? 'Not sent' : `Bank ${midiBank}, sent before the program`}
-          trailing={
-            <Switch
-              label="Send bank"
-              value={midiBank !== null}
-              onChange={(isSent) => changeBank(isSent ? 0 : null)}
-            />
-          }
+          value={midiBank !== null}
+          onChange={(isSent) => changeBank(isSent ? 0 : null)}
         />
         {midiBank !== null && (
           <View style={styles.values}>
@@ -70,16 +64,11 @@ function ProgramForm() {
         )}
       </ListCard>
       <ListCard>
-        <ListItem
-          title="Program"
+        <SwitchItem
+          title="Send program"
           subtitle={midiProgram === null ? 'The device keeps its sound' : 'Sent now and on Play'}
-          trailing={
-            <Switch
-              label="Send program"
-              value={midiProgram !== null}
-              onChange={(isSent) => changeProgram(isSent ? 0 : null)}
-            />
-          }
+          value={midiProgram !== null}
+          onChange={(isSent) => changeProgram(isSent ? 0 : null)}
         />
         {midiProgram !== null && (
           <View style={styles.values}>

@@ -1,23 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
 
 import type { WorkspaceRoutes } from '@/navigation/routes';
+import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { BluetoothPairingResult } from '@polyrow/contracts';
 import { formatCount } from '@polyrow/project';
-import { spacing } from '@polyrow/theme';
-import {
-  LabelButton,
-  NoticeBanner,
-  PageHeader,
-  ScreenLayout,
-  SectionLabel,
-  useLayoutClass,
-} from '@polyrow/ui';
+import { LabelButton, NoticeBanner, PageHeader, ScreenLayout, SectionLabel } from '@polyrow/ui';
 
 import { CcLaneSection } from '../components/CcLaneSection';
 import { InputSection } from '../components/InputSection';
+import { MidiColumns } from '../components/MidiColumns';
 import { OutputSection } from '../components/OutputSection';
 import { TrackChannelStrip } from '../components/TrackChannelStrip';
 import { TrackOutputFields } from '../components/TrackOutputFields';
@@ -30,7 +23,6 @@ export default function MidiSettingsScreen({
   navigation,
 }: NativeStackScreenProps<WorkspaceRoutes, 'MidiSettings'>) {
   const dispatch = useAppDispatch();
-  const isCompact = useLayoutClass() === 'compact';
   const activeInputCount = useAppSelector(selectActiveInputCount);
   const [pairingState, setPairingState] = useState<PairingState>(null);
 
@@ -67,19 +59,12 @@ export default function MidiSettingsScreen({
       }
     >
       <PairingBanner state={pairingState} onDismiss={() => setPairingState(null)} />
-      <View style={isCompact ? styles.column : styles.columns}>
-        <View style={[styles.column, !isCompact && styles.portColumn]}>
-          <InputSection />
-          {!isCompact && <OutputSection />}
-        </View>
-        <View style={[styles.column, !isCompact && styles.trackColumn]}>
-          <SectionLabel title="Output channel by track" />
-          <TrackChannelStrip />
-          <TrackOutputFields />
-          <CcLaneSection />
-          {isCompact && <OutputSection />}
-        </View>
-      </View>
+      <MidiColumns leading={<InputSection />} trailing={<OutputSection />}>
+        <SectionLabel title="Output channel by track" />
+        <TrackChannelStrip />
+        <TrackOutputFields />
+        <CcLaneSection />
+      </MidiColumns>
     </ScreenLayout>
   );
 }
@@ -90,6 +75,7 @@ interface PairingBannerProps {
 }
 
 function PairingBanner({ state, onDismiss }: PairingBannerProps) {
+  const { openSystemSettings } = useServices();
   const bannerProps = { tone: 'warning', icon: 'bluetooth', onDismiss } as const;
   if (state === 'permissionDenied') {
     return (
@@ -97,7 +83,7 @@ function PairingBanner({ state, onDismiss }: PairingBannerProps) {
         {...bannerProps}
         title="Polyrow may not use Bluetooth"
         detail="Allow it in Settings, then tap Pair again."
-        action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
+        action={{ label: 'Settings', onPress: () => void openSystemSettings() }}
       />
     );
   }
@@ -110,10 +96,3 @@ function PairingBanner({ state, onDismiss }: PairingBannerProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
-  column: { gap: spacing.sm },
-  portColumn: { flex: 1, maxWidth: 440 },
-  trackColumn: { flex: 1 },
-});

@@ -6,10 +6,10 @@ import { AuditionKeyboard } from '@/features/synth/components/AuditionKeyboard';
 import { TrackHeader } from '@/features/tracks/components/TrackHeader';
 import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
 import { useAppDispatch } from '@/store/hooks';
-import { sizes } from '@polyrow/theme';
-import { LabelButton, ListCard, ListItem, ScreenLayout } from '@polyrow/ui';
+import { LabelButton, ListCard, ListItem, ScreenLayout, SectionLabel } from '@polyrow/ui';
 
 import { CcLaneSection } from '../components/CcLaneSection';
+import { MidiColumns } from '../components/MidiColumns';
 import { TrackOutputFields } from '../components/TrackOutputFields';
 import { sendPanic } from '../midi-commands';
 
@@ -18,12 +18,28 @@ export default function MidiTrackScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [isInstrumentSheetOpen, setIsInstrumentSheetOpen] = useState(false);
+  const links = (
+    <ListCard>
+      <ListItem
+        title="Ports, clock and latency"
+        icon="git-network-outline"
+        hasChevron
+        onPress={() => navigation.navigate('MidiSettings')}
+      />
+      <ListItem
+        title="Add an instrument"
+        subtitle="It plays along, and is heard in exports."
+        icon="pulse-outline"
+        hasChevron
+        onPress={() => setIsInstrumentSheetOpen(true)}
+      />
+    </ListCard>
+  );
   return (
     <View style={styles.screen}>
       <ScreenLayout
         isNested
         isScrollable
-        maxContentWidth={sizes.contentMaxWidth}
         header={
           <TrackHeader
             subtitle="MIDI track"
@@ -33,23 +49,17 @@ export default function MidiTrackScreen() {
           />
         }
       >
-        <TrackOutputFields />
-        <CcLaneSection />
-        <ListCard>
-          <ListItem
-            title="Ports, clock and latency"
-            icon="git-network-outline"
-            hasChevron
-            onPress={() => navigation.navigate('MidiSettings')}
-          />
-          <ListItem
-            title="Add an instrument"
-            subtitle="It plays along, and is heard in exports."
-            icon="pulse-outline"
-            hasChevron
-            onPress={() => setIsInstrumentSheetOpen(true)}
-          />
-        </ListCard>
+        <MidiColumns
+          leading={
+            <>
+              <SectionLabel title="Output" />
+              <TrackOutputFields />
+            </>
+          }
+          trailing={links}
+        >
+          <CcLaneSection />
+        </MidiColumns>
       </ScreenLayout>
       <AuditionKeyboard />
       <TrackInstrumentSheet
