@@ -38,6 +38,10 @@ async function shareOpenProject(fileSharing: ScriptedFileSharing): Promise<TestF
   return fileSharing.sharedFiles[0]!;
 }
 
+function readArchivedProject(archive: TestFile): Project {
+  return parseProject(JSON.parse(strFromU8(unzipSync(archive.bytes)['project.json']!)));
+}
+
 async function openOnDevice(archive: TestFile, hasPlugins: boolean) {
   await screen.unmountAsync();
   const services = createRealEngineTestServices();
@@ -74,10 +78,24 @@ test('re-sharing keeps the original plug-in state, which plays where the plug-in
 
   const archive = await shareOpenProject(device.fileSharing);
 
-  const shared = parseProject(JSON.parse(strFromU8(unzipSync(archive.bytes)['project.json']!)));
+  const shared = readArchivedProject(archive);
   expect(listPluginUses(shared)).toEqual(listPluginUses(original));
   expect(shared.tracks[0]?.automation).toEqual(original.tracks[0]?.automation);
   expect(shared.pluginPresets).toEqual(original.pluginPresets);
   expect(await measureMixPeak(await openOnDevice(archive, true))).toBeGreaterThan(0.4);
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+});
+
+test('bypassing the placeholders makes the track audible and keeps their state', async () => {
+  const device = await transferProject();
+  await pressButton('Fix');
+
+  await pressButton('Bypass Demo Organ');
+  await pressButton('Bypass Demo Chopper');
+
+  expect(await measureMixPeak(device)).toBeGreaterThan(0);
+  const shared = readArchivedProject(await shareOpenProject(device.fileSharing));
+  expect(listPluginUses(shared).map(({ plugin }) => plugin)).toEqual(
+    listPluginUses(original).map(({ plugin }) => plugin),
+  );
 });

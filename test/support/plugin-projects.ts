@@ -13,6 +13,7 @@ import { FAKE_EFFECT_ID, FAKE_INSTRUMENT_ID } from '../../dev/fakes/fake-plugin-
 export const ORGAN_LATENCY_FRAMES = 200;
 export const CHOPPER_LATENCY_FRAMES = 300;
 
+export const ORGAN_INSTANCE_ID = getPluginInstanceId('instrument', 'organ');
 export const CHOPPER_INSTANCE_ID = getPluginInstanceId('fx', 'chopper');
 
 function buildParameters(values: Record<string, number>): PluginParameter[] {

@@ -1,6 +1,7 @@
 import type { CompiledControl } from '@polyrow/contracts';
 import {
   findInstrument,
+  isBypassedPlugin,
   listEffectParameters,
   listInstrumentParameters,
   listParameterTargets,
@@ -59,12 +60,19 @@ function compileControl(track: Track, target: ParameterTarget): CompiledControl 
   };
 }
 
+/** The synth that plays for a bypassed plug-in has other parameters. */
+function listPlayedTargets(project: Project, track: Track): ParameterTarget[] {
+  return listParameterTargets(project, track).filter(
+    ({ owner }) => owner.kind !== 'instrument' || !isBypassedPlugin(owner.instrument),
+  );
+}
+
 /** Lanes and macros whose target does not exist are left out. */
 export function compileControls(project: Project, track: Track): TrackControls {
   const lanePaths = track.automation.map((lane) => lane.paramPath);
   const macroPaths = track.macros.map((macro) => macro.targetParam).filter((path) => path !== '');
   const paths = [...new Set([...lanePaths, ...macroPaths])];
-  const available = paths.length > 0 ? listParameterTargets(project, track) : [];
+  const available = paths.length > 0 ? listPlayedTargets(project, track) : [];
   const targets = paths.flatMap((path) => available.find((target) => target.path === path) ?? []);
   return {
     controls: targets.map((target) => compileControl(track, target)),
@@ -81,6 +89,7 @@ export function getTargetSignature(project: Project, track: Track): string {
   const slots = [track, ...project.returns, project.master].flatMap((channel) => channel.fx);
   return [
     instrumentType,
+    isBypassedPlugin(instrument),
     getPluginSignature(instrument?.type === 'plugin' ? instrument.state : null),
     ...slots.map((slot) => `${slot.type}:${slot.id}:${getPluginSignature(slot.plugin)}`),
   ].join('\n');

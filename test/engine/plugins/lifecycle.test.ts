@@ -1,9 +1,20 @@
 import type { PluginHealth } from '@polyrow/contracts';
-import { createMacro, storePluginState, type PluginRef } from '@polyrow/project';
+import {
+  createMacro,
+  setPluginInstrumentBypass,
+  storePluginState,
+  type PluginRef,
+} from '@polyrow/project';
 
 import { FAKE_EFFECT_ID, FAKE_INSTRUMENT_ID } from '../../../dev/fakes/fake-plugin-controls';
-import { buildConstantSampler, buildProject, buildStep } from '../../support/engine-projects';
 import {
+  buildConstantSampler,
+  buildProject,
+  buildStep,
+  buildSynth,
+} from '../../support/engine-projects';
+import {
+  findFirstDifference,
   MIX_PATH,
   renderProject,
   ROW_FRAMES,
@@ -11,7 +22,12 @@ import {
   SAMPLE_RATE,
   type TestEngine,
 } from '../../support/engine-rendering';
-import { buildChopper, buildOrgan, CHOPPER_INSTANCE_ID } from '../../support/plugin-projects';
+import {
+  buildChopper,
+  buildOrgan,
+  CHOPPER_INSTANCE_ID,
+  ORGAN_INSTANCE_ID,
+} from '../../support/plugin-projects';
 import { measurePeak } from '../../support/signal-analysis';
 
 const CHOPPER_ADDRESS = { instanceId: CHOPPER_INSTANCE_ID, componentId: FAKE_EFFECT_ID };
@@ -72,6 +88,28 @@ describe('placeholders', () => {
     );
 
     expect(measurePeak(left)).toBe(0);
+  });
+
+  test('a bypassed missing instrument sounds like a new synth, without the plug-in’s lanes', async () => {
+    const steps = [buildStep(0)];
+    const instrument = buildOrgan({ componentId: 'aumu:gone:Demo' });
+    const automation = [{ paramPath: 'instrument.level', points: [{ row: 0, value: 1 }] }];
+    const expected = await renderProject(
+      buildProject({ tracks: [{ instrument: buildSynth(), steps }] }),
+    );
+
+    await runWithEngine(
+      buildProject({ tracks: [{ instrument, steps, automation }] }),
+      async (engine) => {
+        await engine.editProject((project) =>
+          setPluginInstrumentBypass(project, ORGAN_INSTANCE_ID, true),
+        );
+        await engine.exportFiles();
+
+        expect(measurePeak(expected.left)).toBeGreaterThan(0);
+        expect(findFirstDifference(engine.readAudio(MIX_PATH).left, expected.left)).toBe(-1);
+      },
+    );
   });
 
   test('an installed plug-in plays although the file marks it unavailable', async () => {

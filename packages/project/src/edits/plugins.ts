@@ -2,6 +2,7 @@ import {
   createEffectSlot,
   createUniqueName,
   getChannel,
+  getPluginInstanceId,
   listPluginUses,
   type PluginParameter,
   type PluginPreset,
@@ -46,6 +47,18 @@ export function insertPluginEffect(
   if (index < 0) return appendEffectSlot(project, channel, slot);
   fx[index] = slot;
   removeDanglingTargets(project);
+}
+
+/** Applies to every track that plays the instrument. */
+export function setPluginInstrumentBypass(
+  project: Project,
+  instanceId: string,
+  isBypassed: boolean,
+): void {
+  const instrument = project.instruments.find(
+    ({ id }) => getPluginInstanceId('instrument', id) === instanceId,
+  );
+  if (instrument?.type === 'plugin') instrument.bypass = isBypassed;
 }
 
 /** Identifies a running plug-in across edits, which may replace the plug-in of its slot. */

@@ -122,7 +122,13 @@ const instrumentFields = {
 export const instrumentSchema = z.discriminatedUnion('type', [
   z.object({ ...instrumentFields, type: z.literal('sampler'), state: samplerStateSchema }),
   z.object({ ...instrumentFields, type: z.literal('synth'), state: synthStateSchema }),
-  z.object({ ...instrumentFields, type: z.literal('plugin'), state: pluginRefSchema }),
+  z.object({
+    ...instrumentFields,
+    type: z.literal('plugin'),
+    state: pluginRefSchema,
+    /** A built-in synth plays the notes instead of the plug-in. */
+    bypass: z.boolean().optional(),
+  }),
 ]);
 
 export const sampleSchema = z

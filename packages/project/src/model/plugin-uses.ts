@@ -1,3 +1,4 @@
+import type { Instrument } from './instrument-schema';
 import { findInstrument, getChannel } from './lookups';
 import type { ChannelRef, FxSlot } from './mixer-schema';
 import type { PluginRef } from './plugin-schema';
@@ -11,6 +12,7 @@ export interface PluginUse {
   channel: ChannelRef;
   /** Null for an instrument. */
   slot: FxSlot | null;
+  isBypassed: boolean;
 }
 
 export function getPluginInstanceId(ownerKind: 'instrument' | 'fx', ownerId: string): string {
@@ -21,13 +23,18 @@ export function getSlotPlugin(slot: FxSlot): PluginRef | null {
   return slot.type === 'plugin' ? slot.plugin : null;
 }
 
+export function isBypassedPlugin(instrument: Instrument | null): boolean {
+  return instrument?.type === 'plugin' && instrument.bypass === true;
+}
+
 function listInstrumentUses(project: Project): PluginUse[] {
   return project.tracks.flatMap((track): PluginUse[] => {
     const instrument = track.kind === 'midi' ? null : findInstrument(project, track.instrumentId);
     if (instrument?.type !== 'plugin') return [];
     const instanceId = getPluginInstanceId('instrument', instrument.id);
     const channel = { kind: 'track', trackId: track.id } as const;
-    return [{ instanceId, plugin: instrument.state, channel, slot: null }];
+    const isBypassed = isBypassedPlugin(instrument);
+    return [{ instanceId, plugin: instrument.state, channel, slot: null, isBypassed }];
   });
 }
 
@@ -42,7 +49,9 @@ function listEffectUses(project: Project): PluginUse[] {
     getChannel(project, channel).fx.flatMap((slot) => {
       const plugin = getSlotPlugin(slot);
       const instanceId = getPluginInstanceId('fx', slot.id);
-      return plugin === null ? [] : [{ instanceId, plugin, channel, slot }];
+      return plugin === null
+        ? []
+        : [{ instanceId, plugin, channel, slot, isBypassed: slot.bypass }];
     }),
   );
 }

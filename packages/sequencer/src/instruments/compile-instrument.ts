@@ -1,5 +1,6 @@
 import type { CompiledInstrument } from '@polyrow/contracts';
 import {
+  createSynthInstrument,
   getInstrumentParameterValue,
   getPluginInstanceId,
   listInstrumentParameters,
@@ -28,6 +29,11 @@ export function compileInstrument(
     };
   }
   if (instrument.type === 'plugin') {
+    if (instrument.bypass)
+      return compileInstrument(
+        createSynthInstrument({ id: instrument.id, name: instrument.name }),
+        project,
+      );
     return {
       type: 'plugin',
       parameters: compileParameters(instrument),
