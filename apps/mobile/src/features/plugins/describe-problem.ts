@@ -6,11 +6,13 @@ const PROBLEM_TEXTS: Record<PluginProblem, { badge: string; title: string; remed
   crashed: { badge: 'Crashed', title: 'Plug-in crashed', remedy: 'restart' },
 };
 
-export function describeProblem({ status, slot }: PlaceholderEntry, channelName: string) {
-  const { badge, title, remedy } = PROBLEM_TEXTS[status];
-  const remedies = slot === null ? `${remedy} or replace` : `${remedy}, bypass or replace`;
-  const detail = slot?.bypass
-    ? `${channelName} plays without it while it is bypassed.`
-    : `${channelName} is silent until you ${remedies} it.`;
-  return { badge, title, detail };
+function describeSound({ status, slot, isBypassed }: PlaceholderEntry, channelName: string) {
+  if (!isBypassed)
+    return `${channelName} is silent until you ${PROBLEM_TEXTS[status].remedy}, bypass or replace it.`;
+  return `${channelName} plays ${slot === null ? 'a built-in synth' : 'without it'} while it is bypassed.`;
+}
+
+export function describeProblem(entry: PlaceholderEntry, channelName: string) {
+  const { badge, title } = PROBLEM_TEXTS[entry.status];
+  return { badge, title, detail: describeSound(entry, channelName) };
 }

@@ -1,16 +1,20 @@
 import { dequal } from 'dequal/lite';
 import { randomUUID } from 'expo-crypto';
 
-import { editChannel } from '@/features/mixer/effect-commands';
+import { editChannel, removeSlot, toggleSlotBypass } from '@/features/mixer/effect-commands';
 import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
+import { createBlankInstrument } from '@/features/tracks/track-commands';
 import type { AppThunk } from '@/store/types';
 import type { PluginDescription, PluginHost, PluginSnapshot } from '@polyrow/contracts';
 import {
+  addInstrument,
   addPluginPreset,
   deletePluginPreset,
   insertPluginEffect,
   insertPluginInstrument,
+  replaceTrackInstrument,
+  setPluginInstrumentBypass,
   setPluginParameters,
   storePluginState,
   type ChannelRef,
@@ -83,6 +87,24 @@ export function insertInstrument(description: PluginDescription, trackId: string
 export function insertEffect(description: PluginDescription, address: SlotAddress) {
   return insertPlugin(description, address.channel, (project, plugin) =>
     insertPluginEffect(project, address, plugin),
+  );
+}
+
+/** An instrument's track gets a new synth, and the plug-in stays among the instruments. */
+export function removePlugin({ plugin, channel, slot }: PluginUse) {
+  if (slot !== null) return removeSlot(channel, slot);
+  return editChannel(`Replace ${plugin.name}`, channel, (project) => {
+    if (channel.kind !== 'track') return;
+    const synth = createBlankInstrument(project, 'synth');
+    addInstrument(project, synth);
+    replaceTrackInstrument(project, channel.trackId, synth.id);
+  });
+}
+
+export function togglePluginBypass({ instanceId, plugin, channel, slot, isBypassed }: PluginUse) {
+  if (slot !== null) return toggleSlotBypass(channel, slot);
+  return editChannel(`${isBypassed ? 'Turn on' : 'Bypass'} ${plugin.name}`, channel, (project) =>
+    setPluginInstrumentBypass(project, instanceId, !isBypassed),
   );
 }
 

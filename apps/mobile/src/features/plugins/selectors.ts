@@ -33,7 +33,7 @@ function createEntry(
   const entry = { ...use, hasView: instance?.hasView ?? false };
   // Uninstalling a plug-in also crashes it, and the cause is what the user needs to know.
   if (isMissing && instance?.health !== 'ready') return { ...entry, status: 'missing' };
-  if (use.slot?.bypass) return { ...entry, status: 'bypassed' };
+  if (use.isBypassed) return { ...entry, status: 'bypassed' };
   return { ...entry, status: instance?.health ?? 'starting' };
 }
 
@@ -52,7 +52,7 @@ export function isPlaceholder(entry: PluginEntry): entry is PlaceholderEntry {
 export function selectActivePlaceholders(state: RootState): PlaceholderEntry[] {
   return selectPluginEntries(state)
     .filter(isPlaceholder)
-    .filter(({ slot }) => !slot?.bypass);
+    .filter(({ isBypassed }) => !isBypassed);
 }
 
 export function selectTrackPluginEntry(state: RootState, trackId: string): PluginEntry | undefined {

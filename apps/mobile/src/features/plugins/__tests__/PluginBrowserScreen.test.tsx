@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildProject, buildSynth } from '../../../../../../test/support/engine-projects';
 import { pressButton } from '../../../../../../test/support/library-screen';
-import { buildChopper } from '../../../../../../test/support/plugin-projects';
+import { buildChopper, buildOrgan } from '../../../../../../test/support/plugin-projects';
 import { openProjectInApp, pressControl } from '../../../../../../test/support/project-screen';
 import {
   createRealEngineTestServices,
@@ -66,4 +66,31 @@ test('replacing a missing effect opens the new one in its slot', async () => {
 
   expect(await screen.findByText('Track 1 · effect 1 of 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Demo Chopper on')).toBeOnTheScreen();
+});
+
+test('on Android, a missing instrument is replaced with a built-in synth', async () => {
+  await openProjectInApp(
+    buildProject({ tracks: [{ instrument: buildOrgan() }] }),
+    createTestServices(),
+  );
+  await pressButton('Fix');
+  await pressButton('Replace Demo Organ');
+
+  await pressButton('Use a built-in synth');
+
+  expect(screen.queryByText('Plug-in not installed on this device')).toBeNull();
+  expect(screen.queryByText('Android has no plug-in standard')).toBeNull();
+});
+
+test('a bypassed instrument that is installed can be turned on', async () => {
+  const instrument = { ...buildOrgan(), bypass: true };
+  await openProjectInApp(
+    buildProject({ tracks: [{ instrument }] }),
+    createRealEngineTestServices(),
+  );
+  await pressControl('tab', 'Sound');
+
+  await pressButton('Turn on');
+
+  expect(await screen.findByRole('button', { name: 'Open view' })).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { toggleSlotBypass } from '@/features/mixer/effect-commands';
 import { useChannel } from '@/features/mixer/hooks/useChannel';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
@@ -8,11 +7,12 @@ import { Badge, Card, LabelButton, ListItem, NoticeBanner } from '@polyrow/ui';
 
 import { describeProblem } from '../describe-problem';
 import { restartPlaceholders } from '../host-commands';
+import { togglePluginBypass } from '../plugin-commands';
 import type { PlaceholderEntry } from '../selectors';
 
 interface PlaceholderCardProps {
   entry: PlaceholderEntry;
-  /** Omitted where the replacements are already listed. */
+  /** Omitted, with the other actions, where the replacements are already listed. */
   onReplace?: () => void;
   /** Names the channel in the card, for a list of several placeholders, instead of a banner. */
   isInList?: boolean;
@@ -20,22 +20,24 @@ interface PlaceholderCardProps {
 
 /** Stands for a plug-in that is missing or does not work. */
 export function PlaceholderCard({ entry, onReplace, isInList = false }: PlaceholderCardProps) {
-  const { plugin, channel, slot, status } = entry;
+  const { plugin, channel, isBypassed, status } = entry;
   const dispatch = useAppDispatch();
   const channelName = useChannel(channel).name;
   const { badge, title, detail } = describeProblem(entry, channelName);
   const actions = [
     status !== 'missing' && { label: 'Restart', onPress: () => dispatch(restartPlaceholders()) },
-    slot !== null && {
-      label: slot.bypass ? 'Turn on' : 'Bypass',
-      onPress: () => dispatch(toggleSlotBypass(channel, slot)),
+    {
+      label: isBypassed ? 'Turn on' : 'Bypass',
+      onPress: () => dispatch(togglePluginBypass(entry)),
     },
     onReplace !== undefined && { label: 'Replace', onPress: onReplace },
   ].filter((action) => action !== false);
 
   return (
     <>
-      {!isInList && <NoticeBanner title={title} detail={detail} />}
+      {!isInList && (
+        <NoticeBanner tone={isBypassed ? 'info' : 'warning'} title={title} detail={detail} />
+      )}
       <Card variant="dashed">
         <ListItem
           icon="extension-puzzle-outline"
@@ -43,7 +45,7 @@ export function PlaceholderCard({ entry, onReplace, isInList = false }: Placehol
           subtitle={isInList ? `On ${channelName}` : 'Its settings stay in the project'}
           trailing={<Badge label={badge} tone="warning" />}
         />
-        {actions.length > 0 && (
+        {onReplace !== undefined && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }, index) => (
               <LabelButton
@@ -65,9 +67,10 @@ export function PlaceholderCard({ entry, onReplace, isInList = false }: Placehol
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexBasis: 92 },
 });

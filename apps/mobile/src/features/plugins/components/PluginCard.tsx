@@ -5,9 +5,16 @@ import { useChannel } from '@/features/mixer/hooks/useChannel';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { Card, FieldButton, LabelButton, ListItem, TextPromptSheet } from '@polyrow/ui';
+import {
+  Card,
+  FieldButton,
+  LabelButton,
+  ListItem,
+  TextPromptSheet,
+  useDenseTextScale,
+} from '@polyrow/ui';
 
-import { openPluginView, saveProjectPreset } from '../plugin-commands';
+import { openPluginView, saveProjectPreset, togglePluginBypass } from '../plugin-commands';
 import { isPlaceholder, type PluginEntry } from '../selectors';
 import { PlaceholderCard } from './PlaceholderCard';
 import { PluginPresetSheet } from './PluginPresetSheet';
@@ -18,28 +25,54 @@ interface PluginCardProps {
   onReplace?: () => void;
 }
 
-function describeEntry({ status, plugin }: PluginEntry): string {
+function describeEntry({ status, plugin, slot }: PluginEntry): string {
   if (status === 'starting') return 'Starting…';
-  if (status === 'bypassed') return 'Turn it on to use its view and presets';
+  if (status === 'bypassed') return slot === null ? 'Bypassed: a built-in synth plays' : 'Bypassed';
   return plugin.manufacturer ?? 'Audio Unit';
+}
+
+function MainButton({ entry }: Pick<PluginCardProps, 'entry'>) {
+  const dispatch = useAppDispatch();
+  const isViewOpen = useAppSelector((state) => state.plugins.viewedInstanceId !== null);
+  const { status, hasView } = entry;
+  if (status === 'bypassed')
+    return (
+      <LabelButton
+        label="Turn on"
+        icon="power"
+        onPress={() => dispatch(togglePluginBypass(entry))}
+      />
+    );
+  if (status === 'ready' && !hasView) return null;
+  return (
+    <LabelButton
+      label="Open view"
+      icon="open-outline"
+      isBusy={status === 'starting'}
+      isDisabled={isViewOpen}
+      onPress={() => void dispatch(openPluginView(entry))}
+    />
+  );
 }
 
 /** A plug-in of the project with its view and its presets, or its placeholder. */
 export function PluginCard({ entry, onReplace }: PluginCardProps) {
   const dispatch = useAppDispatch();
   const { color } = useChannel(entry.channel);
-  const isViewOpen = useAppSelector((state) => state.plugins.viewedInstanceId !== null);
+  const hasLargeText = useDenseTextScale() > 1;
   const [openSheet, setOpenSheet] = useState<'presets' | 'save' | null>(null);
   if (isPlaceholder(entry)) return <PlaceholderCard entry={entry} onReplace={onReplace} />;
 
-  const { plugin, slot, status, hasView } = entry;
+  const { plugin, slot, status } = entry;
   const isReady = status === 'ready';
   const closeSheet = () => setOpenSheet(null);
+  const mainButton = <MainButton entry={entry} />;
   return (
     <Card>
       <ListItem
         title={plugin.name}
         subtitle={describeEntry(entry)}
+        subtitleLineCount={isReady ? 1 : undefined}
         leading={
           <PluginTile
             kind={slot === null ? 'instrument' : 'effect'}
@@ -47,18 +80,9 @@ export function PluginCard({ entry, onReplace }: PluginCardProps) {
             color={color}
           />
         }
-        trailing={
-          (hasView || !isReady) && (
-            <LabelButton
-              label="Open view"
-              icon="open-outline"
-              isBusy={status === 'starting'}
-              isDisabled={!isReady || isViewOpen}
-              onPress={() => void dispatch(openPluginView(entry))}
-            />
-          )
-        }
+        trailing={!hasLargeText && mainButton}
       />
+      {hasLargeText && <View style={styles.buttonRow}>{mainButton}</View>}
       <View style={styles.presetBar}>
         <FieldButton
           label="Preset"
@@ -92,6 +116,7 @@ export function PluginCard({ entry, onReplace }: PluginCardProps) {
 }
 
 const styles = StyleSheet.create({
+  buttonRow: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   presetBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,19 +1,42 @@
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useChannel } from '@/features/mixer/hooks/useChannel';
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
 import { ParameterKnob } from '@/features/parameters/components/ParameterKnob';
 import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { getEffectParameterPath, getInstrumentParameterPath } from '@polyrow/project';
-import { AppText, LabelButton, SearchField, SectionLabel, useLayoutClass } from '@polyrow/ui';
+import {
+  getEffectParameterPath,
+  getInstrumentParameterPath,
+  type PluginParameter,
+} from '@polyrow/project';
+import { spacing } from '@polyrow/theme';
+import {
+  AppText,
+  LabelButton,
+  SectionLabel,
+  useDenseTextScale,
+  useLayoutClass,
+  useMeasuredSize,
+} from '@polyrow/ui';
 
 import { loadPluginParameters } from '../plugin-commands';
-import { matchesQuery } from '../search';
 import type { PluginEntry } from '../selectors';
+import { SearchableList } from './SearchableList';
 
-/** A plug-in can have a thousand parameters; more knobs than this appear on request. */
-const PAGE_SIZE = 24;
+const PAGE_SIZES = { compact: 24, short: 24, wide: 42 };
+const MIN_COLUMN_COUNT = 3;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const MIN_COLUMN_WIDTH = 80;
+const MAX_COLUMN_WIDTH = 108;
+
+/** Makers name parameters for a desktop, so long labels get wider columns. */
+function getColumnCount(parameters: PluginParameter[], width: number): number {
+  const labelWidth =
+    Math.max(...parameters.map(({ label }) => label.length)) * LABEL_CHARACTER_WIDTH;
+  const columnWidth = Math.min(Math.max(labelWidth, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH);
+  return Math.min(Math.max(Math.floor(width / columnWidth), MIN_COLUMN_COUNT), parameters.length);
+}
 
 interface PluginControlsProps {
   entry: PluginEntry;
@@ -24,56 +47,53 @@ export function PluginControls({ entry }: PluginControlsProps) {
   const { plugin, channel, slot } = entry;
   const dispatch = useAppDispatch();
   const { color } = useChannel(channel);
-  const columnCount = useLayoutClass() === 'wide' ? 6 : 4;
+  const pageSize = PAGE_SIZES[useLayoutClass()];
+  const textScale = useDenseTextScale();
+  const [{ width }, handleLayout] = useMeasuredSize();
   // The lane of an effect on a return or the master goes to the selected track.
   const trackId = useAppSelector((state) =>
     channel.kind === 'track' ? channel.trackId : selectCurrentTrack(state).id,
   );
-  const [query, setQuery] = useState('');
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const { parameters } = plugin;
-  if (parameters === undefined) {
-    return (
-      <LabelButton
-        label="Show its controls"
-        variant="secondary"
-        isDisabled={entry.status !== 'ready'}
-        onPress={() => void dispatch(loadPluginParameters(entry))}
-      />
-    );
-  }
-  if (parameters.length === 0) return null;
 
-  const matches = parameters.filter(({ label }) => matchesQuery(label, query));
   return (
-    <>
-      <SectionLabel title="Controls" detail="Hold a knob to automate it" />
-      {parameters.length > PAGE_SIZE && (
-        <SearchField label="Search controls" value={query} onChangeText={setQuery} />
-      )}
-      {matches.length === 0 ? (
-        <AppText variant="detail" tone="muted">
-          No control has that name.
-        </AppText>
-      ) : (
-        <KnobGrid columnCount={Math.min(columnCount, parameters.length)}>
-          {matches.slice(0, shownCount).map(({ id }) => (
-            <ParameterKnob
-              key={id}
-              trackId={trackId}
-              path={slot ? getEffectParameterPath(slot.id, id) : getInstrumentParameterPath(id)}
-              color={color}
-            />
-          ))}
-        </KnobGrid>
-      )}
-      {matches.length > shownCount && (
+    <View onLayout={handleLayout} style={styles.section}>
+      <SectionLabel title="Controls" detail={parameters?.length ? 'Hold to automate' : undefined} />
+      {parameters === undefined && (
         <LabelButton
-          label={`Show more (${matches.length - shownCount})`}
+          label="Show its controls"
           variant="secondary"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          isDisabled={entry.status !== 'ready'}
+          onPress={() => void dispatch(loadPluginParameters(entry))}
         />
       )}
-    </>
+      {parameters?.length === 0 && (
+        <AppText variant="detail" tone="muted">
+          This plug-in offers none to automate. Edit it in its own view.
+        </AppText>
+      )}
+      {parameters !== undefined && parameters.length > 0 && (
+        <SearchableList
+          items={parameters}
+          pageSize={pageSize}
+          searchLabel="Search controls"
+          getText={({ label }) => label}
+          renderItems={(shownParameters) => (
+            <KnobGrid columnCount={getColumnCount(parameters, width / textScale)}>
+              {shownParameters.map(({ id }) => (
+                <ParameterKnob
+                  key={id}
+                  trackId={trackId}
+                  path={slot ? getEffectParameterPath(slot.id, id) : getInstrumentParameterPath(id)}
+                  color={color}
+                />
+              ))}
+            </KnobGrid>
+          )}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

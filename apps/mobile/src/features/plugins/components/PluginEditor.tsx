@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@polyrow/theme';
+import { spacing } from '@polyrow/theme';
 import { LabelButton, useLayoutClass } from '@polyrow/ui';
 
 import { useOpenPluginBrowser } from '../hooks/useOpenPluginBrowser';
 import { isPlaceholder, type PluginEntry } from '../selectors';
 import { PluginCard } from './PluginCard';
+import { PluginColumns } from './PluginColumns';
 import { PluginControls } from './PluginControls';
+import { StoredSettings } from './StoredSettings';
 
 interface PluginEditorProps {
   entry: PluginEntry;
@@ -17,10 +19,9 @@ interface PluginEditorProps {
 /** The body of the Sound tab or the Effect editor for a plug-in. */
 export function PluginEditor({ entry, header }: PluginEditorProps) {
   const openBrowser = useOpenPluginBrowser();
-  const hasControls = !isPlaceholder(entry);
-  const hasColumns = useLayoutClass() !== 'compact' && hasControls;
+  const isCompact = useLayoutClass() === 'compact';
   const replacePlugin = () => openBrowser(entry);
-  const replaceButton = hasControls && (
+  const replaceButton = !isPlaceholder(entry) && (
     <LabelButton
       label="Replace plug-in"
       icon="swap-horizontal-outline"
@@ -28,31 +29,31 @@ export function PluginEditor({ entry, header }: PluginEditorProps) {
       onPress={replacePlugin}
     />
   );
+  const card = (
+    <>
+      {header}
+      <PluginCard entry={entry} onReplace={replacePlugin} />
+      {!isCompact && replaceButton}
+    </>
+  );
   return (
     <ScrollView
-      contentContainerStyle={[styles.content, hasColumns && styles.columns]}
+      contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
     >
-      <View style={[styles.stack, hasColumns && styles.cardColumn]}>
-        {header}
-        <PluginCard entry={entry} onReplace={replacePlugin} />
-        {hasColumns && replaceButton}
-      </View>
-      {hasControls && (
-        <View style={[styles.stack, hasColumns && styles.controlColumn]}>
+      <PluginColumns card={card}>
+        {isPlaceholder(entry) ? (
+          <StoredSettings plugin={entry.plugin} />
+        ) : (
           <PluginControls key={entry.instanceId} entry={entry} />
-          {!hasColumns && replaceButton}
-        </View>
-      )}
+        )}
+        {isCompact && replaceButton}
+      </PluginColumns>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.md },
-  stack: { gap: spacing.sm },
-  cardColumn: { width: sizes.inspector, maxWidth: '50%' },
-  controlColumn: { flex: 1 },
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

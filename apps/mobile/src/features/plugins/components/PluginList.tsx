@@ -1,13 +1,31 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { PluginDescription, PluginKind } from '@polyrow/contracts';
-import { EmptyView, LabelButton, ListCard, ListItem, SegmentedControl } from '@polyrow/ui';
+import { sizes, spacing } from '@polyrow/theme';
+import {
+  EmptyView,
+  LabelButton,
+  ListCard,
+  ListItem,
+  SegmentedControl,
+  useMeasuredSize,
+} from '@polyrow/ui';
 
 import { matchesQuery } from '../search';
 import { PluginTile } from './PluginTile';
 
 const KIND_LABELS: Record<PluginKind, string> = { instrument: 'Instruments', effect: 'Effects' };
 const KINDS: readonly PluginKind[] = ['instrument', 'effect'];
+
+/** The order runs down each column in turn. */
+function splitIntoColumns(plugins: PluginDescription[], width: number): PluginDescription[][] {
+  const maxColumnCount = Math.max(1, Math.floor(width / sizes.inspector));
+  const rowCount = Math.ceil(plugins.length / maxColumnCount);
+  return Array.from({ length: Math.ceil(plugins.length / rowCount) }, (_, columnIndex) =>
+    plugins.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount),
+  );
+}
 
 interface PluginListProps {
   plugins: readonly PluginDescription[];
@@ -20,6 +38,7 @@ interface PluginListProps {
 
 export function PluginList({ plugins, query, kind, onKindChange, onInsert }: PluginListProps) {
   const [insertingId, setInsertingId] = useState<string | null>(null);
+  const [{ width }, handleLayout] = useMeasuredSize();
   const listMatches = (listedKind: PluginKind) =>
     plugins.filter(
       (plugin) =>
@@ -34,6 +53,26 @@ export function PluginList({ plugins, query, kind, onKindChange, onInsert }: Plu
     await onInsert(plugin);
     setInsertingId(null);
   }
+
+  const renderPlugin = (plugin: PluginDescription) => (
+    <ListItem
+      key={plugin.componentId}
+      title={plugin.name}
+      subtitle={plugin.manufacturer}
+      subtitleLineCount={1}
+      leading={<PluginTile kind={plugin.kind} componentId={plugin.componentId} />}
+      trailing={
+        <LabelButton
+          label="Insert"
+          accessibilityLabel={`Insert ${plugin.name}`}
+          variant="tonal"
+          isBusy={insertingId === plugin.componentId}
+          isDisabled={insertingId !== null}
+          onPress={() => void insertPlugin(plugin)}
+        />
+      }
+    />
+  );
 
   return (
     <>
@@ -57,27 +96,19 @@ export function PluginList({ plugins, query, kind, onKindChange, onInsert }: Plu
           }
         />
       ) : (
-        <ListCard>
-          {matches.map((plugin) => (
-            <ListItem
-              key={plugin.componentId}
-              title={plugin.name}
-              subtitle={plugin.manufacturer}
-              leading={<PluginTile kind={plugin.kind} componentId={plugin.componentId} />}
-              trailing={
-                <LabelButton
-                  label="Insert"
-                  accessibilityLabel={`Insert ${plugin.name}`}
-                  variant="tonal"
-                  isBusy={insertingId === plugin.componentId}
-                  isDisabled={insertingId !== null}
-                  onPress={() => void insertPlugin(plugin)}
-                />
-              }
-            />
+        <View onLayout={handleLayout} style={styles.columns}>
+          {splitIntoColumns(matches, width).map((column, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
+              <ListCard>{column.map(renderPlugin)}</ListCard>
+            </View>
           ))}
-        </ListCard>
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+});

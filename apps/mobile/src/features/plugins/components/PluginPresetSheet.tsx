@@ -16,6 +16,9 @@ import {
 
 import { deleteProjectPreset, loadFactoryPreset, loadProjectPreset } from '../plugin-commands';
 import { selectPluginPresets } from '../selectors';
+import { SearchableList } from './SearchableList';
+
+const PRESET_PAGE_SIZE = 30;
 
 interface PresetListProps {
   pluginUse: PluginUse;
@@ -72,16 +75,24 @@ function FactoryPresets({ pluginUse }: PresetListProps) {
     );
   }
   return (
-    <ListCard>
-      {names.map((name, index) => (
-        <ListItem
-          key={index}
-          title={name}
-          isChecked={name === plugin.presetName}
-          onPress={() => void dispatch(loadFactoryPreset(pluginUse, name, index))}
-        />
-      ))}
-    </ListCard>
+    <SearchableList
+      items={names.map((name, index) => ({ name, index }))}
+      pageSize={PRESET_PAGE_SIZE}
+      searchLabel="Search factory presets"
+      getText={({ name }) => name}
+      renderItems={(presets) => (
+        <ListCard>
+          {presets.map(({ name, index }) => (
+            <ListItem
+              key={index}
+              title={name}
+              isChecked={name === plugin.presetName}
+              onPress={() => void dispatch(loadFactoryPreset(pluginUse, name, index))}
+            />
+          ))}
+        </ListCard>
+      )}
+    />
   );
 }
 

@@ -78,8 +78,9 @@ function ProblemNotice({ entries, firstEntry, isPageOpen, style }: ProblemNotice
         onClose={() => setIsSheetOpen(false)}
         title="Silent plug-ins"
       >
-        <AppText variant="paragraph" tone="muted">
-          Their settings stay in the project.
+        <AppText variant="detail" tone="muted">
+          Bypass skips an effect, or plays an instrument’s notes on a built-in synth. The plug-in’s
+          settings stay in the project.
         </AppText>
         {entries.map((entry, index) => (
           <PlaceholderCard

@@ -9,7 +9,6 @@ import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { PluginDescription, PluginKind } from '@polyrow/contracts';
 import type { ChannelRef } from '@polyrow/project';
-import { sizes } from '@polyrow/theme';
 import {
   EmptyView,
   ErrorView,
@@ -21,11 +20,17 @@ import {
 } from '@polyrow/ui';
 
 import { PluginCard } from '../components/PluginCard';
+import { PluginColumns } from '../components/PluginColumns';
 import { PluginList } from '../components/PluginList';
 import { usePluginMonitor } from '../hooks/usePluginMonitor';
 import { loadPluginCatalog } from '../host-commands';
-import { insertEffect, insertInstrument } from '../plugin-commands';
-import { selectPluginCatalog, selectSlotPluginEntry, selectTrackPluginEntry } from '../selectors';
+import { insertEffect, insertInstrument, removePlugin } from '../plugin-commands';
+import {
+  selectPluginCatalog,
+  selectSlotPluginEntry,
+  selectTrackPluginEntry,
+  type PluginEntry,
+} from '../selectors';
 
 type PluginBrowserScreenProps = NativeStackScreenProps<WorkspaceRoutes, 'PluginBrowser'>;
 
@@ -38,6 +43,29 @@ function CatalogPendingView() {
       title="Could not list the plug-ins"
       detail={error}
       onRetry={() => void dispatch(loadPluginCatalog())}
+    />
+  );
+}
+
+interface UnsupportedViewProps {
+  replacedEntry: PluginEntry | undefined;
+  onReplaced: () => void;
+}
+
+function UnsupportedView({ replacedEntry, onReplaced }: UnsupportedViewProps) {
+  const dispatch = useAppDispatch();
+  const action = replacedEntry && {
+    label: replacedEntry.slot === null ? 'Use a built-in synth' : 'Remove the effect',
+    onPress() {
+      if (dispatch(removePlugin(replacedEntry))) onReplaced();
+    },
+  };
+  return (
+    <EmptyView
+      icon="extension-puzzle-outline"
+      title="Android has no plug-in standard"
+      detail="Plug-ins run on iPhone, iPad and Mac. To hear one here, bounce its track on one of those first."
+      action={action}
     />
   );
 }
@@ -94,28 +122,28 @@ export default function PluginBrowserScreen({ route, navigation }: PluginBrowser
     />
   );
   return (
-    <ScreenLayout isNested isScrollable maxContentWidth={sizes.contentMaxWidth} header={header}>
+    <ScreenLayout isNested isScrollable header={header}>
       {query !== null && (
         <SearchField label="Search plug-ins" value={query} onChangeText={setQuery} autoFocus />
       )}
-      {replacedEntry && query === null && <PluginCard entry={replacedEntry} />}
-      {catalog === null && <CatalogPendingView />}
-      {catalog?.isSupported === false && (
-        <EmptyView
-          icon="extension-puzzle-outline"
-          title="Android has no plug-in standard"
-          detail="Plug-ins run on iPhone, iPad and Mac. A project that uses them still opens here and keeps their settings. Bounce their tracks there to hear them here."
-        />
-      )}
-      {catalog?.isSupported && (
-        <PluginList
-          plugins={catalog.plugins}
-          query={query ?? ''}
-          kind={kind}
-          onKindChange={setKind}
-          onInsert={insertPlugin}
-        />
-      )}
+      <PluginColumns card={replacedEntry && query === null && <PluginCard entry={replacedEntry} />}>
+        {catalog === null && <CatalogPendingView />}
+        {catalog?.isSupported === false && (
+          <UnsupportedView
+            replacedEntry={replacedEntry}
+            onReplaced={() => navigation.popTo('Tabs')}
+          />
+        )}
+        {catalog?.isSupported && (
+          <PluginList
+            plugins={catalog.plugins}
+            query={query ?? ''}
+            kind={kind}
+            onKindChange={setKind}
+            onInsert={insertPlugin}
+          />
+        )}
+      </PluginColumns>
     </ScreenLayout>
   );
 }

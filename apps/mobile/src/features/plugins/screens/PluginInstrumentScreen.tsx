@@ -13,7 +13,7 @@ export default function PluginInstrumentScreen() {
   return (
     <ScreenLayout isNested header={<InstrumentHeader subtitle="Plug-in instrument" />}>
       <PluginEditor entry={entry} />
-      {!isPlaceholder(entry) && <AuditionKeyboard />}
+      {(entry.isBypassed || !isPlaceholder(entry)) && <AuditionKeyboard />}
     </ScreenLayout>
   );
 }
