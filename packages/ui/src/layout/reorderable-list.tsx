@@ -37,10 +37,13 @@ function useExtents<Item>(
   gap: number,
 ) {
   const [sizesByKey, setSizesByKey] = useState<Record<string, number>>({});
-  const storeSize = (key: string, size: number) =>
+  function storeSize(key: string, size: number) {
+    // The items of a hidden list report no size, and would then all seem to fit the viewport.
+    if (size === 0) return;
     setSizesByKey((current) =>
       (current[key] ?? estimatedSize) === size ? current : { ...current, [key]: size },
     );
+  }
   const extents = items.map((item) => (sizesByKey[getKey(item)] ?? estimatedSize) + gap);
   return { extents, storeSize };
 }
@@ -92,7 +95,7 @@ export function ReorderableList<Item>({
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setListTop(nativeEvent.layout.y)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setListTop(layout.y)}
       style={[!isVertical && styles.row, { gap, paddingBottom: trailingSpace }, style]}
     >
       {elements}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedRef,
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useMeasuredSize } from '../foundation/use-measured-size';
 import type { Span } from './reorder-geometry';
 
 /** The list renders again only when it has scrolled this far. */
@@ -29,12 +30,11 @@ export function useListScroll() {
   const ref = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   const { height: windowHeight } = useWindowDimensions();
-  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [size, onLayout] = useMeasuredSize();
+  const viewportHeight = size.height || windowHeight;
   const [coarseOffset, setCoarseOffset] = useState(0);
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset.y));
-  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
-    setViewportHeight(nativeEvent.layout.height);
   useAnimatedReaction(
     () => Math.round(offset.get() / CHUNK_HEIGHT) * CHUNK_HEIGHT,
     (nextOffset, previousOffset) => {

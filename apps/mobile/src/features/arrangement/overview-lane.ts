@@ -1,5 +1,5 @@
 import { getSteps, getTrackLengthRows, type TimedSection, type Track } from '@polyrow/project';
-import { colors, getTrackColor } from '@polyrow/theme';
+import { colors } from '@polyrow/theme';
 
 export const BLOCK_GAP = 2;
 
@@ -7,6 +7,10 @@ const BLOCK_RADIUS = 2;
 const DENSITY_LEVEL_COUNT = 4;
 const ROWS_PER_NOTE_AT_FULL_DENSITY = 4;
 const SILENT_OPACITY = 0.05;
+const DIGIT_WIDTH = 7;
+const LABEL_GAP = 4;
+
+export type SectionSpan = Pick<TimedSection, 'section' | 'startSeconds' | 'durationSeconds'>;
 
 export interface LaneGeometry {
   top: number;
@@ -20,12 +24,12 @@ interface LanePath {
   fillOpacity: number;
 }
 
-export function getBlockWidth({ durationSeconds }: TimedSection, pointsPerSecond: number): number {
+export function getBlockWidth({ durationSeconds }: SectionSpan, pointsPerSecond: number): number {
   return Math.max(1, durationSeconds * pointsPerSecond - BLOCK_GAP);
 }
 
 /** From 0, for a track that is silent in the section, to 1, in DENSITY_LEVEL_COUNT steps. */
-function getNoteDensity({ section, pattern }: TimedSection, track: Track): number {
+export function getNoteDensity({ section, pattern }: TimedSection, track: Track): number {
   if (section.mutedTrackIds.includes(track.id)) return 0;
   const lengthRows = getTrackLengthRows(pattern, track);
   let noteCount = 0;
@@ -51,22 +55,41 @@ function drawBlock(left: number, top: number, width: number, height: number): st
 
 /** One block per section, joined into one path per note density, however long the song is. */
 export function createLanePaths(
-  timeline: readonly TimedSection[],
-  track: Track,
+  spans: readonly SectionSpan[],
+  densities: readonly number[],
+  trackColor: string,
   { top, height, pointsPerSecond }: LaneGeometry,
 ): LanePath[] {
   const blockHeight = height - Math.min(BLOCK_GAP, height / 4);
   const blocksByDensity = new Map<number, string>();
-  for (const entry of timeline) {
-    const density = getNoteDensity(entry, track);
-    const left = entry.startSeconds * pointsPerSecond;
-    const block = drawBlock(left, top, getBlockWidth(entry, pointsPerSecond), blockHeight);
+  for (const [index, span] of spans.entries()) {
+    const density = densities[index] ?? 0;
+    const left = span.startSeconds * pointsPerSecond;
+    const block = drawBlock(left, top, getBlockWidth(span, pointsPerSecond), blockHeight);
     blocksByDensity.set(density, (blocksByDensity.get(density) ?? '') + block);
   }
-  const trackColor = getTrackColor(track.muted ? -1 : track.colorIndex);
   return Array.from(blocksByDensity, ([density, d]) =>
     density === 0
       ? { d, fill: colors.foreground, fillOpacity: SILENT_OPACITY }
       : { d, fill: trackColor, fillOpacity: 0.55 + 0.45 * density },
   );
+}
+
+/** The section numbers that fit in width without touching, from the left. */
+export function listSectionLabels(
+  spans: readonly SectionSpan[],
+  pointsPerSecond: number,
+  width: number,
+) {
+  const labels: { sectionId: string; text: string; left: number }[] = [];
+  let freeLeft = 0;
+  for (const [index, { section, startSeconds }] of spans.entries()) {
+    const text = String(index + 1);
+    const left = startSeconds * pointsPerSecond;
+    const right = left + text.length * DIGIT_WIDTH;
+    if (left < freeLeft || right > width) continue;
+    labels.push({ sectionId: section.id, text, left });
+    freeLeft = right + LABEL_GAP;
+  }
+  return labels;
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
@@ -19,18 +18,22 @@ const PAGES = [
   { value: 'macros', label: 'Macros' },
 ] as const;
 
-type Page = (typeof PAGES)[number]['value'];
+export type PerformancePage = (typeof PAGES)[number]['value'];
+
+interface PerformanceDrawerProps {
+  page: PerformancePage | null;
+  onPageChange: (page: PerformancePage | null) => void;
+}
 
 /** Below the sections on a phone: one page at a time, and none until the user opens one. */
-export function PerformanceDrawer() {
-  const [page, setPage] = useState<Page | null>(null);
+export function PerformanceDrawer({ page, onPageChange }: PerformanceDrawerProps) {
   return (
     <View style={styles.drawer}>
       <SegmentedControl
         label="Perform"
         options={PAGES}
         value={page}
-        onChange={(value) => setPage(value === page ? null : value)}
+        onChange={(value) => onPageChange(value === page ? null : value)}
       />
       {page === 'macros' && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -57,7 +60,7 @@ export function PerformancePanel() {
   );
 }
 
-function TrackPads({ page, isWrapped }: { page: Page; isWrapped: boolean }) {
+function TrackPads({ page, isWrapped }: { page: PerformancePage; isWrapped: boolean }) {
   const dispatch = useAppDispatch();
   const { applyEdit } = useProjectEditor();
   const tracks = useAppSelector(selectTracks);

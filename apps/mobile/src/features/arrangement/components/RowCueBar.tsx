@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { usePlaybackStatus } from '@/features/playback/provider';
 import { selectPendingCue } from '@/features/playback/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Pattern } from '@polyrow/project';
@@ -31,18 +33,21 @@ export function RowCueBar({ pattern }: RowCueBarProps) {
   ];
   const isOtherRowPending = pendingRow !== null && !quickRows.includes(pendingRow);
 
-  const renderRowButton = (row: number, style: StyleProp<ViewStyle>) => (
+  const renderRowButton = (row: number, style: StyleProp<ViewStyle>, children?: ReactNode) => (
     <CueButton
       key={row}
       text={String(row).padStart(2, '0')}
       label={`Cue row ${row}`}
       isPending={row === pendingRow}
+      isOffBeat={row % pattern.rowsPerBeat !== 0}
       onPress={() => {
         dispatch(cueRow(row));
         setIsSheetOpen(false);
       }}
       style={style}
-    />
+    >
+      {children}
+    </CueButton>
   );
 
   return (
@@ -50,13 +55,19 @@ export function RowCueBar({ pattern }: RowCueBarProps) {
       <AppText variant="captionMedium" tone="muted" isDense style={styles.title}>
         Cue row
       </AppText>
-      {quickRows.map((row) => renderRowButton(row, styles.quickButton))}
+      {quickRows.map((row, index) =>
+        renderRowButton(
+          row,
+          styles.quickButton,
+          <PlayingOutline startRow={row} endRow={quickRows[index + 1] ?? pattern.rows} />,
+        ),
+      )}
       <CueButton
         text={isOtherRowPending ? String(pendingRow) : 'Other'}
         label="Cue another row"
         isPending={isOtherRowPending}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.quickButton}
+        style={styles.otherButton}
       />
       <ModalSheet
         isOpen={isSheetOpen}
@@ -74,15 +85,29 @@ export function RowCueBar({ pattern }: RowCueBarProps) {
   );
 }
 
+/** Shows while the playhead is from startRow to before endRow. */
+function PlayingOutline({ startRow, endRow }: { startRow: number; endRow: number }) {
+  const { status } = usePlaybackStatus();
+  const outlineStyle = useAnimatedStyle(() => {
+    const { patternRow } = status.get();
+    return { opacity: patternRow >= startRow && patternRow < endRow ? 1 : 0 };
+  });
+  return <Animated.View style={[styles.playingOutline, outlineStyle]} />;
+}
+
 interface CueButtonProps {
   text: string;
   label: string;
   isPending: boolean;
+  isOffBeat?: boolean;
+  children?: ReactNode;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
 
-function CueButton({ text, label, isPending, onPress, style }: CueButtonProps) {
+function CueButton(props: CueButtonProps) {
+  const { text, label, isPending, isOffBeat = false, children, onPress, style } = props;
+  const restingTone = isOffBeat ? 'muted' : 'default';
   return (
     <PressableBase
       role="button"
@@ -91,8 +116,9 @@ function CueButton({ text, label, isPending, onPress, style }: CueButtonProps) {
       onPress={onPress}
       style={[styles.target, style]}
     >
-      <View style={[styles.face, isPending && styles.pendingFace]}>
-        <AppText variant="note" tone={isPending ? 'warning' : 'default'} isDense>
+      <View style={[styles.face, isOffBeat && styles.offBeatFace, isPending && styles.pendingFace]}>
+        {!isPending && children}
+        <AppText variant="note" tone={isPending ? 'warning' : restingTone} isDense>
           {text}
         </AppText>
       </View>
@@ -103,8 +129,10 @@ function CueButton({ text, label, isPending, onPress, style }: CueButtonProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   title: { paddingLeft: spacing.xxs, paddingRight: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Wider than the sheet's content, so that 8 touch targets fit a small phone.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
   quickButton: { flex: 1 },
+  otherButton: { flex: 1.4 },
   gridButton: { width: '12.5%' },
   target: { height: sizes.touchTarget, paddingHorizontal: 3, paddingVertical: spacing.xs },
   face: {
@@ -115,6 +143,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surfaceMedium,
+  },
+  offBeatFace: { backgroundColor: colors.backgroundInset },
+  playingOutline: {
+    ...StyleSheet.absoluteFill,
+    margin: -1,
+    borderRadius: radii.pad,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    backgroundColor: withOpacity(colors.primary, 0.12),
   },
   pendingFace: { borderColor: colors.warning, backgroundColor: withOpacity(colors.warning, 0.12) },
 });

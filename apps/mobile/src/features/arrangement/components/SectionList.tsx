@@ -6,7 +6,7 @@ import { moveSection } from '@polyrow/project';
 import { sizes } from '@polyrow/theme';
 import { EmptyView, ReorderableList, type ListScroll } from '@polyrow/ui';
 
-import { selectArrangement, selectSongTimeline } from '../selectors';
+import { selectArrangement, selectSectionSpans } from '../selectors';
 import { SectionRow } from './SectionRow';
 import { SectionSheet } from './SectionSheet';
 
@@ -21,7 +21,7 @@ interface SectionListProps {
 export function SectionList({ scroll, onAddSection }: SectionListProps) {
   const { applyEdit } = useProjectEditor();
   const arrangement = useAppSelector(selectArrangement);
-  const timeline = useAppSelector(selectSongTimeline);
+  const spans = useAppSelector(selectSectionSpans);
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedSection = arrangement.find(({ id }) => id === editedId);
 
@@ -38,7 +38,7 @@ export function SectionList({ scroll, onAddSection }: SectionListProps) {
   return (
     <>
       <ReorderableList
-        items={timeline}
+        items={spans}
         getKey={({ section }) => section.id}
         getLabel={({ section }) => section.name}
         gap={6}
@@ -47,10 +47,9 @@ export function SectionList({ scroll, onAddSection }: SectionListProps) {
         onMove={(fromIndex, toIndex) =>
           applyEdit('Move section', (draft) => moveSection(draft, fromIndex, toIndex))
         }
-        renderItem={({ section, pattern, durationSeconds }, index, { handle }) => (
+        renderItem={({ section, durationSeconds }, index, { handle }) => (
           <SectionRow
             section={section}
-            pattern={pattern}
             sectionIndex={index}
             durationSeconds={durationSeconds}
             dragHandle={handle}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { PatternThumbnail } from '@/features/library/components/PatternThumbnail';
 import { createPatternPreview } from '@/features/library/pattern-preview';
-import { selectRepeatIndex, usePlaybackValue } from '@/features/playback/hooks/usePlaybackValue';
 import { usePlaybackStatus } from '@/features/playback/provider';
 import {
   selectIsPlaying,
@@ -14,37 +13,45 @@ import {
 import { selectInstruments, selectPatterns, selectTracks } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
+  formatCount,
   formatDuration,
   formatListNumber,
+  getById,
   type Pattern,
   type Section,
   type Track,
 } from '@polyrow/project';
-import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
+import { colors, fontScaleLimits, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Card, IconButton, PressableBase } from '@polyrow/ui';
 
 import { cueSection } from '../cue-commands';
-import { CUE_BOUNDARY_LABELS } from '../cue-labels';
 import { RowCueBar } from './RowCueBar';
 import { SectionProgress } from './SectionProgress';
+import { PlayingStatus, QueuedStatus } from './SectionStatus';
 
 interface SectionRowProps {
   section: Section;
-  pattern: Pattern;
   sectionIndex: number;
   durationSeconds: number;
   dragHandle: ReactNode;
   onEdit: () => void;
 }
 
+function getStateText(isPlaying: boolean, isQueued: boolean): string | undefined {
+  if (isQueued) return 'Queued';
+  return isPlaying ? 'Playing' : undefined;
+}
+
 export function SectionRow({
   section,
-  pattern,
   sectionIndex,
   durationSeconds,
   dragHandle,
   onEdit,
 }: SectionRowProps) {
+  const pattern = useAppSelector((state) => getById(selectPatterns(state), section.patternId));
+  // Large text takes the room of the thumbnail and of the repeat count.
+  const hasLargeText = useWindowDimensions().fontScale > fontScaleLimits.dense;
   const isPlaying = useAppSelector(
     (state) => selectIsPlaying(state) && selectPlayingSectionId(state) === section.id,
   );
@@ -56,6 +63,7 @@ export function SectionRow({
     formatListNumber(selectPatterns(state).indexOf(pattern)),
   );
   const summary = [
+    hasLargeText && `×${section.repeats}`,
     `Pattern ${patternNumber}`,
     formatDuration(durationSeconds),
     section.bpm !== null && `${section.bpm} BPM`,
@@ -68,7 +76,8 @@ export function SectionRow({
       <View style={styles.row}>
         <PressableBase
           role="button"
-          aria-label={`Section ${sectionIndex + 1}: ${section.name}, ${section.repeats} times`}
+          aria-label={`Section ${sectionIndex + 1}: ${section.name}, ${formatCount(section.repeats, 'time')}`}
+          aria-valuetext={getStateText(isPlaying, pendingBoundary !== null)}
           hasPressScale={false}
           onPress={onEdit}
           style={styles.summary}
@@ -76,28 +85,28 @@ export function SectionRow({
           <AppText variant="field" tone="subtle" isDense style={styles.number}>
             {sectionIndex + 1}
           </AppText>
-          <SectionThumbnail pattern={pattern} />
+          {!hasLargeText && <SectionThumbnail pattern={pattern} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {section.name}
             </AppText>
             {pendingBoundary !== null ? (
-              <AppText variant="caption" tone="warning" numberOfLines={1}>
-                Queued · {CUE_BOUNDARY_LABELS[pendingBoundary].toLowerCase()}
-              </AppText>
+              <QueuedStatus boundary={pendingBoundary} />
             ) : isPlaying ? (
-              <PlayingLabel repeatCount={section.repeats} />
+              <PlayingStatus repeatCount={section.repeats} />
             ) : (
-              <AppText variant="caption" tone="muted" numberOfLines={1}>
+              <AppText variant="caption" tone="muted" numberOfLines={hasLargeText ? 2 : 1}>
                 {summary}
               </AppText>
             )}
           </View>
-          <View style={styles.repeats}>
-            <AppText variant="note" isDense>
-              ×{section.repeats}
-            </AppText>
-          </View>
+          {!hasLargeText && (
+            <View style={styles.repeats}>
+              <AppText variant="note" isDense>
+                ×{section.repeats}
+              </AppText>
+            </View>
+          )}
         </PressableBase>
         <SectionCueButton
           section={section}
@@ -143,15 +152,6 @@ function SectionThumbnail({ pattern }: { pattern: Pattern }) {
         style={styles.text}
       />
     </View>
-  );
-}
-
-function PlayingLabel({ repeatCount }: { repeatCount: number }) {
-  const repeatIndex = usePlaybackValue(selectRepeatIndex);
-  return (
-    <AppText variant="caption" tone="primary" numberOfLines={1}>
-      Playing · repeat {repeatIndex + 1} of {repeatCount}
-    </AppText>
   );
 }
 
@@ -216,8 +216,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.xs,
+    padding: spacing.xs,
   },
   number: { minWidth: 18, textAlign: 'center' },
   thumbnailFrame: {

@@ -15,6 +15,7 @@ import {
   LIMITS,
   listPatternUses,
   makeSectionUnique,
+  moveSection,
   renameSection,
   setSectionBpm,
   setSectionPattern,
@@ -27,11 +28,10 @@ import {
   FieldButton,
   LabelButton,
   ListCard,
-  ListItem,
   ModalSheet,
   NumberStepper,
   SectionLabel,
-  Switch,
+  SwitchItem,
 } from '@polyrow/ui';
 
 import { TrackToggle } from './TrackToggle';
@@ -46,6 +46,7 @@ export function SectionSheet({ section, onClose }: SectionSheetProps) {
   const project = useAppSelector(selectProject);
   const [openSheet, setOpenSheet] = useState<'name' | 'pattern' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const sectionIndex = project.arrangement.indexOf(section);
   const changeBpm = (bpm: number | null) =>
     applyEdit('Section tempo', (draft) => setSectionBpm(draft, section.id, bpm));
 
@@ -60,7 +61,7 @@ export function SectionSheet({ section, onClose }: SectionSheetProps) {
         isOpen
         onClose={onClose}
         title={section.name}
-        detail={`Section ${project.arrangement.indexOf(section) + 1} of ${project.arrangement.length}`}
+        detail={`Section ${sectionIndex + 1} of ${project.arrangement.length}`}
       >
         <View style={styles.row}>
           <FieldButton
@@ -77,31 +78,40 @@ export function SectionSheet({ section, onClose }: SectionSheetProps) {
             style={styles.fill}
           />
         </View>
-        <NumberStepper
-          label="Repeats"
-          value={section.repeats}
-          min={1}
-          max={LIMITS.repeatCount}
-          onChange={(repeats) =>
-            applyEdit('Section repeats', (draft) => setSectionRepeats(draft, section.id, repeats))
-          }
-          {...gestureProps}
-        />
+        <View style={styles.row}>
+          <NumberStepper
+            label="Repeats"
+            value={section.repeats}
+            min={1}
+            max={LIMITS.repeatCount}
+            onChange={(repeats) =>
+              applyEdit('Section repeats', (draft) => setSectionRepeats(draft, section.id, repeats))
+            }
+            {...gestureProps}
+            style={styles.fill}
+          />
+          <NumberStepper
+            label="Position"
+            value={sectionIndex + 1}
+            min={1}
+            max={project.arrangement.length}
+            onChange={(position) =>
+              applyEdit('Move section', (draft) => moveSection(draft, sectionIndex, position - 1))
+            }
+            {...gestureProps}
+            style={styles.fill}
+          />
+        </View>
         <ListCard>
-          <ListItem
+          <SwitchItem
             title="Own tempo"
             subtitle={
               section.bpm === null
                 ? `Follows the project's ${project.bpm} BPM`
                 : 'For this section only'
             }
-            trailing={
-              <Switch
-                label="Own tempo"
-                value={section.bpm !== null}
-                onChange={(isOn) => changeBpm(isOn ? project.bpm : null)}
-              />
-            }
+            value={section.bpm !== null}
+            onChange={(isOn) => changeBpm(isOn ? project.bpm : null)}
           />
         </ListCard>
         {section.bpm !== null && (

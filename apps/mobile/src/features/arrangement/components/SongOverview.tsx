@@ -1,21 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path, Text } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
-import { selectPlayingSectionId } from '@/features/playback/selectors';
+import { selectPendingCue, selectPlayingSectionId } from '@/features/playback/selectors';
 import { selectSongSeconds, selectTracks } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
 import type { Track } from '@polyrow/project';
-import { colors, fontFamilies, spacing, withOpacity } from '@polyrow/theme';
+import { colors, fontFamilies, getTrackColor, spacing, withOpacity } from '@polyrow/theme';
 import { Card, useMeasuredSize } from '@polyrow/ui';
 
-import { BLOCK_GAP, createLanePaths, getBlockWidth, type LaneGeometry } from '../overview-lane';
-import { selectSongTimeline } from '../selectors';
+import {
+  createLanePaths,
+  getBlockWidth,
+  listSectionLabels,
+  type LaneGeometry,
+} from '../overview-lane';
+import { selectNoteDensities, selectSectionSpans } from '../selectors';
 
 const LABEL_HEIGHT = 20;
-const MIN_LABEL_WIDTH = 16;
 const MAX_LANE_HEIGHT = 20;
+const MARKER_OUTSET = 2;
 
 interface SongOverviewProps {
   maxHeight: number;
@@ -38,7 +44,7 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
       <View onLayout={handleLayout} style={{ height }}>
         {width > 0 && (
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-            <SectionNumbers pointsPerSecond={pointsPerSecond} />
+            <SectionNumbers pointsPerSecond={pointsPerSecond} width={width} />
 
             {tracks.map((track, trackIndex) => (
               <TrackLane
@@ -52,6 +58,7 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
           </Svg>
         )}
         <IdleSectionShades pointsPerSecond={pointsPerSecond} />
+        <QueuedSectionMarker pointsPerSecond={pointsPerSecond} />
         <SongPlayhead pointsPerSecond={pointsPerSecond} />
       </View>
     </Card>
@@ -59,28 +66,29 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
 }
 
 function TrackLane({ track, top, height, pointsPerSecond }: LaneGeometry & { track: Track }) {
-  const timeline = useAppSelector(selectSongTimeline);
-  return createLanePaths(timeline, track, { top, height, pointsPerSecond }).map((path) => (
+  const spans = useAppSelector(selectSectionSpans);
+  const densities = useAppSelector((state) => selectNoteDensities(state, track), shallowEqual);
+  const color = getTrackColor(track.muted ? -1 : track.colorIndex);
+  return createLanePaths(spans, densities, color, { top, height, pointsPerSecond }).map((path) => (
     <Path key={path.fillOpacity} {...path} />
   ));
 }
 
-function SectionNumbers({ pointsPerSecond }: TimeScaleProps) {
-  const timeline = useAppSelector(selectSongTimeline);
+function SectionNumbers({ pointsPerSecond, width }: TimeScaleProps & { width: number }) {
+  const spans = useAppSelector(selectSectionSpans);
   const playingSectionId = useAppSelector(selectPlayingSectionId);
-  return timeline.map((entry, sectionIndex) => {
-    if (getBlockWidth(entry, pointsPerSecond) < MIN_LABEL_WIDTH) return null;
-    const isDimmed = playingSectionId !== null && playingSectionId !== entry.section.id;
+  return listSectionLabels(spans, pointsPerSecond, width).map(({ sectionId, text, left }) => {
+    const isDimmed = playingSectionId !== null && playingSectionId !== sectionId;
     return (
       <Text
-        key={entry.section.id}
-        x={entry.startSeconds * pointsPerSecond + BLOCK_GAP}
+        key={sectionId}
+        x={left}
         y={12}
         fontFamily={fontFamilies.mono}
         fontSize={11}
         fill={isDimmed ? colors.foregroundSubtle : colors.foregroundMuted}
       >
-        {sectionIndex + 1}
+        {text}
       </Text>
     );
   });
@@ -89,7 +97,7 @@ function SectionNumbers({ pointsPerSecond }: TimeScaleProps) {
 /** Dims the lanes before and after the playing section, so that playback redraws no lane. */
 function IdleSectionShades({ pointsPerSecond }: TimeScaleProps) {
   const entry = useAppSelector((state) =>
-    selectSongTimeline(state).find(({ section }) => section.id === selectPlayingSectionId(state)),
+    selectSectionSpans(state).find(({ section }) => section.id === selectPlayingSectionId(state)),
   );
   if (entry === undefined) return null;
   const start = entry.startSeconds * pointsPerSecond;
@@ -100,6 +108,18 @@ function IdleSectionShades({ pointsPerSecond }: TimeScaleProps) {
       <View style={[styles.shade, { left: end, right: 0 }]} />
     </>
   );
+}
+
+function QueuedSectionMarker({ pointsPerSecond }: TimeScaleProps) {
+  const span = useAppSelector((state) => {
+    const cue = selectPendingCue(state);
+    if (cue?.kind !== 'section') return undefined;
+    return selectSectionSpans(state).find(({ section }) => section.id === cue.sectionId);
+  });
+  if (span === undefined) return null;
+  const left = span.startSeconds * pointsPerSecond - MARKER_OUTSET;
+  const width = getBlockWidth(span, pointsPerSecond) + 2 * MARKER_OUTSET;
+  return <View style={[styles.queuedMarker, { left, width }]} />;
 }
 
 function SongPlayhead({ pointsPerSecond }: TimeScaleProps) {
@@ -126,6 +146,14 @@ const styles = StyleSheet.create({
     top: LABEL_HEIGHT,
     bottom: 0,
     backgroundColor: withOpacity(colors.backgroundInset, 0.4),
+  },
+  queuedMarker: {
+    position: 'absolute',
+    top: LABEL_HEIGHT - MARKER_OUTSET,
+    bottom: 0,
+    borderRadius: 3,
+    borderWidth: 1.5,
+    borderColor: colors.warning,
   },
   playhead: { position: 'absolute', top: 6, bottom: -2, left: -6, width: 12, alignItems: 'center' },
   playheadTip: {

@@ -12,7 +12,7 @@ import {
 } from '@/features/playback/hooks/usePlaybackValue';
 import { selectPlayingSectionId } from '@/features/playback/selectors';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
-import { selectProject, selectSongSeconds } from '@/features/project/selectors';
+import { selectSongSeconds } from '@/features/project/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import { useAppSelector } from '@/store/hooks';
 import { addSection, formatCount, formatDuration } from '@polyrow/project';
@@ -27,15 +27,23 @@ import {
   useListScroll,
 } from '@polyrow/ui';
 
-import { PerformanceDrawer, PerformancePanel } from '../components/PerformancePanel';
+import {
+  PerformanceDrawer,
+  PerformancePanel,
+  type PerformancePage,
+} from '../components/PerformancePanel';
 import { PlaybackOptions } from '../components/PlaybackOptions';
 import { SectionList } from '../components/SectionList';
 import { SongOverview } from '../components/SongOverview';
+import { selectArrangement } from '../selectors';
+
+const OVERVIEW_HEIGHTS = { compact: 102, short: 70, wide: 180 };
 
 export default function SongScreen() {
   const { applyEdit } = useProjectEditor();
   const layoutClass = useLayoutClass();
   const [openSheet, setOpenSheet] = useState<'add' | 'export' | null>(null);
+  const [drawerPage, setDrawerPage] = useState<PerformancePage | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isCompact = layoutClass === 'compact';
   useNoteKeys({ isEnabled: useIsFocused() });
@@ -67,7 +75,7 @@ export default function SongScreen() {
           </ScrollView>
         )}
       </View>
-      {isCompact && <PerformanceDrawer />}
+      {isCompact && <PerformanceDrawer page={drawerPage} onPageChange={setDrawerPage} />}
       <ModalSheet
         isOpen={openSheet === 'add'}
         onClose={closeSheet}
@@ -83,6 +91,7 @@ export default function SongScreen() {
 
 function MainColumn({ onAddSection }: { onAddSection: () => void }) {
   const layoutClass = useLayoutClass();
+  const hasSections = useAppSelector((state) => selectArrangement(state).length > 0);
   const { scroll, scrollViewProps } = useListScroll();
   return (
     <Animated.ScrollView
@@ -90,7 +99,7 @@ function MainColumn({ onAddSection }: { onAddSection: () => void }) {
       style={styles.mainColumn}
       contentContainerStyle={styles.content}
     >
-      <SongOverview maxHeight={layoutClass === 'wide' ? 180 : 102} />
+      {hasSections && <SongOverview maxHeight={OVERVIEW_HEIGHTS[layoutClass]} />}
       {layoutClass === 'compact' && <PlaybackOptions />}
       <SectionList scroll={scroll} onAddSection={onAddSection} />
     </Animated.ScrollView>
@@ -104,15 +113,17 @@ interface SongHeaderProps {
 
 function SongHeader({ onAddSection, onExport }: SongHeaderProps) {
   const songSeconds = useAppSelector(selectSongSeconds);
-  const sectionCount = useAppSelector((state) => selectProject(state).arrangement.length);
+  const sectionCount = useAppSelector((state) => selectArrangement(state).length);
   const isSongPlaying = useAppSelector(selectPlayingSectionId) !== null;
   const elapsedSeconds = usePlaybackValue(selectWholeSongSeconds);
-  const position = isSongPlaying ? `${formatDuration(elapsedSeconds)} of ` : '';
+  const subtitle = isSongPlaying
+    ? `${formatDuration(elapsedSeconds)} of ${formatDuration(songSeconds)}`
+    : `${formatDuration(songSeconds)} · ${formatCount(sectionCount, 'section')}`;
   return (
     <PageHeader
       icon="layers-outline"
       title="Song"
-      subtitle={`${position}${formatDuration(songSeconds)} · ${formatCount(sectionCount, 'section')}`}
+      subtitle={subtitle}
       actions={
         <>
           <IconButton

@@ -39,7 +39,7 @@ export function AddressBar({ url, onSubmit }: AddressBarProps) {
       selectTextOnFocus
       leading={
         <Icon
-          name={url.startsWith('https:') ? 'lock-closed' : 'globe-outline'}
+          name={typedText === null && url.startsWith('https:') ? 'lock-closed' : 'globe-outline'}
           size={sizes.iconSmall}
           color={colors.foregroundSubtle}
         />

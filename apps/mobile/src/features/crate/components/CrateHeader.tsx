@@ -7,7 +7,7 @@ import { IconButton, OptionSheet, PageHeader } from '@polyrow/ui';
 
 import { soundOrderChanged } from '../crate-slice';
 import { SOUND_ORDERS } from '../list-sounds';
-import { selectCrateSounds } from '../selectors';
+import { selectAllSounds, selectCrateSounds } from '../selectors';
 
 interface CrateHeaderProps {
   isSearching: boolean;
@@ -17,6 +17,7 @@ interface CrateHeaderProps {
 export function CrateHeader({ isSearching, onToggleSearch }: CrateHeaderProps) {
   const dispatch = useAppDispatch();
   const sounds = useAppSelector(selectCrateSounds);
+  const listedCount = useAppSelector((state) => selectAllSounds(state).length);
   const order = useAppSelector((state) => state.crate.order);
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
   const byteCount = sounds.reduce((total, sound) => total + sound.byteCount, 0);
@@ -26,7 +27,9 @@ export function CrateHeader({ isSearching, onToggleSearch }: CrateHeaderProps) {
       <PageHeader
         icon="file-tray-full-outline"
         title="Crate"
-        subtitle={sounds.length === 0 ? 'Nothing collected yet' : summary}
+        subtitle={
+          sounds.length === 0 ? `${formatCount(listedCount, 'sound')} to start with` : summary
+        }
         actions={
           <>
             <IconButton

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,8 @@ import { SoundGrid } from './SoundGrid';
 import { SoundMenu, type SoundSheetName } from './SoundMenu';
 import { getPreviewProgress, SoundPlayer } from './SoundPlayer';
 
+const INLINE_FIELD_WIDTH = 350;
+
 interface SoundBrowserProps {
   sources: readonly SoundSource[];
   filter: SoundFilter;
@@ -28,9 +31,11 @@ interface SoundBrowserProps {
 
 export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserProps) {
   const sounds = useAppSelector(selectAllSounds);
-  const uses = useAppSelector(selectSoundUses);
+  const uses = useAppSelector(selectSoundUses, dequal);
   const order = useAppSelector((state) => state.crate.order);
-  const isShort = useLayoutClass() === 'short';
+  const layoutClass = useLayoutClass();
+  const isShort = layoutClass === 'short';
+  const isInline = layoutClass !== 'compact';
   const navigation = useNavigation();
   const preview = useSoundPreview();
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -66,20 +71,22 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const controls = (
     <View style={styles.controls}>
       {isShort && titleBar}
-      <View style={styles.field}>
-        {searchText === null ? (
-          <AddSoundBar sources={sources} />
-        ) : (
-          <SearchField
-            label="Search sounds"
-            value={searchText}
-            onChangeText={setSearchText}
-            autoFocus
-          />
-        )}
+      <View style={isInline ? styles.inlineBars : styles.stackedBars}>
+        <View style={isInline ? styles.inlineField : styles.field}>
+          {searchText === null ? (
+            <AddSoundBar sources={sources} />
+          ) : (
+            <SearchField
+              label="Search sounds"
+              value={searchText}
+              onChangeText={setSearchText}
+              autoFocus
+            />
+          )}
+        </View>
+        <FilterChips value={filter} onChange={onFilterChange} inset={spacing.md} />
       </View>
-      <FilterChips value={filter} onChange={onFilterChange} inset={spacing.md} />
-      {filter === 'factory' && <FactoryKitLoader />}
+      {filter === 'factory' && query.searchText === '' && <FactoryKitLoader />}
     </View>
   );
 
@@ -120,5 +127,8 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs, paddingBottom: spacing.xs },
+  stackedBars: { gap: spacing.xs },
+  inlineBars: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
+  inlineField: { width: INLINE_FIELD_WIDTH, marginRight: spacing.xs },
   field: { paddingHorizontal: spacing.md },
 });

@@ -46,12 +46,14 @@ export function SoundCard(props: SoundCardProps) {
         remainingColor={colors.foregroundSubtle}
         progress={progress}
       />
-      <AppText variant="label" isDense style={styles.name}>
+      <AppText variant="label" isDense numberOfLines={2} style={styles.name}>
         {sound.name}
       </AppText>
       <View style={styles.details}>
-        <Icon name={origin.icon} size={13} color={colors.foregroundSubtle} />
-        <AppText variant="rowNumber" tone="muted" isDense>
+        {sound.location !== 'factory' && (
+          <Icon name={origin.icon} size={13} color={colors.foregroundSubtle} />
+        )}
+        <AppText variant="rowNumber" tone="muted" isDense style={styles.length}>
           {length}
         </AppText>
         <AppText variant="small" color={restingColor} isDense style={styles.trackName}>
@@ -75,7 +77,8 @@ const styles = StyleSheet.create({
   },
   projectCard: { borderStyle: 'dashed', borderColor: colors.disabled },
   selectedCard: { borderColor: colors.primary, backgroundColor: withOpacity(colors.primary, 0.08) },
-  name: { marginTop: 6 },
+  name: { flexGrow: 1, marginTop: 6 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  length: { flexShrink: 0 },
   trackName: { flex: 1, textAlign: 'right' },
 });

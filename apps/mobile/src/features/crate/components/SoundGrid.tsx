@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@polyrow/theme';
+import { clampValue } from '@polyrow/project';
+import { fontScaleLimits, spacing } from '@polyrow/theme';
 import { useLayoutClass, useMeasuredSize } from '@polyrow/ui';
 
 import type { SoundUses } from '../list-sounds';
@@ -25,9 +26,10 @@ interface SoundGridProps {
 
 export function SoundGrid(props: SoundGridProps) {
   const { sounds, uses, selectedId, progress, header, emptyView, onPress, onLongPress } = props;
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredSize();
-  const minCardWidth = MIN_CARD_WIDTHS[useLayoutClass()];
+  const textScale = clampValue(fontScale, 1, fontScaleLimits.dense);
+  const minCardWidth = MIN_CARD_WIDTHS[useLayoutClass()] * textScale;
   const rowWidth = (size.width || windowWidth) - 2 * spacing.md + GAP;
   const columnCount = Math.max(1, Math.floor(rowWidth / (minCardWidth + GAP)));
   // FlatList cannot change numColumns without remounting its header, which holds the search field.

@@ -70,10 +70,10 @@ export function SoundPlayer({ sound, preview, actions }: SoundPlayerProps) {
           onPress={() => (isPlaying ? pauseSound() : playSound(sound, positionSeconds))}
         />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" isDense>
             {sound.name}
           </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText variant="caption" tone="muted" isDense>
             {positionSeconds > 0
               ? positionText
               : `${describeOrigin(sound).text} · ${seconds.toFixed(1)} s`}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/features/workspace/hooks/useHardwareBack';
 import { isWebUrl } from '@/services/audio-links';
 import { useServices } from '@/services/ServicesContext';
 import type { WebPageState, WebViewHandle } from '@polyrow/contracts';
@@ -31,6 +32,8 @@ export function WebPage({
   const [audioUrls, setAudioUrls] = useState<string[]>([]);
   const [hasFailed, setHasFailed] = useState(false);
   const [isListOpen, setIsListOpen] = useState(false);
+  const goBack = () => webViewRef.current?.goBack();
+  useHardwareBack(page?.canGoBack === true && !hasFailed, goBack);
 
   if (hasFailed) {
     const detail = 'Check the address and your connection.';
@@ -64,7 +67,7 @@ export function WebPage({
           icon="chevron-back"
           label="Previous page"
           isDisabled={!page?.canGoBack}
-          onPress={() => webViewRef.current?.goBack()}
+          onPress={goBack}
         />
         <IconButton
           icon="chevron-forward"

@@ -70,6 +70,6 @@ export function PatternDimensions({ pattern }: PatternDimensionsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  stepper: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stepper: { flexGrow: 1 },
 });

@@ -2,18 +2,24 @@ import { useState } from 'react';
 
 import { selectPatterns } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { formatListNumber } from '@polyrow/project';
+import { formatCount, formatListNumber } from '@polyrow/project';
 import { AppText, LabelButton, ListCard, ListItem, SearchField } from '@polyrow/ui';
 
 const PAGE_SIZE = 24;
 
 interface PatternListProps {
   selectedPatternId: string | null;
+  /** False in a narrow column. */
+  hasRowCounts?: boolean;
   onSelect: (patternId: string) => void;
 }
 
 /** Shows one page at a time, so that a sheet opens as fast with 256 patterns as with 24. */
-export function PatternList({ selectedPatternId, onSelect }: PatternListProps) {
+export function PatternList({
+  selectedPatternId,
+  hasRowCounts = true,
+  onSelect,
+}: PatternListProps) {
   const patterns = useAppSelector(selectPatterns);
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -26,7 +32,7 @@ export function PatternList({ selectedPatternId, onSelect }: PatternListProps) {
   return (
     <>
       {patterns.length > PAGE_SIZE && (
-        <SearchField label="Search by name or number" value={query} onChangeText={setQuery} />
+        <SearchField label="Search patterns" value={query} onChangeText={setQuery} />
       )}
       {matches.length === 0 ? (
         <AppText variant="detail" tone="muted">
@@ -40,11 +46,11 @@ export function PatternList({ selectedPatternId, onSelect }: PatternListProps) {
               title={pattern.name}
               accessibilityLabel={`${number} ${pattern.name}`}
               leading={
-                <AppText variant="transport" tone="subtle">
+                <AppText variant="transport" tone="subtle" isDense>
                   {number}
                 </AppText>
               }
-              valueText={`${pattern.rows} rows`}
+              valueText={hasRowCounts ? formatCount(pattern.rows, 'row') : undefined}
               isChecked={pattern.id === selectedPatternId}
               onPress={() => onSelect(pattern.id)}
             />

@@ -8,7 +8,7 @@ import { usePlaybackStatus } from '../provider';
 
 /**
  * Renders when a value derived from the playback status changes. For text that changes about once
- * a second; selectValue is a worklet declared outside the component.
+ * a second; selectValue is a worklet.
  */
 export function usePlaybackValue<Value extends number | string | boolean>(
   selectValue: (status: PlaybackStatus) => Value,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { WorkspaceTab } from '@/features/selection/selection-slice';
-import { colors, sizes } from '@polyrow/theme';
+import { colors, sizes, spacing } from '@polyrow/theme';
 
 import { WORKSPACE_TABS } from '../tabs';
 import { NavigationItem } from './NavigationItem';
@@ -15,7 +15,10 @@ export interface TabNavigationProps {
 export function ProjectTabBar({ selectedTab, onSelectTab }: TabNavigationProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       {WORKSPACE_TABS.map(({ id, label, icon, selectedIcon }) => (
         <NavigationItem
           key={id}

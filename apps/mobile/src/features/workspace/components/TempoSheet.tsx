@@ -13,11 +13,10 @@ import {
   Card,
   LabelButton,
   ListCard,
-  ListItem,
   ModalSheet,
   NumberStepper,
   Slider,
-  Switch,
+  SwitchItem,
   type SheetProps,
 } from '@polyrow/ui';
 
@@ -108,21 +107,17 @@ function TempoControls() {
         />
       </Card>
       <ListCard>
-        <ListItem
+        <SwitchItem
           title="Metronome"
           subtitle="Never exported"
-          trailing={
-            <Switch
-              label="Metronome"
-              value={isMetronomeEnabled}
-              onChange={() => dispatch(metronomeToggled())}
-            />
-          }
+          value={isMetronomeEnabled}
+          onChange={() => dispatch(metronomeToggled())}
         />
-        <ListItem
+        <SwitchItem
           title="Lock chance"
-          subtitle="Random commands fall the same way every time"
-          trailing={<Switch label="Lock chance" value={isSeedLocked} onChange={changeSeedLock} />}
+          subtitle="Random commands repeat exactly"
+          value={isSeedLocked}
+          onChange={changeSeedLock}
         />
       </ListCard>
     </>

@@ -1,82 +1,57 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { PatternSheet } from '@/features/patterns/components/PatternSheet';
-import { selectPendingCue, selectPlayMode } from '@/features/playback/selectors';
-import { selectPatterns, selectProject } from '@/features/project/selectors';
-import { selectCurrentPattern } from '@/features/selection/selectors';
+import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { formatListNumber } from '@polyrow/project';
-import { colors, radii, sizes, spacing } from '@polyrow/theme';
-import { AppText, Icon, PressableBase } from '@polyrow/ui';
+import { colors, fontScaleLimits, radii, sizes, spacing } from '@polyrow/theme';
 
-import { TempoSheet } from './TempoSheet';
+import { PatternSelector } from './PatternSelector';
 import { TransportButtons } from './TransportButtons';
 import { TransportReadout } from './TransportReadout';
 
-interface TransportBarProps {
+/** In a narrower window, the readouts close up to leave room for the pattern's name. */
+const MIN_SPACIOUS_WIDTH = 385;
+
+export type TransportSheetName = 'tempo' | 'patterns';
+
+export interface TransportProps {
   isEditingNotes: boolean;
+  onOpenSheet: (name: TransportSheetName) => void;
+}
+
+interface TransportBarProps extends TransportProps {
   /** Shown before the tempo, where the display has room. */
   leadingReadouts?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TransportBar({ isEditingNotes, leadingReadouts, style }: TransportBarProps) {
-  const [openSheet, setOpenSheet] = useState<'tempo' | 'pattern' | null>(null);
+export function TransportBar(props: TransportBarProps) {
+  const { isEditingNotes, onOpenSheet, leadingReadouts, style } = props;
   const bpm = useAppSelector((state) => selectProject(state).bpm);
   const swingPct = useAppSelector((state) => selectProject(state).swingPct);
-  const closeSheet = () => setOpenSheet(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_SPACIOUS_WIDTH * Math.min(fontScale, fontScaleLimits.dense);
+  const readoutProps = {
+    onPress: () => onOpenSheet('tempo'),
+    style: isNarrow && styles.narrowReadout,
+  };
 
   return (
     <View style={[styles.bar, style]}>
       <TransportButtons isEditingNotes={isEditingNotes} />
       <View style={styles.display}>
         {leadingReadouts}
-        <TransportReadout
-          valueText={String(Number(bpm.toFixed(1)))}
-          label="BPM"
-          onPress={() => setOpenSheet('tempo')}
-        />
-        <TransportReadout
-          valueText={`${swingPct}%`}
-          label="Swing"
-          onPress={() => setOpenSheet('tempo')}
-        />
-        <PatternSelector onPress={() => setOpenSheet('pattern')} />
+        <TransportReadout {...readoutProps} label="BPM" valueText={`${Number(bpm.toFixed(1))}`} />
+        <TransportReadout {...readoutProps} label="Swing" valueText={`${swingPct}%`} />
+        <PatternSelector isNarrow={isNarrow} onPress={() => onOpenSheet('patterns')} />
       </View>
-      <TempoSheet isOpen={openSheet === 'tempo'} onClose={closeSheet} />
-      <PatternSheet isOpen={openSheet === 'pattern'} onClose={closeSheet} />
     </View>
-  );
-}
-
-function PatternSelector({ onPress }: { onPress: () => void }) {
-  const name = useAppSelector((state) => selectCurrentPattern(state).name);
-  const number = useAppSelector((state) =>
-    formatListNumber(selectPatterns(state).indexOf(selectCurrentPattern(state))),
-  );
-  const isQueued = useAppSelector((state) => selectPendingCue(state)?.kind === 'pattern');
-  const modeLabel = useAppSelector(selectPlayMode) === 'song' ? 'In song' : 'Pattern';
-  return (
-    <PressableBase
-      role="button"
-      aria-label={`Pattern: ${number} ${name}`}
-      onPress={onPress}
-      style={styles.selector}
-    >
-      <View style={styles.selectorText}>
-        <AppText variant="transport" isDense>
-          {number}{' '}
-          <AppText variant="label" isDense>
-            {name}
-          </AppText>
-        </AppText>
-        <AppText variant="small" tone={isQueued ? 'warning' : 'subtle'} isDense>
-          {isQueued ? 'Plays next' : modeLabel}
-        </AppText>
-      </View>
-      <Icon name="chevron-down" size={14} />
-    </PressableBase>
   );
 }
 
@@ -99,13 +74,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  selector: {
-    flex: 1,
-    height: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-    paddingRight: 10,
-  },
-  selectorText: { flex: 1 },
+  narrowReadout: { minWidth: 48, paddingHorizontal: spacing.xs },
 });

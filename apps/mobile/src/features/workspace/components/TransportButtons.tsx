@@ -47,7 +47,11 @@ export function TransportButtons({ isEditingNotes }: TransportButtonsProps) {
         style={styles.target}
       >
         <View style={[styles.circle, styles.play, isPlaying && styles.playing]}>
-          <Icon name="play" size={sizes.iconSmall} color={colors.onPrimary} />
+          <Icon
+            name="play"
+            size={sizes.iconSmall}
+            color={isPlaying ? colors.onPrimary : colors.primaryText}
+          />
         </View>
       </PressableBase>
       <PressableBase
@@ -92,11 +96,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceHigh,
   },
   // The triangle's visual centre lies left of its box's centre.
-  play: { paddingLeft: 2, backgroundColor: colors.primary },
-  playing: {
-    backgroundColor: colors.primaryText,
-    boxShadow: `0 0 0 3px ${withOpacity(colors.primary, 0.3)}`,
-  },
+  play: { paddingLeft: 2 },
+  playing: { backgroundColor: colors.primary },
   armed: {
     backgroundColor: withOpacity(colors.record, 0.2),
     borderWidth: 1,

@@ -11,24 +11,23 @@ import { AppText, LevelMeter } from '@polyrow/ui';
 
 import { selectSaveStatusText } from '../selectors';
 import { SongPositionReadouts } from './SongPositionReadouts';
-import { TransportBar } from './TransportBar';
+import { TransportBar, type TransportProps } from './TransportBar';
 
 const MIN_POSITION_WIDTH = 1000;
 const MIN_METER_WIDTH = 1200;
 
-interface WideHeaderContentProps {
-  isEditingNotes: boolean;
+interface WideHeaderContentProps extends TransportProps {
   onShowSong: () => void;
 }
 
 /** The transport inside the header, with as many extras as the window has room for. */
-export function WideHeaderContent({ isEditingNotes, onShowSong }: WideHeaderContentProps) {
+export function WideHeaderContent({ onShowSong, ...transportProps }: WideHeaderContentProps) {
   const { width } = useWindowDimensions();
   const hasPosition = width >= MIN_POSITION_WIDTH;
   return (
     <>
       <TransportBar
-        isEditingNotes={isEditingNotes}
+        {...transportProps}
         leadingReadouts={hasPosition && <SongPositionReadouts onPress={onShowSong} />}
         style={hasPosition ? styles.fullTransport : styles.transport}
       />

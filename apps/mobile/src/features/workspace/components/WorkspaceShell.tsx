@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MidiInputEffects } from '@/features/midi/components/MidiInputEffects';
+import { PatternSheet } from '@/features/patterns/components/PatternSheet';
 import { SaveFailureBanner } from '@/features/persistence/components/SaveFailureBanner';
 import { useProjectSaving } from '@/features/persistence/hooks/useProjectSaving';
 import { PluginProblemBanner } from '@/features/plugins/components/PluginProblemBanner';
@@ -20,7 +21,8 @@ import { PlaybackKeepAwake } from './PlaybackKeepAwake';
 import { ProjectHeader } from './ProjectHeader';
 import { ProjectMenu, type ProjectSheetName } from './ProjectMenu';
 import { ProjectTabBar } from './ProjectTabBar';
-import { TransportBar } from './TransportBar';
+import { TempoSheet } from './TempoSheet';
+import { TransportBar, type TransportSheetName } from './TransportBar';
 import { ProjectSubtitle, WideHeaderContent } from './WideHeaderContent';
 
 interface WorkspaceShellProps {
@@ -36,6 +38,8 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
   const layoutClass = useLayoutClass();
   const selectedTab = useAppSelector(selectCurrentTab);
   const [openSheet, setOpenSheet] = useState<ProjectSheetName | null>(null);
+  // Held here, because a rotation moves the transport into the header and so remounts it.
+  const [transportSheet, setTransportSheet] = useState<TransportSheetName | null>(null);
   const { requestSave, requestClose, prompts } = useProjectSaving();
 
   function showTab(tab: WorkspaceTab) {
@@ -46,10 +50,18 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
     save: requestSave,
     showShortcuts: () => setOpenSheet('shortcuts'),
   });
-  useHardwareBack(!isPageOpen, requestClose);
+  function goBack() {
+    if (selectedTab === 'pattern') requestClose();
+    else showTab('pattern');
+  }
+  useHardwareBack(!isPageOpen, goBack);
 
   const isCompact = layoutClass === 'compact';
-  const isEditingNotes = selectedTab === 'pattern' && !isPageOpen;
+  const transportProps = {
+    isEditingNotes: selectedTab === 'pattern' && !isPageOpen,
+    onOpenSheet: setTransportSheet,
+  };
+  const closeTransportSheet = () => setTransportSheet(null);
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -63,11 +75,9 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
         onBack={requestClose}
         onOpenMenu={() => setOpenSheet('menu')}
       >
-        {!isCompact && (
-          <WideHeaderContent isEditingNotes={isEditingNotes} onShowSong={() => showTab('song')} />
-        )}
+        {!isCompact && <WideHeaderContent {...transportProps} onShowSong={() => showTab('song')} />}
       </ProjectHeader>
-      {isCompact && <TransportBar isEditingNotes={isEditingNotes} />}
+      {isCompact && <TransportBar {...transportProps} />}
       <SaveFailureBanner style={styles.banner} />
       <PluginProblemBanner isPageOpen={isPageOpen} style={styles.banner} />
       <View style={styles.body}>
@@ -100,6 +110,8 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
         onSave={requestSave}
         onShowMidi={() => onShowPage('MidiSettings')}
       />
+      <TempoSheet isOpen={transportSheet === 'tempo'} onClose={closeTransportSheet} />
+      <PatternSheet isOpen={transportSheet === 'patterns'} onClose={closeTransportSheet} />
       <PlaybackKeepAwake />
       <MidiInputEffects isPageOpen={isPageOpen} />
       {prompts}
