@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/ios/jest-preset');
 
 const [transformAllowList, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
@@ -8,6 +10,8 @@ const sandboxInjectedGlobals = ['Math'];
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     // *.test.ts: plain Node, without React Native.
     {
