@@ -26,6 +26,18 @@ test('a sound from the web is in the Crate after a reload, in another project', 
   await expect(getButton(page, 'Pluck, 0.4s, From the web')).toBeVisible();
 });
 
+test('the bar of a running take returns to the Recorder', async ({ page }) => {
+  await getButton(page, 'New project').tap();
+  await page.getByRole('tab', { name: 'Crate' }).tap();
+  await getButton(page, /^Record Microphone/).tap();
+  await page.getByRole('radio', { name: 'Master' }).tap();
+  await getButton(page, 'Start recording').tap();
+  await page.getByRole('tab', { name: 'Mixer' }).tap();
+  await getButton(page, /^Recording · Master, 0:0[1-9]/).tap();
+  await expect(page.getByRole('radio', { name: 'Master' })).toBeChecked();
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9]/);
+});
+
 test('the master is recorded and used in a track', async ({ page }) => {
   await getButton(page, 'New project').tap();
   // The middle of a white key lies on the edge of a black one.

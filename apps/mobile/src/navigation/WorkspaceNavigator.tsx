@@ -4,6 +4,7 @@ import WebCaptureScreen from '@/features/crate/screens/WebCaptureScreen';
 import MidiSettingsScreen from '@/features/midi/screens/MidiSettingsScreen';
 import EffectEditorScreen from '@/features/mixer/screens/EffectEditorScreen';
 import PluginBrowserScreen from '@/features/plugins/screens/PluginBrowserScreen';
+import { RecorderProvider } from '@/features/recorder/provider';
 import RecorderScreen from '@/features/recorder/screens/RecorderScreen';
 import TrackSettingsScreen from '@/features/tracks/screens/TrackSettingsScreen';
 import { WorkspaceShell } from '@/features/workspace/components/WorkspaceShell';
@@ -23,12 +24,14 @@ export function WorkspaceNavigator() {
       screenOptions={PAGE_OPTIONS}
       screenLayout={wrapInErrorBoundary}
       layout={({ state, navigation, children }) => (
-        <WorkspaceShell
-          isPageOpen={state.index > 0}
-          onShowPage={(name) => navigation.navigate(name, undefined, { pop: true })}
-        >
-          {children}
-        </WorkspaceShell>
+        <RecorderProvider>
+          <WorkspaceShell
+            isPageOpen={state.index > 0}
+            onShowPage={(name) => navigation.navigate(name, undefined, { pop: true })}
+          >
+            {children}
+          </WorkspaceShell>
+        </RecorderProvider>
       )}
     >
       <Stack.Screen name="Tabs" component={TabsScreen} />

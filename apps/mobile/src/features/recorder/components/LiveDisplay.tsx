@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import type { DerivedValue } from 'react-native-reanimated';
 
 import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -7,31 +6,24 @@ import { formatCount, SAMPLER_BEATS_PER_BAR } from '@polyrow/project';
 import { colors } from '@polyrow/theme';
 import { Card } from '@polyrow/ui';
 
-import type { RecorderPhase, RecorderState } from '../create-recorder';
-import { useLevelHistory } from '../hooks/useLevelHistory';
-import type { PeakAccumulator } from '../peak-accumulator';
+import { useElapsedSeconds } from '../hooks/useElapsedSeconds';
+import { useLevels } from '../hooks/useLevels';
+import { BAR_INTERVAL_MS } from '../level-history';
+import { PHASE_LABELS } from '../phase-labels';
+import { useRecorder } from '../provider';
 import { DisplayHeading } from './DisplayHeading';
 import { LevelPanel } from './LevelPanel';
 import { LiveWaveform } from './LiveWaveform';
 
-const PHASE_LABELS: Record<RecorderPhase, { text: string; color: string }> = {
-  idle: { text: 'Ready', color: colors.foregroundSubtle },
-  arming: { text: 'Opening input', color: colors.foregroundSubtle },
-  armed: { text: 'Listening', color: colors.warning },
-  waiting: { text: 'Waiting for the bar', color: colors.warning },
-  recording: { text: 'Recording', color: colors.record },
-  stopping: { text: 'Finishing', color: colors.record },
-};
-
-interface LiveDisplayProps extends RecorderState {
+interface LiveDisplayProps {
   isBarAligned: boolean;
-  peaks: DerivedValue<readonly number[]>;
-  accumulator: PeakAccumulator;
 }
 
-export function LiveDisplay({ phase, input, isBarAligned, peaks, accumulator }: LiveDisplayProps) {
+export function LiveDisplay({ isBarAligned }: LiveDisplayProps) {
+  const { phase, input, startedAtMs, peaks, levelHistory } = useRecorder();
   const bpm = useAppSelector((state) => selectProject(state).bpm);
-  const { bars, highestPeak, elapsedSeconds, resetPeak } = useLevelHistory(accumulator, phase);
+  const { bars, highestPeak } = useLevels(levelHistory, input !== null);
+  const elapsedSeconds = useElapsedSeconds(startedAtMs, BAR_INTERVAL_MS);
   const { text, color } = PHASE_LABELS[phase];
 
   function describeInput(): string {
@@ -53,7 +45,7 @@ export function LiveDisplay({ phase, input, isBarAligned, peaks, accumulator }: 
         bars={bars}
         color={elapsedSeconds > 0 ? colors.record : colors.foregroundSubtle}
       />
-      <LevelPanel peaks={peaks} highestPeak={highestPeak} onResetPeak={resetPeak} />
+      <LevelPanel peaks={peaks} highestPeak={highestPeak} onResetPeak={levelHistory.resetPeak} />
     </Card>
   );
 }

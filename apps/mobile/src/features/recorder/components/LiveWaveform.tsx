@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import { colors } from '@polyrow/theme';
 import { useMeasuredSize } from '@polyrow/ui';
 
-import { MAX_BAR_COUNT } from '../hooks/useLevelHistory';
+import { MAX_BAR_COUNT } from '../level-history';
 
 const BAR_FILL = 0.6;
 const HEAD_POSITION = 0.83;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
-import type { RecorderPhase } from '../create-recorder';
+import { isTakeRunning, type RecorderPhase } from '../create-recorder';
 
 interface RecorderButtonsProps {
   phase: RecorderPhase;
@@ -19,7 +19,7 @@ export function RecorderButtons(props: RecorderButtonsProps) {
   const { phase, canDiscard, onToggleArm, onRecord, onStop, onDiscard } = props;
   const isArmed = phase !== 'idle';
   const canStart = phase === 'idle' || phase === 'armed';
-  const isRunning = !canStart && phase !== 'arming';
+  const isRunning = isTakeRunning(phase);
   return (
     <View style={styles.row}>
       <RoundButton

@@ -1,24 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { deleteSound } from '@/features/crate/crate-commands';
 import { selectCrateSounds } from '@/features/crate/selectors';
-import { loadSoundsIntoTrack } from '@/features/crate/track-commands';
-import { selectProject, selectTracks } from '@/features/project/selectors';
+import { selectTracks } from '@/features/project/selectors';
 import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
-import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ConfirmationSheet, NoticeBanner, PageHeader } from '@polyrow/ui';
 
-import { ArmedEffects } from '../components/ArmedEffects';
 import { LiveDisplay } from '../components/LiveDisplay';
 import { RecorderButtons } from '../components/RecorderButtons';
 import { RecorderLayout } from '../components/RecorderLayout';
 import { SourcePicker } from '../components/SourcePicker';
 import { TakeDisplay } from '../components/TakeDisplay';
-import type { RecorderSettings } from '../create-recorder';
+import { isTakeRunning, type RecorderSettings } from '../create-recorder';
 import { useMicrophonePermission } from '../hooks/useMicrophonePermission';
-import { useRecorder } from '../hooks/useRecorder';
+import { useRecorder } from '../provider';
 import { isInputSource } from '../recording-source';
 import { selectNextTakeName } from '../take-commands';
 
@@ -28,27 +27,39 @@ type RecorderScreenProps = NativeStackScreenProps<WorkspaceRoutes, 'Recorder'>;
 
 export default function RecorderScreen({ navigation, route }: RecorderScreenProps) {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const { openSystemSettings } = useServices();
   const { isDenied, requestPermission } = useMicrophonePermission();
-  const { recorder, ...live } = useRecorder();
-  const [chosenSettings, setChosenSettings] = useState(DEFAULT_SETTINGS);
+  const isFocused = useIsFocused();
+  const { recorder, phase, settings: armedSettings, setIsScreenFocused } = useRecorder();
+  const [chosenSettings, setChosenSettings] = useState(armedSettings ?? DEFAULT_SETTINGS);
   const [takeId, setTakeId] = useState<string | null>(null);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
 
-  const settings: RecorderSettings =
-    isDenied && isInputSource(chosenSettings.source)
-      ? { ...chosenSettings, source: { kind: 'master' } }
-      : chosenSettings;
+  useEffect(() => {
+    if (!isFocused) return;
+    setIsScreenFocused(true);
+    const unsubscribe = recorder.subscribeToTakes(({ sound, isLoadedIntoTrack }) =>
+      isLoadedIntoTrack ? navigation.goBack() : setTakeId(sound.id),
+    );
+    return () => {
+      unsubscribe();
+      setIsScreenFocused(false);
+      recorder.cancelArming();
+    };
+  }, [isFocused, navigation, recorder, setIsScreenFocused]);
+
+  const isSourceDenied = isDenied && isInputSource(chosenSettings.source);
+  const settings: RecorderSettings = armedSettings ?? {
+    source: isSourceDenied ? { kind: 'master' } : chosenSettings.source,
+    isBarAligned: chosenSettings.isBarAligned,
+    targetTrackId: route.params?.trackId,
+  };
   const isInput = isInputSource(settings.source);
-  const projectId = useAppSelector((state) => selectProject(state).id);
   const track = useAppSelector((state) =>
-    selectTracks(state).find(({ id }) => id === route.params?.trackId),
+    selectTracks(state).find(({ id }) => id === settings.targetTrackId),
   );
   const take = useAppSelector((state) => selectCrateSounds(state).find(({ id }) => id === takeId));
   const nextTakeName = useAppSelector((state) => selectNextTakeName(state, settings.source));
-  const { phase } = live;
-  const isRunning = phase === 'waiting' || phase === 'recording';
 
   async function prepareTake(): Promise<boolean> {
     setTakeId(null);
@@ -56,21 +67,16 @@ export default function RecorderScreen({ navigation, route }: RecorderScreenProp
   }
 
   async function toggleArm() {
-    if (phase === 'armed') recorder.releaseSource();
+    if (phase === 'armed') recorder.cancelArming();
     else if (await prepareTake()) await recorder.armSource(settings);
   }
 
   async function recordTake() {
-    const sound = (await prepareTake()) ? await recorder.recordTake(settings) : null;
-    if (sound === null) return;
-    setTakeId(sound.id);
-    if (track === undefined || store.getState().project.current?.id !== projectId) return;
-    const isLoaded = await dispatch(loadSoundsIntoTrack(track.id, [sound]));
-    if (isLoaded && navigation.isFocused()) navigation.goBack();
+    if (await prepareTake()) await recorder.recordTake(settings);
   }
 
   function changeSettings(nextSettings: RecorderSettings) {
-    recorder.releaseSource();
+    recorder.cancelArming();
     setChosenSettings(nextSettings);
   }
 
@@ -105,7 +111,7 @@ export default function RecorderScreen({ navigation, route }: RecorderScreenProp
           <SourcePicker
             settings={settings}
             isInputDenied={isDenied}
-            isLocked={isRunning || phase === 'stopping'}
+            isLocked={isTakeRunning(phase)}
             onChange={changeSettings}
           />
         }
@@ -113,13 +119,13 @@ export default function RecorderScreen({ navigation, route }: RecorderScreenProp
           take ? (
             <TakeDisplay sound={take} />
           ) : (
-            <LiveDisplay {...live} isBarAligned={settings.isBarAligned && !isInput} />
+            <LiveDisplay isBarAligned={settings.isBarAligned && !isInput} />
           )
         }
         buttons={
           <RecorderButtons
             phase={phase}
-            canDiscard={isRunning || take !== undefined}
+            canDiscard={phase === 'waiting' || phase === 'recording' || take !== undefined}
             onToggleArm={() => void toggleArm()}
             onRecord={() => void recordTake()}
             onStop={() => recorder.stopRecording()}
@@ -127,7 +133,6 @@ export default function RecorderScreen({ navigation, route }: RecorderScreenProp
           />
         }
       />
-      {phase !== 'idle' && <ArmedEffects isInput={isInput} />}
       <ConfirmationSheet
         isOpen={isDiscardSheetOpen}
         onClose={() => setIsDiscardSheetOpen(false)}

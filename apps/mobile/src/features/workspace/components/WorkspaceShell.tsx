@@ -7,6 +7,7 @@ import { PatternSheet } from '@/features/patterns/components/PatternSheet';
 import { SaveFailureBanner } from '@/features/persistence/components/SaveFailureBanner';
 import { useProjectSaving } from '@/features/persistence/hooks/useProjectSaving';
 import { PluginProblemBanner } from '@/features/plugins/components/PluginProblemBanner';
+import { RecordingBar } from '@/features/recorder/components/RecordingBar';
 import { tabSelected, type WorkspaceTab } from '@/features/selection/selection-slice';
 import { selectCurrentTab } from '@/features/selection/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -80,6 +81,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
       {isCompact && <TransportBar {...transportProps} />}
       <SaveFailureBanner style={styles.banner} />
       <PluginProblemBanner isPageOpen={isPageOpen} style={styles.banner} />
+      <RecordingBar />
       <View style={styles.body}>
         {!isCompact && (
           <NavigationRail
