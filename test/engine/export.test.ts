@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { StemPaths } from '@polyrow/contracts';
@@ -13,6 +14,7 @@ import {
   buildSampler,
   buildSineSampler,
   buildStep,
+  PATTERN_ID,
 } from '../support/engine-projects';
 import {
   findFirstDifference,
@@ -256,6 +258,26 @@ describe('the job', () => {
     expect(result).toMatchObject({ outcome: 'storageFull', frameCount: fileFrameCount });
     expect(fileFrameCount).toBeGreaterThan(0);
   });
+
+  test('when one file stops early, cuts the others to its length', () =>
+    runWithEngine(buildProject({ tracks, repeats: 2 }), async (engine) => {
+      const pipePath = path.join(engine.rootDirectory, 'pipe.wav');
+      const range = { kind: 'pattern', patternId: PATTERN_ID } as const;
+      const { frameCount } = await engine.exportFiles({ range, mixPath: 'short.wav' });
+      execFileSync('mkfifo', [pipePath]);
+
+      // The pipe holds the export back until the shorter file has taken the stem's path.
+      const exporting = engine.exportFiles({
+        stems: { pathsByTrackId: { track0: 'pipe.wav' }, returnPaths: [null, null] },
+      });
+      const pipe = await open(pipePath);
+      await rename(path.join(engine.rootDirectory, 'short.wav'), pipePath);
+      await pipe.readFile();
+      await pipe.close();
+
+      expect(await exporting).toMatchObject({ outcome: 'storageFull', frameCount });
+      expect(engine.readAudio(MIX_PATH).left).toHaveLength(frameCount);
+    }));
 
   test.each([
     [{ mixPath: null }, 'at least one path'],
