@@ -1,6 +1,12 @@
 import { selectProject, selectTracks } from '@/features/project/selectors';
 import type { RootState } from '@/store/types';
-import { formatListNumber, getChannel, type ChannelRef, type FxSlot } from '@polyrow/project';
+import {
+  formatListNumber,
+  getChannel,
+  type ChannelRef,
+  type FxSlot,
+  type Track,
+} from '@polyrow/project';
 import { colors, getTrackColor } from '@polyrow/theme';
 
 export type BusRef = Exclude<ChannelRef, { kind: 'track' }>;
@@ -18,6 +24,11 @@ export interface ChannelIdentity {
   name: string;
   badgeText: string;
   color: string;
+}
+
+/** In the mixer's order. */
+export function listChannels(tracks: readonly Track[]): ChannelRef[] {
+  return [...tracks.map(({ id }) => ({ kind: 'track', trackId: id }) as const), ...BUS_CHANNELS];
 }
 
 export function describeBus(bus: BusRef): ChannelIdentity {

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { undoEdit } from '@/features/project/edit-project';
+import { editProject, undoEdit } from '@/features/project/edit-project';
 import {
+  addAutomationLane,
   BUILT_IN_EFFECT_TYPES,
+  createEffectSlot,
   EFFECT_CATALOG,
   EFFECT_LIMIT_HINT,
   EFFECT_PRESETS,
@@ -71,6 +74,44 @@ describe('the mixer', () => {
     const mixer = await renderMixer(Array(8).fill({ type: 'tape' }));
     await pressControl('Add effect');
     expect(mixer.notices).toEqual([{ tone: 'warning', title: EFFECT_LIMIT_HINT }]);
+  });
+
+  it('shows the volume that a lane plays', async () => {
+    const mixer = await renderMixer();
+    const patternId = mixer.getProject().patterns[0].id;
+    const addLane = editProject('Lane', (project) => {
+      addAutomationLane(project, 'track0', 'mixer.volumeDb').points = [{ row: 0, value: -17 }];
+    });
+    act(() => void mixer.dispatch(addLane));
+    act(() => mixer.audioEngine.updateStatus({ isPlaying: true, patternId }));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.getByText('−17.0', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('reaches the master fader with arrow keys', async () => {
+    const mixer = await renderMixer();
+    for (const code of ['ArrowLeft', 'ArrowDown', 'ArrowDown'])
+      act(() => mixer.hardwareKeys.sendKey(code));
+    expect(mixer.getProject().master.volumeDb).toBe(-1);
+  });
+
+  it('keeps the effect picker open through a rotation', async () => {
+    await renderMixer();
+    await pressControl('Add effect');
+    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
+    expect(screen.getByLabelText('Add Tape')).toBeOnTheScreen();
+  });
+
+  it("finds the lane of a return's effect on a track that is not selected", async () => {
+    const mixer = await renderMixer();
+    const addLane = editProject('Lane', (project) => {
+      project.returns[0].fx = [createEffectSlot({ id: 'echo', type: 'delay' })];
+      addAutomationLane(project, 'track1', 'fx.echo.mix');
+    });
+    act(() => void mixer.dispatch(addLane));
+    await pressControl('Return A channel');
+    await pressControl('Delay');
+    expect(screen.getByLabelText('Mix')).toHaveAccessibilityValue({ text: /automated/ });
   });
 
   it('shows the DSP load', async () => {

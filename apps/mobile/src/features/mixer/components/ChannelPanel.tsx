@@ -28,7 +28,7 @@ function selectBusDescription(state: RootState, bus: BusRef): string {
 
 function BusDescription({ bus }: { bus: BusRef }) {
   return (
-    <AppText variant="detail" tone="muted" numberOfLines={2} style={styles.growing}>
+    <AppText variant="detail" tone="muted" isDense numberOfLines={2} style={styles.growing}>
       {useAppSelector((state) => selectBusDescription(state, bus))}
     </AppText>
   );
@@ -38,10 +38,11 @@ interface ChannelPanelProps {
   channel: ChannelRef;
   /** `list` needs the height of a side panel. With `tiles`, the list is in a sheet. */
   chainLayout: 'tiles' | 'list';
+  hasChainTitle: boolean;
 }
 
 /** The selected channel's pan, sends and effects. */
-export function ChannelPanel({ channel, chainLayout }: ChannelPanelProps) {
+export function ChannelPanel({ channel, chainLayout, hasChainTitle }: ChannelPanelProps) {
   const navigation = useNavigation();
   const { name, badgeText, color, slots } = useChannel(channel);
   const instrumentName = useAppSelector((state) => selectCurrentInstrument(state)?.name);
@@ -90,7 +91,11 @@ export function ChannelPanel({ channel, chainLayout }: ChannelPanelProps) {
           <BusDescription bus={channel} />
         )}
       </View>
-      <SectionLabel title="Effects" detail={effectCountText} />
+      {hasChainTitle ? (
+        <SectionLabel title="Effects" detail={effectCountText} />
+      ) : (
+        <View style={styles.spacer} />
+      )}
       {chainLayout === 'tiles' ? (
         <EffectTiles channel={channel} onOpen={openEffect} />
       ) : (
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  spacer: { height: spacing.xs },
   name: { flexShrink: 1 },
   growing: { flex: 1 },
   listButton: { marginLeft: -spacing.xs, marginRight: -spacing.sm },

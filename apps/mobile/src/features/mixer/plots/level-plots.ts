@@ -14,18 +14,17 @@ const SAMPLE_AXIS = createAxis(-1, 1, [-0.5, 0, 0.5]);
 
 function plotLevelCurve(curve: LevelCurve, minDb: number, kneeDb: number, detail: string) {
   const tickValues = [0.75, 0.5, 0.25].map((fraction) => fraction * minDb);
-  const xAxis = createAxis(minDb, HEADROOM_DB, [...tickValues, 0], ' dB');
-  const yAxis = createAxis(minDb, HEADROOM_DB, [...tickValues, 0]);
-  const kneeLine = [yAxis.min, yAxis.max].map((y) => ({ x: kneeDb, y }));
+  const axis = createAxis(minDb, HEADROOM_DB, [...tickValues, 0]);
+  const kneeLine = [axis.min, axis.max].map((y) => ({ x: kneeDb, y }));
   return {
-    title: 'Level in and out',
+    title: 'Level in and out, dB',
     detail,
-    xAxis,
-    yAxis,
+    xAxis: axis,
+    yAxis: axis,
     traces: [
-      traceFunction('reference', xAxis, (inputDb) => inputDb),
+      traceFunction('reference', axis, (inputDb) => inputDb),
       { style: 'faint', lines: [kneeLine] },
-      traceFunction('area', xAxis, curve),
+      traceFunction('area', axis, curve),
     ],
   } satisfies EffectPlot;
 }

@@ -1,13 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useChannelProbe } from '@/features/playback/hooks/useChannelProbe';
 import { PluginEffectEditor } from '@/features/plugins/components/PluginEffectEditor';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import type { WorkspaceRoutes } from '@/navigation/routes';
 import { useAppDispatch } from '@/store/hooks';
-import { EmptyView, PageHeader, ScreenLayout, Switch } from '@polyrow/ui';
+import { spacing } from '@polyrow/theme';
+import {
+  EmptyView,
+  PageHeader,
+  ScreenLayout,
+  Switch,
+  useLayoutClass,
+  type Direction,
+} from '@polyrow/ui';
 
 import { EffectActionsSheet } from '../components/chain/EffectActionsSheet';
 import { EffectTiles } from '../components/chain/EffectTiles';
@@ -24,11 +34,28 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
   const { name, badgeText, color, slots } = useChannel(channel);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useChannelProbe(channel);
-  useNoteKeys({ isEnabled: useIsFocused() });
+  const isFocused = useIsFocused();
+  const isChainInHeader = useLayoutClass() === 'short';
+  useNoteKeys({ isEnabled: isFocused });
 
   // After its slot is removed, the page shows another of the chain; an undo brings it back.
   const slot = slots.find(({ id }) => id === slotId) ?? slots[0];
   const headerProps = { badge: { text: badgeText, color }, onClose: () => navigation.goBack() };
+
+  function showAdjacentSlot(direction: Direction) {
+    const adjacentSlot = slot && slots[slots.indexOf(slot) + direction];
+    if (adjacentSlot) navigation.setParams({ slotId: adjacentSlot.id });
+  }
+
+  useShortcutHandlers(
+    {
+      pageUp: () => showAdjacentSlot(-1),
+      pageDown: () => showAdjacentSlot(1),
+      toggleMute: () => slot && dispatch(toggleSlotBypass(channel, slot)),
+    },
+    isFocused,
+  );
+
   if (slot === undefined) {
     return (
       <ScreenLayout isNested header={<PageHeader {...headerProps} title={name} />}>
@@ -59,22 +86,25 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
         titleAccessibilityLabel={`Options for ${effectName}`}
         onTitlePress={() => setIsMenuOpen(true)}
         actions={
-          <Switch
-            label={`${effectName} on`}
-            value={!slot.bypass}
-            onChange={() => dispatch(toggleSlotBypass(channel, slot))}
-          />
+          <>
+            {isChainInHeader && <View style={styles.headerChain}>{chain}</View>}
+            <Switch
+              label={`${effectName} on`}
+              value={!slot.bypass}
+              onChange={() => dispatch(toggleSlotBypass(channel, slot))}
+            />
+          </>
         }
       />
       {slot.type === 'plugin' ? (
-        <PluginEffectEditor slotId={slot.id} chain={chain} />
+        <PluginEffectEditor slotId={slot.id} chain={!isChainInHeader && chain} />
       ) : (
         <BuiltInEffectEditor
           channel={channel}
           slot={slot}
           type={slot.type}
           color={color}
-          chain={chain}
+          chain={!isChainInHeader && chain}
         />
       )}
       <EffectActionsSheet
@@ -86,3 +116,7 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  headerChain: { flex: 1.7, marginRight: spacing.md, marginVertical: spacing.xs },
+});

@@ -7,17 +7,13 @@ import type { RootState } from '@/store/types';
 import { LIMITS, type ChannelRef, type FxSlot } from '@polyrow/project';
 import { ActionListSheet, OptionSheet, type SheetAction } from '@polyrow/ui';
 
-import { BUS_CHANNELS, selectChain, selectChannelIdentity } from '../../channels';
+import { listChannels, selectChain, selectChannelIdentity } from '../../channels';
 import * as commands from '../../effect-commands';
 import { getEffectName } from '../../effect-labels';
 import { useChannel } from '../../hooks/useChannel';
 
 function selectCopyTargets(state: RootState, source: ChannelRef) {
-  const trackChannels = selectTracks(state).map(({ id }): ChannelRef => ({
-    kind: 'track',
-    trackId: id,
-  }));
-  return [...trackChannels, ...BUS_CHANNELS]
+  return listChannels(selectTracks(state))
     .filter((channel) => !dequal(channel, source))
     .map((channel, index) => {
       const effectCount = selectChain(state, channel).length;

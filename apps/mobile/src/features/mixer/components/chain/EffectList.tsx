@@ -34,13 +34,13 @@ function EffectRow({ channel, onOpen, slot, color, handle }: EffectRowProps) {
     <Card style={styles.row}>
       {handle}
       <PressableBase
-        aria-label={name}
+        aria-label={slot.bypass ? `${name}, bypassed` : name}
         hasPressScale={false}
         onPress={() => onOpen(slot.id)}
         style={styles.title}
       >
         <Glyph name={EFFECT_GLYPHS[slot.type]} color={slot.bypass ? colors.disabled : color} />
-        <AppText tone={slot.bypass ? 'subtle' : 'default'} numberOfLines={1} style={styles.name}>
+        <AppText tone={slot.bypass ? 'subtle' : 'default'} numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
       </PressableBase>

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppDispatch } from '@/store/hooks';
 import { sizes, spacing } from '@polyrow/theme';
@@ -24,6 +25,7 @@ export function EffectTiles({ channel, onOpen, selectedSlotId }: EffectTilesProp
   const dispatch = useAppDispatch();
   const { color, slots } = useChannel(channel);
   const [{ width }, onLayout] = useMeasuredSize();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   // In a longer chain, half a tile shows that the row scrolls.
   const shownCount = slots.length > FITTED_TILE_COUNT ? FITTED_TILE_COUNT + 0.5 : FITTED_TILE_COUNT;
@@ -32,8 +34,11 @@ export function EffectTiles({ channel, onOpen, selectedSlotId }: EffectTilesProp
 
   useEffect(() => {
     if (selectedIndex < 0) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, (selectedIndex - 1.5) * (tileWidth + GAP)) });
-  }, [selectedIndex, tileWidth]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, (selectedIndex - 1.5) * (tileWidth + GAP)),
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, selectedIndex, tileWidth]);
 
   return (
     <View style={styles.row} onLayout={onLayout}>

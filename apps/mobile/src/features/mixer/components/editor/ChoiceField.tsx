@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { CursorTarget } from '@/features/parameters/components/CursorTarget';
 import { ParameterSelect } from '@/features/parameters/components/ParameterSelect';
 import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
 import { FieldButton } from '@polyrow/ui';
@@ -15,13 +16,14 @@ export function ChoiceField({ trackId, path }: ChoiceFieldProps) {
   if (control?.definition.options?.length !== 2)
     return <ParameterSelect trackId={trackId} path={path} style={fieldStyles.field} />;
   return (
-    <FieldButton
-      label={control.definition.label}
-      valueText={control.controlProps.valueText}
-      icon="swap-horizontal"
-      onPress={() => control.setValue(1 - control.value)}
-      style={fieldStyles.field}
-    />
+    <CursorTarget control={control} style={fieldStyles.field}>
+      <FieldButton
+        label={control.definition.label}
+        valueText={control.controlProps.valueText}
+        icon="swap-horizontal"
+        onPress={() => control.setValue(1 - control.value)}
+      />
+    </CursorTarget>
   );
 }
 

@@ -1,47 +1,44 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ParameterScrollView } from '@/features/parameters/components/ParameterScrollView';
 import { sizes, spacing } from '@polyrow/theme';
+import { useLayoutClass } from '@polyrow/ui';
 
 interface EditorColumnsProps {
   chain: ReactNode;
   display: ReactNode;
-  controls: ReactNode;
+  choices: ReactNode;
+  knobs: ReactNode;
   presetBar: ReactNode;
 }
 
-/** One scrolling column in portrait; in landscape, the display beside the controls. */
-export function EditorColumns({ chain, display, controls, presetBar }: EditorColumnsProps) {
+/** Two groups: one above the other in portrait, and side by side in landscape. */
+export function EditorColumns({ chain, display, choices, knobs, presetBar }: EditorColumnsProps) {
   const { width, height } = useWindowDimensions();
-  if (width > height) {
-    return (
-      <View style={styles.columns}>
-        <ScrollView style={styles.displayColumn} contentContainerStyle={styles.stack}>
-          {chain}
-          <View style={styles.display}>{display}</View>
-        </ScrollView>
-        <ScrollView style={styles.controlColumn} contentContainerStyle={styles.stack}>
-          {controls}
-          {presetBar}
-        </ScrollView>
-      </View>
-    );
-  }
+  const isWide = useLayoutClass() === 'wide';
+  const isSideBySide = width > height;
   return (
-    <ScrollView contentContainerStyle={[styles.stack, styles.page]}>
-      {chain}
-      <View style={styles.display}>{display}</View>
-      {controls}
-      {presetBar}
-    </ScrollView>
+    <ParameterScrollView contentContainerStyle={[styles.page, isSideBySide && styles.row]}>
+      <View style={[styles.stack, isSideBySide ? styles.mainColumn : styles.growing]}>
+        {chain}
+        {display}
+        {choices}
+        {isWide && knobs}
+      </View>
+      <View style={[styles.stack, isSideBySide && styles.sideColumn]}>
+        {!isWide && knobs}
+        {presetBar}
+      </View>
+    </ParameterScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: spacing.md },
-  stack: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
-  display: { flexGrow: 1 },
-  columns: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
-  displayColumn: { flex: 1 },
-  controlColumn: { flexGrow: 0, width: sizes.inspector, maxWidth: '52%' },
+  page: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.sm },
+  growing: { flexGrow: 1 },
+  mainColumn: { flex: 1 },
+  sideColumn: { width: sizes.inspector, maxWidth: '52%' },
 });

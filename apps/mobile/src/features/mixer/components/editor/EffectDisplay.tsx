@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
@@ -14,7 +14,8 @@ import {
   formatEffectValue,
   getEffectValue,
 } from '@polyrow/project';
-import { GraphCard, Oscilloscope, ResponseGraph } from '@polyrow/ui';
+import { spacing } from '@polyrow/theme';
+import { AppText, GraphCard, Oscilloscope, ResponseGraph } from '@polyrow/ui';
 
 import { usePointControl } from '../../hooks/usePointControl';
 import { useSpectrum } from '../../hooks/useSpectrum';
@@ -23,7 +24,9 @@ import type { EffectProps } from './effect-props';
 import { GainReductionMeter } from './GainReductionMeter';
 import { PlotGraph } from './PlotGraph';
 
-const MIN_GRAPH_HEIGHT = 130;
+const MIN_GRAPH_HEIGHT = 110;
+/** In a lower window, the knobs get the scope's room. */
+const MIN_SCOPE_WINDOW_HEIGHT = 760;
 /** The height of the filter's handle at no resonance, and how far full resonance lifts it. */
 const RESONANCE_HANDLE = { baseDb: -3, rangeDb: 21 };
 
@@ -41,18 +44,15 @@ function FilterDisplay({ trackId, slotId, params, color }: EffectProps) {
   const { gestureProps, getGestureId } = useProjectEditor();
   const control = usePointControl(trackId, slotId, 'cutoff', 'resonance');
   const { baseDb, rangeDb } = RESONANCE_HANDLE;
+  const formatValue = (parameterId: string) => formatEffectValue('filter', params, parameterId);
   const handle = {
     label: 'Cutoff and resonance',
-    valueText: formatEffectValue('filter', params, 'cutoff'),
+    valueText: `${formatValue('cutoff')}, resonance ${formatValue('resonance')}`,
     frequencyHz: getEffectValue('filter', params, 'cutoff'),
     gainDb: baseDb + rangeDb * getEffectValue('filter', params, 'resonance'),
   };
   return (
-    <GraphCard
-      title={formatEffectValue('filter', params, 'mode')}
-      detail={handle.valueText}
-      style={styles.card}
-    >
+    <GraphCard title={formatValue('mode')} detail={handle.valueText} style={styles.card}>
       <ResponseGraph
         variant="filter"
         getGainDb={createFilterResponse(params)}
@@ -84,7 +84,7 @@ function ResponseDisplay(props: EffectProps & { type: keyof typeof RESPONSE_DISP
       <ResponseGraph
         variant="equalizer"
         getGainDb={createResponse(params)}
-        minDb={-21}
+        minDb={-23}
         maxDb={11}
         spectrumDb={useSpectrum()}
         color={color}
@@ -99,6 +99,9 @@ function OutputScope({ color }: { color: string }) {
   const samples = useDerivedValue(() => status.get().scope);
   return (
     <View style={styles.scope}>
+      <AppText aria-hidden variant="small" tone="muted" isDense style={styles.scopeLabel}>
+        Output
+      </AppText>
       <Oscilloscope samples={samples} color={color} height={40} />
     </View>
   );
@@ -106,6 +109,7 @@ function OutputScope({ color }: { color: string }) {
 
 function PlotDisplay({ type, slotId, params, color }: EffectProps & { type: PlottedEffectType }) {
   const bpm = useAppSelector((state) => selectProject(state).bpm);
+  const hasRoomForScope = useWindowDimensions().height >= MIN_SCOPE_WINDOW_HEIGHT;
   const plot = createEffectPlot(type, params, bpm);
   return (
     <GraphCard title={plot.title} detail={plot.detail} style={styles.card}>
@@ -113,7 +117,7 @@ function PlotDisplay({ type, slotId, params, color }: EffectProps & { type: Plot
       {EFFECT_CATALOG[type].reportsGainReduction ? (
         <GainReductionMeter slotId={slotId} />
       ) : (
-        <OutputScope color={color} />
+        hasRoomForScope && <OutputScope color={color} />
       )}
     </GraphCard>
   );
@@ -135,4 +139,8 @@ export function EffectDisplay({ type, ...props }: EffectProps & { type: Displaye
   }
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 }, scope: { flexGrow: 0.3 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  scope: { flexGrow: 0.3, flexDirection: 'row', gap: spacing.sm, paddingLeft: 10 },
+  scopeLabel: { alignSelf: 'center' },
+});

@@ -14,6 +14,7 @@ import {
 import { spacing } from '@polyrow/theme';
 import { Card, GraphCard, ResponseGraph, SegmentedControl } from '@polyrow/ui';
 
+import { useKnobSize } from '../../hooks/useKnobSize';
 import { usePointControl } from '../../hooks/usePointControl';
 import { useSpectrum } from '../../hooks/useSpectrum';
 import { ChoiceField } from './ChoiceField';
@@ -76,7 +77,7 @@ export function EqualizerGraph(props: EqualizerProps) {
         }}
         spectrumDb={useSpectrum()}
         color={color}
-        height={170}
+        height={140}
       />
     </GraphCard>
   );
@@ -85,10 +86,12 @@ export function EqualizerGraph(props: EqualizerProps) {
 export function EqualizerControls(props: EqualizerProps) {
   const { trackId, slotId, params, color, bandIndex, onSelectBand } = props;
   const band = EQ_BANDS[bandIndex] ?? EQ_BANDS[0];
+  const size = useKnobSize();
   const getKnobProps = (parameterId: string) => ({
     trackId,
     path: getEffectParameterPath(slotId, parameterId),
     color,
+    size,
     style: styles.knob,
   });
   const isLowCutOff = params[EQ_LOW_CUT.id] === EQ_LOW_CUT.min;

@@ -89,6 +89,6 @@ export function PlotGraph({ plot, color }: PlotGraphProps) {
 }
 
 const styles = StyleSheet.create({
-  graph: { flexGrow: 1, minHeight: 120, overflow: 'hidden' },
+  graph: { flexGrow: 1, minHeight: 100, overflow: 'hidden' },
   axis: { marginTop: 'auto', height: AXIS_HEIGHT, backgroundColor: colors.surfaceLow },
 });

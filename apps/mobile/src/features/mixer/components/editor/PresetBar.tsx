@@ -1,67 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PresetSheet } from '@/features/presets/components/PresetSheet';
 import { SavePresetSheet } from '@/features/presets/components/SavePresetSheet';
-import { selectTracks } from '@/features/project/selectors';
-import { trackSelected } from '@/features/selection/selection-slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import {
-  addAutomationLane,
-  EFFECT_CATALOG,
-  findAutomationLane,
-  getEffectParameterPath,
-  loadEffectPreset,
-  type Project,
-} from '@polyrow/project';
+import { EFFECT_CATALOG, loadEffectPreset, type Project } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import {
-  ActionListSheet,
-  FieldButton,
-  LabelButton,
-  ListCard,
-  ListItem,
-  useLayoutClass,
-  type SheetProps,
-} from '@polyrow/ui';
+import { AppText, FieldButton, LabelButton, ListCard, ListItem, useLayoutClass } from '@polyrow/ui';
 
 import { editChannel } from '../../effect-commands';
 import { findPresetName, listFactoryPresets, type NamedPreset } from '../../effect-presets';
+import { AutomateSheet } from './AutomateSheet';
 import type { EffectProps } from './effect-props';
-
-function AutomateSheet(props: EffectProps & Pick<SheetProps, 'isOpen' | 'onClose'>) {
-  const { trackId, slotId, type, isOpen, onClose } = props;
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const track = useAppSelector((state) => selectTracks(state).find(({ id }) => id === trackId));
-  const actions = EFFECT_CATALOG[type].parameters.map(({ id, label }) => {
-    const path = getEffectParameterPath(slotId, id);
-    const hasLane = track !== undefined && findAutomationLane(track, path) !== undefined;
-    return { label, detail: hasLane ? 'Automated' : undefined, onPress: () => showLane(path) };
-  });
-
-  function showLane(paramPath: string) {
-    const hasLane = dispatch(
-      editChannel('Add automation lane', { kind: 'track', trackId }, (project) =>
-        addAutomationLane(project, trackId, paramPath),
-      ),
-    );
-    if (!hasLane) return;
-    dispatch(trackSelected(trackId));
-    navigation.navigate('TrackSettings', { paramPath });
-  }
-
-  return (
-    <ActionListSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title="Automate"
-      detail={track && `Lane on ${track.name}`}
-      actions={actions}
-    />
-  );
-}
 
 export function PresetBar(props: EffectProps) {
   const { channel, slotId, type, params } = props;
@@ -108,7 +58,7 @@ export function PresetBar(props: EffectProps) {
         />
       </View>
       {hasRoomForList && (
-        <ListCard>
+        <ListCard role="radiogroup">
           {presets.map((preset, index) => (
             <ListItem
               key={index}
@@ -118,6 +68,11 @@ export function PresetBar(props: EffectProps) {
             />
           ))}
         </ListCard>
+      )}
+      {hasRoomForList && (
+        <AppText variant="detail" tone="muted" style={styles.description}>
+          {EFFECT_CATALOG[type].description}
+        </AppText>
       )}
       <PresetSheet
         {...getSheetProps('presets')}
@@ -141,6 +96,7 @@ export function PresetBar(props: EffectProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  description: { paddingHorizontal: spacing.md },
   field: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { BuiltInEffectType, ChannelRef, ParameterValues } from '@polyrow/pr
 /** What every part of an effect's editor receives. */
 export interface EffectProps {
   channel: ChannelRef;
-  /** The track that holds the effect's lanes and macros. For a bus, the selected track. */
+  /** The track that holds the effect's lanes and macros. */
   trackId: string;
   slotId: string;
   type: BuiltInEffectType;

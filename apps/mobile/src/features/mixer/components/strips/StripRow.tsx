@@ -1,5 +1,6 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectTracks } from '@/features/project/selectors';
 import { AddTrackSheet } from '@/features/tracks/components/AddTrackSheet';
@@ -12,6 +13,7 @@ import { ChannelStrip, STRIP_WIDTHS, type StripDetail } from './ChannelStrip';
 
 const GAP = spacing.xxs;
 const MARGIN = spacing.xs;
+const SCROLL_REPORT_INTERVAL_MS = 50;
 
 /** The strips share the width. When they do not fit, half a strip shows that the row scrolls. */
 function getStripWidth(rowWidth: number, trackCount: number, minWidth: number): number {
@@ -19,6 +21,29 @@ function getStripWidth(rowWidth: number, trackCount: number, minWidth: number): 
   const capacity = availableWidth / (minWidth + GAP);
   const shownCount = trackCount <= capacity ? trackCount : Math.floor(capacity - 0.5) + 0.5;
   return clampValue(availableWidth / shownCount - GAP, minWidth, STRIP_WIDTHS.max);
+}
+
+/** Returns props for the row, which then scrolls to a selected strip that is wholly out of view. */
+function useRevealedStrip(stripIndex: number, stripWidth: number, rowWidth: number) {
+  const isMotionReduced = useReducedMotion();
+  const ref = useRef<ScrollView>(null);
+  const scrollX = useRef(0);
+
+  useEffect(() => {
+    const stripX = MARGIN + stripIndex * (stripWidth + GAP);
+    // A partly shown strip stays, because a finger may be on its fader.
+    const isShown = stripX + stripWidth > scrollX.current && stripX < scrollX.current + rowWidth;
+    if (stripIndex === -1 || isShown) return;
+    ref.current?.scrollTo({
+      x: Math.max(0, stripX - (rowWidth - stripWidth) / 2),
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, rowWidth, stripIndex, stripWidth]);
+
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    scrollX.current = nativeEvent.contentOffset.x;
+  };
+  return { ref, onScroll, scrollEventThrottle: SCROLL_REPORT_INTERVAL_MS };
 }
 
 interface StripRowProps {
@@ -35,6 +60,13 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
   const windowWidth = useWindowDimensions().width;
   const [isAddingTrack, setIsAddingTrack] = useState(false);
   const minWidth = detail === 'full' ? STRIP_WIDTHS.minFull : STRIP_WIDTHS.min;
+  const rowWidth = size.width || windowWidth;
+  const stripWidth = getStripWidth(rowWidth, tracks.length, minWidth);
+  const scrollProps = useRevealedStrip(
+    tracks.findIndex(({ id }) => id === selectedTrackId),
+    stripWidth,
+    rowWidth,
+  );
   const hasSolo = tracks.some((track) => track.solo);
 
   const strips = tracks.map((track, trackIndex) => (
@@ -42,7 +74,7 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
       key={track.id}
       track={track}
       trackIndex={trackIndex}
-      width={getStripWidth(size.width || windowWidth, tracks.length, minWidth)}
+      width={stripWidth}
       detail={detail}
       isSelected={track.id === selectedTrackId}
       isSilent={track.muted || (hasSolo && !track.solo)}
@@ -60,6 +92,7 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
 
   return (
     <ScrollView
+      {...scrollProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={onLayout}
