@@ -27,7 +27,8 @@ export const selectAllSounds = createSelector(
         continue;
       projectSounds.push({
         ...describeSample(sample),
-        id: sample.id,
+        // The demo's samples have the ids of the factory sounds that they came from.
+        id: `project-${sample.id}`,
         sourceSampleId: sample.id,
         location: 'project',
         path: getSamplePath(projectId, sample.fileName),

@@ -56,7 +56,7 @@ export function PlaybackOptions() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  field: { flex: 3 },
-  wideField: { flex: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  field: { flexGrow: 3, flexBasis: 88 },
+  wideField: { flexGrow: 4, flexBasis: 116 },
 });

@@ -128,11 +128,11 @@ function CueButton(props: CueButtonProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
-  title: { paddingLeft: spacing.xxs, paddingRight: spacing.sm },
+  title: { flexShrink: 1, paddingLeft: spacing.xxs, paddingRight: spacing.sm },
   // Wider than the sheet's content, so that 8 touch targets fit a small phone.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
-  quickButton: { flex: 1 },
-  otherButton: { flex: 1.4 },
+  quickButton: { flex: 1, minWidth: sizes.touchTarget },
+  otherButton: { flex: 1.4, minWidth: sizes.touchTarget },
   gridButton: { width: '12.5%' },
   target: { height: sizes.touchTarget, paddingHorizontal: 3, paddingVertical: spacing.xs },
   face: {

@@ -21,8 +21,16 @@ import {
   type Section,
   type Track,
 } from '@polyrow/project';
-import { colors, fontScaleLimits, radii, sizes, spacing, withOpacity } from '@polyrow/theme';
-import { AppText, Card, IconButton, PressableBase } from '@polyrow/ui';
+import {
+  breakpoints,
+  colors,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  withOpacity,
+} from '@polyrow/theme';
+import { AppText, Card, IconButton, PressableBase, useLayoutClass } from '@polyrow/ui';
 
 import { cueSection } from '../cue-commands';
 import { RowCueBar } from './RowCueBar';
@@ -35,6 +43,13 @@ interface SectionRowProps {
   durationSeconds: number;
   dragHandle: ReactNode;
   onEdit: () => void;
+}
+
+/** With large text, or beside the side column of a small phone, the name needs the whole row. */
+function useIsCondensed(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useLayoutClass() === 'short' && width < breakpoints.wideWidth;
+  return isNarrow || fontScale > fontScaleLimits.dense;
 }
 
 function getStateText(isPlaying: boolean, isQueued: boolean): string | undefined {
@@ -50,8 +65,7 @@ export function SectionRow({
   onEdit,
 }: SectionRowProps) {
   const pattern = useAppSelector((state) => getById(selectPatterns(state), section.patternId));
-  // Large text takes the room of the thumbnail and of the repeat count.
-  const hasLargeText = useWindowDimensions().fontScale > fontScaleLimits.dense;
+  const isCondensed = useIsCondensed();
   const isPlaying = useAppSelector(
     (state) => selectIsPlaying(state) && selectPlayingSectionId(state) === section.id,
   );
@@ -63,7 +77,7 @@ export function SectionRow({
     formatListNumber(selectPatterns(state).indexOf(pattern)),
   );
   const summary = [
-    hasLargeText && `×${section.repeats}`,
+    isCondensed && `×${section.repeats}`,
     `Pattern ${patternNumber}`,
     formatDuration(durationSeconds),
     section.bpm !== null && `${section.bpm} BPM`,
@@ -85,7 +99,7 @@ export function SectionRow({
           <AppText variant="field" tone="subtle" isDense style={styles.number}>
             {sectionIndex + 1}
           </AppText>
-          {!hasLargeText && <SectionThumbnail pattern={pattern} />}
+          {!isCondensed && <SectionThumbnail pattern={pattern} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {section.name}
@@ -95,12 +109,12 @@ export function SectionRow({
             ) : isPlaying ? (
               <PlayingStatus repeatCount={section.repeats} />
             ) : (
-              <AppText variant="caption" tone="muted" numberOfLines={hasLargeText ? 2 : 1}>
+              <AppText variant="caption" tone="muted" numberOfLines={isCondensed ? 2 : 1}>
                 {summary}
               </AppText>
             )}
           </View>
-          {!hasLargeText && (
+          {!isCondensed && (
             <View style={styles.repeats}>
               <AppText variant="note" isDense>
                 ×{section.repeats}

@@ -29,7 +29,7 @@ export function AddressBar({ url, onSubmit }: AddressBarProps) {
     <TextField
       label="Web address"
       isLabelHidden
-      placeholder="Search or enter an address"
+      placeholder="Search or address"
       value={typedText ?? url}
       error={error}
       autoCapitalize="none"

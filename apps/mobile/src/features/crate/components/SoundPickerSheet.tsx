@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FactoryKit } from '@/features/factory-sounds/factory-catalog';
@@ -29,48 +29,16 @@ export interface SoundPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onCl
 }
 
 /** Chooses among the sounds of the Crate. A tap plays a sound and selects it. */
-export function SoundPickerSheet(props: SoundPickerSheetProps) {
-  const { isOpen, onClose, isMultiple } = props;
-  return (
-    <ModalSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={isMultiple ? 'Choose sounds' : 'Choose a sound'}
-      detail={isMultiple ? 'Several make a kit' : undefined}
-    >
-      <SoundPicker {...props} />
-    </ModalSheet>
-  );
+export function SoundPickerSheet({ isOpen, ...props }: SoundPickerSheetProps) {
+  return isOpen && <OpenSoundPickerSheet {...props} />;
 }
 
-function SoundPicker({
-  isMultiple = false,
-  onClose,
-  onChoose,
-  onChooseKit,
-}: SoundPickerSheetProps) {
-  const sounds = useAppSelector(selectAllSounds);
-  const uses = useAppSelector(selectSoundUses);
-  const order = useAppSelector((state) => state.crate.order);
-  const { height } = useWindowDimensions();
-  const isShort = useLayoutClass() === 'short';
-  const { playSound, pauseSound } = useSoundPreview();
-  const [filter, setFilter] = useState<SoundFilter>('all');
-  const [searchText, setSearchText] = useState('');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const [chosenSounds, setChosenSounds] = useState<Sound[]>([]);
-  const matches = listSounds(sounds, uses, { searchText, filter, order });
-  const isChosen = (sound: Sound) => chosenSounds.some(({ id }) => id === sound.id);
+type OpenSheetProps = Omit<SoundPickerSheetProps, 'isOpen'>;
 
-  function toggleSound(sound: Sound) {
-    if (isMultiple && isChosen(sound)) {
-      setChosenSounds(chosenSounds.filter(({ id }) => id !== sound.id));
-      pauseSound();
-    } else {
-      setChosenSounds(isMultiple ? [...chosenSounds, sound] : [sound]);
-      playSound(sound);
-    }
-  }
+function OpenSoundPickerSheet({ onChoose, ...props }: OpenSheetProps) {
+  const { isMultiple, onClose } = props;
+  const isShort = useLayoutClass() === 'short';
+  const [chosenSounds, setChosenSounds] = useState<Sound[]>([]);
 
   function confirmChoice() {
     const [first, ...others] = chosenSounds;
@@ -93,6 +61,54 @@ function SoundPicker({
   );
 
   return (
+    <ModalSheet
+      isOpen
+      onClose={onClose}
+      title={isMultiple ? 'Choose sounds' : 'Choose a sound'}
+      detail={isMultiple ? 'Several make a kit' : undefined}
+      footer={!isShort && confirmButton}
+    >
+      <SoundPicker
+        {...props}
+        chosenSounds={chosenSounds}
+        onChosenSoundsChange={setChosenSounds}
+        searchTrailing={isShort && confirmButton}
+      />
+    </ModalSheet>
+  );
+}
+
+interface SoundPickerProps extends Omit<OpenSheetProps, 'onChoose'> {
+  chosenSounds: Sound[];
+  onChosenSoundsChange: (sounds: Sound[]) => void;
+  searchTrailing: ReactNode;
+}
+
+function SoundPicker(props: SoundPickerProps) {
+  const { isMultiple = false, chosenSounds, searchTrailing } = props;
+  const { onChosenSoundsChange, onChooseKit, onClose } = props;
+  const sounds = useAppSelector(selectAllSounds);
+  const uses = useAppSelector(selectSoundUses);
+  const order = useAppSelector((state) => state.crate.order);
+  const { height } = useWindowDimensions();
+  const { playSound, pauseSound } = useSoundPreview();
+  const [filter, setFilter] = useState<SoundFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const matches = listSounds(sounds, uses, { searchText, filter, order });
+  const isChosen = (sound: Sound) => chosenSounds.some(({ id }) => id === sound.id);
+
+  function toggleSound(sound: Sound) {
+    if (isMultiple && isChosen(sound)) {
+      onChosenSoundsChange(chosenSounds.filter(({ id }) => id !== sound.id));
+      pauseSound();
+    } else {
+      onChosenSoundsChange(isMultiple ? [...chosenSounds, sound] : [sound]);
+      playSound(sound);
+    }
+  }
+
+  return (
     <>
       <View style={styles.topRow}>
         <SearchField
@@ -101,7 +117,7 @@ function SoundPicker({
           onChangeText={setSearchText}
           style={styles.search}
         />
-        {isShort && confirmButton}
+        {searchTrailing}
       </View>
       <FilterChips value={filter} onChange={setFilter} />
       <ScrollView
@@ -136,7 +152,6 @@ function SoundPicker({
           />
         )}
       </ScrollView>
-      {!isShort && confirmButton}
     </>
   );
 }

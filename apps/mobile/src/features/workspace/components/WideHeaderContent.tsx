@@ -65,7 +65,7 @@ function MasterMeter() {
 }
 
 const styles = StyleSheet.create({
-  transport: { width: 400 },
+  transport: { width: 400, flexShrink: 1 },
   fullTransport: { width: 560 },
   extras: {
     flexDirection: 'row',

@@ -10,6 +10,7 @@ import { PluginProblemBanner } from '@/features/plugins/components/PluginProblem
 import { RecordingBar } from '@/features/recorder/components/RecordingBar';
 import { tabSelected, type WorkspaceTab } from '@/features/selection/selection-slice';
 import { selectCurrentTab } from '@/features/selection/selectors';
+import { leaveEditorMode } from '@/features/tracker/commands/back-command';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { colors, spacing } from '@polyrow/theme';
 import { useLayoutClass } from '@polyrow/ui';
@@ -52,6 +53,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
     showShortcuts: () => setOpenSheet('shortcuts'),
   });
   function goBack() {
+    if (dispatch(leaveEditorMode())) return;
     if (selectedTab === 'pattern') requestClose();
     else showTab('pattern');
   }
