@@ -79,3 +79,13 @@ test('a pointer draws by dragging, erases by secondary click and scrolls by whee
   await page.mouse.wheel(0, 600);
   await expect(page.getByRole('button', { name: 'C-2 key' })).toBeInViewport();
 });
+
+test('rotation keeps the selection and the open sheet', async ({ page }) => {
+  await getNote(page, 'C-4').tap();
+  await page.getByRole('button', { name: 'Edit notes' }).tap();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.getByRole('button', { name: 'Increase Pitch' }).tap();
+
+  await expect(getNote(page, 'C#4, row 2,')).toBeInViewport();
+});

@@ -4,7 +4,7 @@ import {
   type AutomationPoint,
   type ParameterDefinition,
 } from '@polyrow/project';
-import { movePoint, type Point } from '@polyrow/ui';
+import { findWidestGapPoint, insertPoint, movePoint, type Point } from '@polyrow/ui';
 
 const CONTINUOUS_STEP = 0.01;
 
@@ -31,6 +31,7 @@ export interface LanePoints {
   rowCount: number;
   valueStep: number;
   onChange: (points: Point[]) => void;
+  onSelect: (index: number) => void;
 }
 
 /** Stops at the neighbouring points and at the ends of the track and of the range. */
@@ -40,6 +41,14 @@ export function shiftSelectedPoint(lane: LanePoints, distance: Point): void {
   const x = clampValue(point.x + distance.x, 0, lane.rowCount - 1);
   const y = clampValue(point.y + distance.y, 0, 1);
   lane.onChange(movePoint(lane.points, lane.selectedIndex, { x, y }, 1));
+}
+
+/** Adds and selects a point in the middle of the widest gap. */
+export function addPoint({ points, rowCount, onChange, onSelect }: LanePoints): void {
+  const point = findWidestGapPoint(points, rowCount - 1, 1);
+  const nextPoints = insertPoint(points, point);
+  onChange(nextPoints);
+  onSelect(nextPoints.indexOf(point));
 }
 
 export function deleteSelectedPoint({ points, selectedIndex, onChange }: LanePoints): void {

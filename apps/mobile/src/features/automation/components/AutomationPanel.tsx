@@ -23,10 +23,11 @@ import { TargetPickerSheet } from './TargetPickerSheet';
 interface AutomationPanelProps {
   selectedPath: string | undefined;
   onSelectPath: (path: string) => void;
+  onLaneAdded: (path: string) => void;
 }
 
 /** The automation lanes of the selected track. */
-export function AutomationPanel({ selectedPath, onSelectPath }: AutomationPanelProps) {
+export function AutomationPanel({ selectedPath, onSelectPath, onLaneAdded }: AutomationPanelProps) {
   const dispatch = useAppDispatch();
   const { applyEdit } = useProjectEditor();
   const project = useAppSelector(selectProject);
@@ -50,7 +51,7 @@ export function AutomationPanel({ selectedPath, onSelectPath }: AutomationPanelP
 
   function addLane(path: string) {
     if (applyEdit('Add automation lane', (draft) => addAutomationLane(draft, track.id, path)))
-      onSelectPath(path);
+      onLaneAdded(path);
   }
 
   return (

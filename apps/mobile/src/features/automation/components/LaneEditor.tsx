@@ -80,8 +80,9 @@ export function LaneEditor(props: LaneEditorProps) {
     rowCount,
     valueStep: getValueStep(definition),
     onChange: changePoints,
+    onSelect: setRequestedIndex,
   };
-  useLaneShortcuts(lane, setRequestedIndex);
+  useLaneShortcuts(lane);
 
   return (
     <>

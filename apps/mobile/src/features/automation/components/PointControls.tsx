@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatRow } from '@/features/tracker/value-format';
 
 import { spacing } from '@polyrow/theme';
-import { IconButton, NumberStepper, type ChangeBoundaryProps } from '@polyrow/ui';
+import { IconButton, LabelButton, NumberStepper, type ChangeBoundaryProps } from '@polyrow/ui';
 
-import { deleteSelectedPoint, shiftSelectedPoint, type LanePoints } from '../lane-points';
+import { addPoint, deleteSelectedPoint, shiftSelectedPoint, type LanePoints } from '../lane-points';
 
 interface PointControlsProps extends ChangeBoundaryProps {
   lane: LanePoints;
@@ -16,7 +16,18 @@ interface PointControlsProps extends ChangeBoundaryProps {
 export function PointControls({ lane, formatY, ...gestureProps }: PointControlsProps) {
   const { points, selectedIndex, rowCount, valueStep } = lane;
   const point = points[selectedIndex];
-  if (point === undefined) return null;
+  if (point === undefined) {
+    return (
+      <View style={styles.controls}>
+        <LabelButton
+          label="Add a point"
+          icon="add"
+          variant="tonal"
+          onPress={() => addPoint(lane)}
+        />
+      </View>
+    );
+  }
 
   return (
     <View style={styles.controls}>

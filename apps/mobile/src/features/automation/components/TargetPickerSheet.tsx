@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentTrack } from '@/features/selection/selectors';
@@ -10,10 +10,22 @@ import {
   listParameterTargets,
   type ParameterTarget,
 } from '@polyrow/project';
-import { spacing } from '@polyrow/theme';
-import { FilterChip, ListCard, ListItem, ModalSheet, type SheetProps } from '@polyrow/ui';
+import { colors, radii, sizes, spacing } from '@polyrow/theme';
+import {
+  AppText,
+  FilterChip,
+  IncrementalMount,
+  ModalSheet,
+  PressableBase,
+  useLayoutClass,
+  type SheetProps,
+} from '@polyrow/ui';
 
 import { describeTargetOwner, getTargetOwnerKey } from '../describe-target';
+
+/** More than a built-in instrument has; a plug-in may have a thousand. */
+const TILE_BATCH_SIZE = 64;
+const TILE_MARGIN = 3;
 
 interface TargetPickerSheetProps extends SheetProps {
   isOffered: (target: ParameterTarget) => boolean;
@@ -33,6 +45,22 @@ export function TargetPickerSheet({ isOffered, onSelect, ...sheetProps }: Target
         }}
       />
     </ModalSheet>
+  );
+}
+
+function TargetTile({ target, onPress }: { target: ParameterTarget; onPress: () => void }) {
+  const width = useLayoutClass() === 'compact' ? '50%' : '33.3%';
+  return (
+    <PressableBase onPress={onPress} style={[styles.cell, { width }]}>
+      <View style={styles.tile}>
+        <AppText variant="label" numberOfLines={2}>
+          {target.definition.label}
+        </AppText>
+        <AppText variant="field" tone="muted" isDense>
+          {formatParameterValue(target.definition, getTargetValue(target))}
+        </AppText>
+      </View>
+    </PressableBase>
   );
 }
 
@@ -64,22 +92,32 @@ function TargetList({
           />
         ))}
       </ScrollView>
-      <ListCard>
-        {targets
-          .filter((target) => getTargetOwnerKey(target) === ownerKey)
-          .map((target) => (
-            <ListItem
-              key={target.path}
-              title={target.definition.label}
-              valueText={formatParameterValue(target.definition, getTargetValue(target))}
-              onPress={() => onSelect(target.path)}
-            />
-          ))}
-      </ListCard>
+      <View style={styles.grid}>
+        <IncrementalMount key={ownerKey} batchSize={TILE_BATCH_SIZE}>
+          {targets
+            .filter((target) => getTargetOwnerKey(target) === ownerKey)
+            .map((target) => (
+              <TargetTile key={target.path} target={target} onPress={() => onSelect(target.path)} />
+            ))}
+        </IncrementalMount>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   owners: { gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -TILE_MARGIN },
+  cell: { padding: TILE_MARGIN },
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.controlLarge,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceMedium,
+  },
 });

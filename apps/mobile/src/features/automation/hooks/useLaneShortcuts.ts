@@ -2,23 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import { clampValue } from '@polyrow/project';
-import { findWidestGapPoint, insertPoint, type Direction } from '@polyrow/ui';
+import type { Direction } from '@polyrow/ui';
 
-import { deleteSelectedPoint, shiftSelectedPoint, type LanePoints } from '../lane-points';
+import { addPoint, deleteSelectedPoint, shiftSelectedPoint, type LanePoints } from '../lane-points';
 
 /** Every key has a modifier, because the plain arrows belong to the page's knobs. */
-export function useLaneShortcuts(lane: LanePoints, onSelect: (index: number) => void): void {
-  const { points, selectedIndex, rowCount, valueStep } = lane;
+export function useLaneShortcuts(lane: LanePoints): void {
+  const { points, selectedIndex, valueStep, onSelect } = lane;
 
   const selectNeighbor = (direction: Direction) =>
     onSelect(clampValue(selectedIndex + direction, 0, Math.max(0, points.length - 1)));
-
-  function addPoint() {
-    const point = findWidestGapPoint(points, rowCount - 1, 1);
-    const nextPoints = insertPoint(points, point);
-    lane.onChange(nextPoints);
-    onSelect(nextPoints.indexOf(point));
-  }
 
   useShortcutHandlers(
     {
@@ -28,7 +21,7 @@ export function useLaneShortcuts(lane: LanePoints, onSelect: (index: number) => 
       increaseValue: () => shiftSelectedPoint(lane, { x: 1, y: 0 }),
       transposeUp: () => shiftSelectedPoint(lane, { x: 0, y: valueStep }),
       transposeDown: () => shiftSelectedPoint(lane, { x: 0, y: -valueStep }),
-      insertRow: addPoint,
+      insertRow: () => addPoint(lane),
       deleteRow: () => deleteSelectedPoint(lane),
     },
     useIsFocused(),

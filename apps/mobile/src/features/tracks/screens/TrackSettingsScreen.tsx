@@ -38,7 +38,7 @@ export default function TrackSettingsScreen({
   const isCompact = layoutClass === 'compact';
   const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
   const scrollView = useRef<ScrollView>(null);
-  const [automationTop, setAutomationTop] = useState(0);
+  const [automationFrame, setAutomationFrame] = useState({ y: 0, height: 0 });
   const [laneChoice, setLaneChoice] = useState({ laneRequest, path: laneRequest?.paramPath });
   const [openSheet, setOpenSheet] = useState<SettingsSheet | null>(null);
   const getSheetProps = (sheet: SettingsSheet) => ({
@@ -46,10 +46,10 @@ export default function TrackSettingsScreen({
     onClose: () => setOpenSheet(null),
   });
 
-  // A knob's long press requests its lane, which lies below the fold on a phone.
+  // A new lane, or one that a knob's long press requests, lies below the fold on a phone.
   useEffect(() => {
-    if (laneRequest) scrollView.current?.scrollTo({ y: automationTop, animated: false });
-  }, [laneRequest, automationTop]);
+    if (laneRequest) scrollView.current?.scrollTo({ y: automationFrame.y, animated: false });
+  }, [laneRequest, automationFrame.y, automationFrame.height]);
 
   return (
     <ScreenLayout
@@ -81,7 +81,7 @@ export default function TrackSettingsScreen({
           </View>
         </View>
         <View
-          onLayout={({ nativeEvent }) => setAutomationTop(nativeEvent.layout.y)}
+          onLayout={({ nativeEvent }) => setAutomationFrame(nativeEvent.layout)}
           style={styles.automation}
         >
           <AutomationPanel
@@ -89,6 +89,7 @@ export default function TrackSettingsScreen({
               laneChoice.laneRequest === laneRequest ? laneChoice.path : laneRequest?.paramPath
             }
             onSelectPath={(path) => setLaneChoice({ laneRequest, path })}
+            onLaneAdded={(paramPath) => navigation.setParams({ paramPath })}
           />
         </View>
         {isCompact && <OtherFields onOpenSheet={setOpenSheet} />}

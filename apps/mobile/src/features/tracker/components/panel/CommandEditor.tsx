@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   choice: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 66 },
   choiceFace: { height: sizes.controlLarge, gap: 1 },
   grid: { flexWrap: 'wrap' },
-  gridChoice: { flexGrow: 1, width: '23%' },
+  gridChoice: { flexGrow: 1, width: '23%', maxWidth: '24.2%' },
   gridFace: { height: sizes.touchTarget },
   currentFace: { backgroundColor: colors.fieldCommand, borderColor: colors.fieldCommand },
   prompt: { flex: 1, alignItems: 'center', justifyContent: 'center' },
