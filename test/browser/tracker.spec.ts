@@ -13,7 +13,8 @@ const NOTE_FIELD = { x: 24, y: 12 };
 const EXPECTED_HIT_COUNTS = [2, 0, 1, 0, 3, 0, 1, 0, 2, 0, 1, 0, 3, 0, 1, 0];
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getPad = (page: Page, name: string) => page.getByLabel(new RegExp(`^${name}, [A-G]`));
+const getPad = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}, [A-G]`) });
 const getCell = (page: Page, row: number) => page.getByLabel(new RegExp(` row ${row}: `)).last();
 
 /** The middle of a white key lies on the edge of a black one. */

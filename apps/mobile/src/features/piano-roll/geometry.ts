@@ -152,3 +152,18 @@ export function includesPosition(
 export function isBlackKey(note: number): boolean {
   return [1, 3, 6, 8, 10].includes(note % 12);
 }
+
+/** The middle of the notes' range, but near enough to the note at cursorRow to show it. */
+export function findCenterNote(
+  notes: readonly RollNote[],
+  cursorRow: number,
+  visibleLaneCount: number,
+): number | undefined {
+  const cursorNote =
+    notes.find(({ row, lengthRows }) => row + lengthRows > cursorRow) ?? notes.at(-1);
+  if (cursorNote === undefined) return undefined;
+  const pitches = notes.map(({ note }) => note);
+  const middle = (Math.min(...pitches) + Math.max(...pitches)) / 2;
+  const reach = Math.max(0, visibleLaneCount / 2 - 1.5);
+  return clampValue(middle, cursorNote.note - reach, cursorNote.note + reach);
+}

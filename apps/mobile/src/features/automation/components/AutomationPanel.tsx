@@ -10,6 +10,7 @@ import {
   addAutomationLane,
   findAutomationLane,
   findParameterTarget,
+  formatCount,
   LANE_LIMIT_HINT,
   LIMITS,
 } from '@polyrow/project';
@@ -42,6 +43,7 @@ export function AutomationPanel({ selectedPath, onSelectPath, onLaneAdded }: Aut
     return target ? [{ lane, target }] : [];
   });
   const selectedEntry = entries.find(({ lane }) => lane.paramPath === selectedPath) ?? entries[0];
+  const inactiveCount = track.automation.length - entries.length;
   const isAtLimit = track.automation.length >= LIMITS.automationLaneCount;
 
   function requestLane() {
@@ -60,6 +62,12 @@ export function AutomationPanel({ selectedPath, onSelectPath, onLaneAdded }: Aut
         title="Automation"
         detail={`${track.automation.length} of ${LIMITS.automationLaneCount} lanes`}
       />
+      {inactiveCount > 0 && (
+        <AppText variant="caption" tone="warning">
+          Not shown: {formatCount(inactiveCount, 'lane')} for controls that this track does not have
+          now.
+        </AppText>
+      )}
       {selectedEntry ? (
         <Card style={[styles.card, isWide && styles.wideCard]}>
           <LaneSelector

@@ -8,7 +8,7 @@ import {
   openTrackerSession,
   type TrackerProjectOptions,
 } from '../../../../../../test/support/tracker-session';
-import { createGeometry, getLaneTop } from '../geometry';
+import { createGeometry, findCenterNote, getLaneTop } from '../geometry';
 import * as commands from '../note-commands';
 import { createNoteDrag } from '../note-drag';
 import type { RollTool } from '../piano-roll-slice';
@@ -183,4 +183,12 @@ describe('a selection', () => {
     roll.dispatch(commands.shiftVelocities(roll.getNotes(), -50));
     expect(roll.getSteps().map(({ velocity }) => velocity)).toEqual([50, 1]);
   });
+});
+
+test("a range taller than the viewport opens on the cursor's note", () => {
+  const notes = [30, 90].map((note, row) => ({ row, note, lengthRows: 1, velocity: 100 }));
+  const visibleLaneCount = 10;
+  expect(Math.abs(findCenterNote(notes, 1, visibleLaneCount) - 90)).toBeLessThan(
+    visibleLaneCount / 2,
+  );
 });

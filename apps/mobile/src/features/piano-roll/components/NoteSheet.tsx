@@ -144,10 +144,18 @@ export function NoteSheet() {
       {firstNote ? (
         <NoteSteppers firstNote={firstNote} />
       ) : (
-        <AppText variant="detail" tone="muted">
-          Select notes to move, resize or copy them. Paste goes to the cursor, which a tap on the
-          ruler places.
-        </AppText>
+        <>
+          <AppText variant="detail" tone="muted">
+            Select notes to move, resize or copy them. Paste goes to the cursor, which a tap on the
+            ruler places.
+          </AppText>
+          <View style={styles.newNoteLength}>
+            <AppText variant="labelMedium" style={styles.stepper}>
+              Length of new notes
+            </AppText>
+            <LengthStepper style={styles.stepper} />
+          </View>
+        </>
       )}
       <NoteTools onClose={closeSheet} />
     </ModalSheet>
@@ -156,6 +164,7 @@ export function NoteSheet() {
 
 const styles = StyleSheet.create({
   steppers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  newNoteLength: { flexDirection: 'row', alignItems: 'center' },
   stepper: { flexGrow: 1, flexBasis: 148 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   tile: { flexGrow: 1, flexBasis: '30%' },

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EditorHeader } from '@/features/tracker/components/panel/EditorHeader';
+import { KeypadToolbar } from '@/features/tracker/components/panel/KeypadToolbar';
 import { useAppSelector } from '@/store/hooks';
-import { colors, sizes, spacing } from '@polyrow/theme';
+import { colors, spacing } from '@polyrow/theme';
 import { useLayoutClass, useMeasuredSize } from '@polyrow/ui';
 
 import { useRollShortcuts } from '../hooks/useRollShortcuts';
@@ -19,8 +20,10 @@ import {
 } from './RollControls';
 import { RollEditor } from './RollEditor';
 
-/** Below these widths, the tools get a row of their own under the header. */
-const MIN_SINGLE_ROW_WIDTHS = { docked: 760, landscape: 600 };
+/** Below this width, the tools get a row of their own under the header. */
+const MIN_SINGLE_ROW_WIDTH = 540;
+/** Below these widths, a single row leaves the length stepper to the note sheet. */
+const MIN_STEPPER_WIDTHS = { docked: 760, landscape: 640 };
 
 interface PianoRollPanelProps {
   /** The tracker's control for leaving the roll. */
@@ -36,11 +39,11 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
   const [{ width }, onLayout] = useMeasuredSize();
   useRollShortcuts(isDocked);
 
-  const minSingleRowWidth = MIN_SINGLE_ROW_WIDTHS[isDocked ? 'docked' : 'landscape'];
-  const hasToolRow = !isPortrait && width > 0 && width < minSingleRowWidth;
+  const hasToolRow = !isPortrait && width > 0 && width < MIN_SINGLE_ROW_WIDTH;
+  const hasStepper = hasToolRow || width >= MIN_STEPPER_WIDTHS[isDocked ? 'docked' : 'landscape'];
   const tools = (
     <>
-      <LengthStepper />
+      {hasStepper && <LengthStepper />}
       <ToolSwitch />
     </>
   );
@@ -66,7 +69,7 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
         }
       />
       {hasToolRow && (
-        <View style={[styles.controls, styles.toolRow]}>
+        <View style={styles.toolRow}>
           {tools}
           <View style={styles.panel} />
           {noteButtons}
@@ -85,7 +88,7 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
         )}
       </View>
       {isPortrait && (
-        <View style={[styles.controls, styles.toolbar]}>
+        <KeypadToolbar style={styles.toolbar}>
           {modeSwitch}
           <LengthStepper />
           {hasSelection ? (
@@ -96,7 +99,7 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
           ) : (
             <ZoomButtons />
           )}
-        </View>
+        </KeypadToolbar>
       )}
       <NoteSheet />
     </View>
@@ -105,12 +108,16 @@ export function PianoRollPanel({ modeSwitch, isDocked }: PianoRollPanelProps) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  toolRow: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingBottom: spacing.xs },
+
+  toolRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
   toolbar: {
-    justifyContent: 'space-between',
-    height: sizes.controlLarge,
-    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.surfaceLow,
     borderTopWidth: 1,

@@ -9,6 +9,7 @@ import type { Point, Size } from '@polyrow/ui';
 
 import {
   areRectanglesOverlapping,
+  findCenterNote,
   getLaneTop,
   getNoteRectangle,
   type Rectangle,
@@ -26,12 +27,6 @@ function centerOn({ scrollToOffset, viewportSize }: ScrollControls, position: nu
 
 function revealPosition(controls: ScrollControls, position: number) {
   if (controls.getOverflow(position) !== 0) centerOn(controls, position);
-}
-
-function findCenterNote(notes: readonly RollNote[]): number {
-  if (notes.length === 0) return EMPTY_CENTER_NOTE;
-  const pitches = notes.map(({ note }) => note);
-  return (Math.min(...pitches) + Math.max(...pitches)) / 2;
 }
 
 /** Scrolls to a track's notes when it opens, follows the cursor, and zooms about the centre. */
@@ -64,7 +59,12 @@ export function useRollViewport(geometry: RollGeometry, viewport: Size) {
 
   const showNotes = useEffectEvent(() => {
     const state = store.getState();
-    const note = selectPadRange(state)?.lowestNote ?? findCenterNote(selectRollNotes(state));
+    const centerNote = findCenterNote(
+      selectRollNotes(state),
+      cursorRow,
+      viewport.height / laneHeight,
+    );
+    const note = selectPadRange(state)?.lowestNote ?? centerNote ?? EMPTY_CENTER_NOTE;
     centerOn(vertical.controls, getLaneCenter(note));
   });
   useEffect(() => showNotes(), [clipKey, viewport.height]);

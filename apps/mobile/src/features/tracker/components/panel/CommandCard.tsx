@@ -45,10 +45,12 @@ export function CommandCard({ command, commandIndex }: CommandCardProps) {
           {problem ?? describeCommand(command, context).join('')}
         </AppText>
       </View>
-      <View style={styles.slider}>
-        <CommandSlider command={command} commandIndex={commandIndex} />
+      <View style={styles.controls}>
+        <View style={styles.slider}>
+          <CommandSlider command={command} commandIndex={commandIndex} />
+        </View>
+        <CommandActions code={command.code} commandIndex={commandIndex} />
       </View>
-      <CommandActions code={command.code} commandIndex={commandIndex} />
     </Card>
   );
 }
@@ -57,7 +59,9 @@ const styles = StyleSheet.create({
   card: {
     minHeight: 62,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingLeft: spacing.md,
     backgroundColor: colors.surfaceMedium,
   },
@@ -69,5 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     gap: spacing.xxs,
   },
-  slider: { flexGrow: 1, flexBasis: 64 },
+  // In a narrow inspector the controls wrap under the texts.
+  controls: { flexGrow: 1, flexBasis: 170, flexDirection: 'row' },
+  slider: { flex: 1 },
 });

@@ -13,7 +13,7 @@ import {
   type Instrument,
 } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
-import { AppText, Icon } from '@polyrow/ui';
+import { AppText, Icon, useMeasuredSize } from '@polyrow/ui';
 
 import { enterCommand } from '../../commands/field-commands';
 import { selectCommandContext, selectCursor, selectCursorCommand } from '../../selectors';
@@ -23,8 +23,8 @@ import { CommandSlider } from './CommandSlider';
 import { KeypadButton } from './KeypadButton';
 import { MeaningLine } from './MeaningLine';
 
-/** Three rows of four keys, of which the last opens the whole list. */
-const TALL_CODE_COUNT = 11;
+const GRID_COLUMN_COUNT = 4;
+const MIN_THREE_ROW_HEIGHT = 228;
 
 function listSuggestedCodes(instrument: Instrument | null): CommandCode[] {
   if (instrument?.type !== 'sampler') return ['RTRG', 'CHNC', 'GLID', 'NTBL'];
@@ -34,21 +34,25 @@ function listSuggestedCodes(instrument: Instrument | null): CommandCode[] {
 }
 
 /** The suggestions first, and then the other commands that the instrument can use. */
-function listUsableCodes(context: CommandContext): CommandCode[] {
+function listUsableCodes(context: CommandContext, rowCount: number): CommandCode[] {
   const usableCodes = COMMAND_CODES.filter((code) => findCommandProblem(code, context) === null);
   const codes = new Set([...listSuggestedCodes(context.instrument), ...usableCodes]);
-  return [...codes].slice(0, TALL_CODE_COUNT);
+  // The last key opens the whole list.
+  return [...codes].slice(0, rowCount * GRID_COLUMN_COUNT - 1);
 }
 
 interface CommandEditorProps {
   isTall: boolean;
 }
 
-function CommandChoices({ isTall }: CommandEditorProps) {
+function CommandChoices({ rowCount }: { rowCount: number }) {
+  const isTall = rowCount > 1;
   const dispatch = useAppDispatch();
   const currentCode = useAppSelector((state) => selectCursorCommand(state)?.code);
   const context = useAppSelector(selectCommandContext);
-  const suggestedCodes = isTall ? listUsableCodes(context) : listSuggestedCodes(context.instrument);
+  const suggestedCodes = isTall
+    ? listUsableCodes(context, rowCount)
+    : listSuggestedCodes(context.instrument);
   const faceStyle = [styles.choiceFace, isTall && styles.gridFace];
   const codes =
     currentCode && !suggestedCodes.includes(currentCode)
@@ -109,10 +113,12 @@ export function CommandEditor({ isTall }: CommandEditorProps) {
   const command = useAppSelector(selectCursorCommand);
   const { commandIndex } = useAppSelector(selectCursor);
   const context = useAppSelector(selectCommandContext);
+  const [{ height }, onLayout] = useMeasuredSize();
+  const tallRowCount = height > 0 && height < MIN_THREE_ROW_HEIGHT ? 2 : 3;
   const problem = command && findCommandProblem(command.code, context);
   return (
-    <View style={styles.editor}>
-      <CommandChoices isTall={isTall} />
+    <View onLayout={onLayout} style={styles.editor}>
+      <CommandChoices rowCount={isTall ? tallRowCount : 1} />
       {command ? (
         <>
           <MeaningLine

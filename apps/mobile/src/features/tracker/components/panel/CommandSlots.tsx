@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { COMMAND_DEFINITIONS, LIMITS } from '@polyrow/project';
@@ -20,11 +21,15 @@ export function CommandSlots() {
   const commands = useAppSelector(selectCursorStep)?.cmds ?? [];
   const { commandIndex } = useAppSelector(selectCursor);
   const valueFormat = useAppSelector(selectValueFormat);
+  const isAnimated = !useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, commandIndex - 1) * (SLOT_WIDTH + spacing.xs) });
-  }, [commandIndex]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, commandIndex - 1) * (SLOT_WIDTH + spacing.xs),
+      animated: isAnimated,
+    });
+  }, [commandIndex, isAnimated]);
 
   return (
     <>

@@ -10,6 +10,7 @@ import { CommandEditor } from './CommandEditor';
 import { CommandSlots } from './CommandSlots';
 import { EntryControls } from './EntryControls';
 import { FieldCards } from './FieldCards';
+import { KeypadToolbar } from './KeypadToolbar';
 import { ModeSwitch } from './ModeSwitch';
 import { NoteFieldEditor } from './NoteFieldEditor';
 import { NoteKeypad } from './NoteKeypad';
@@ -43,7 +44,7 @@ export function KeypadPanel({ isTall, style }: KeypadPanelProps) {
   const isNarrow = width > 0 && width < REGULAR_MIN_WIDTH;
   return (
     <View style={[styles.panel, isNarrow && styles.narrowPanel, style]} onLayout={onLayout}>
-      <View style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+      <KeypadToolbar>
         {hasSelection ? (
           <SelectionToolbar />
         ) : (
@@ -52,7 +53,7 @@ export function KeypadPanel({ isTall, style }: KeypadPanelProps) {
             {field === 'command' ? <CommandSlots /> : <EntryControls />}
           </>
         )}
-      </View>
+      </KeypadToolbar>
       <FieldEditor field={field} isTall={isTall} />
     </View>
   );
@@ -66,13 +67,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outlineStrong,
   },
   narrowPanel: { paddingHorizontal: spacing.xs },
-  toolbar: {
-    height: 47,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  narrowToolbar: { gap: spacing.xxs },
+
   scrollContent: { flexGrow: 1, gap: spacing.sm },
 });
