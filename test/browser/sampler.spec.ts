@@ -40,7 +40,7 @@ test('a double tap on the waveform adds a marker', async ({ page }) => {
 
 test('a dragged marker moves as one undo step', async ({ page }) => {
   const getPoint = await openSlicedLoop(page);
-  const marker = page.getByLabel('Slice 0 start');
+  const marker = page.getByLabel('Slice 0 start', { exact: true });
   await page.mouse.move(...getPoint(1 / 6));
   await page.mouse.down();
   await page.mouse.move(...getPoint(0.04), { steps: 8 });

@@ -1,5 +1,5 @@
 import { runOperation } from '@/features/library/run-operation';
-import { noticeRaised, reportFailure } from '@/features/notices/notice-actions';
+import { noticeRaised, reportFailure, type Notice } from '@/features/notices/notice-actions';
 import { editProject } from '@/features/project/edit-project';
 import { getSamplePath } from '@/features/project/project-paths';
 import { selectProject } from '@/features/project/selectors';
@@ -35,6 +35,7 @@ interface ZoneAnalysis<Result> {
     options?: OperationOptions,
   ) => Promise<Result>;
   applyEdit: (project: Project, result: Result) => void;
+  describeResult?: (result: Result) => Notice;
 }
 
 function findZoneSampleId(project: Project | null, address: ZoneAddress): string | undefined {
@@ -47,7 +48,7 @@ function findZoneSampleId(project: Project | null, address: ZoneAddress): string
 /** Drops the result when the zone has lost its sample meanwhile, for example to an undo. */
 function analyzeZone<Result>(
   address: ZoneAddress,
-  { label, progressTitle, analyzeFile, applyEdit }: ZoneAnalysis<Result>,
+  { label, progressTitle, analyzeFile, applyEdit, describeResult }: ZoneAnalysis<Result>,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { sampleTools }) => {
     const project = selectProject(getState());
@@ -70,11 +71,30 @@ function analyzeZone<Result>(
           : await runAnalysis();
       if (result === null) return false;
       if (findZoneSampleId(getState().project.current, address) !== sample.id) return false;
-      return dispatch(editProject(label, (draft) => applyEdit(draft, result)));
+      const isApplied = dispatch(editProject(label, (draft) => applyEdit(draft, result)));
+      if (isApplied && describeResult) dispatch(noticeRaised(describeResult(result)));
+      return isApplied;
     } catch (error) {
       dispatch(reportFailure(failureTitle, error));
       return false;
     }
+  };
+}
+
+function describeHitCount(hitCount: number): Notice {
+  if (hitCount === 0) {
+    return {
+      tone: 'warning',
+      title: 'No hits found',
+      detail: 'Raise the sensitivity, or slice on the beat grid.',
+    };
+  }
+  return {
+    tone: 'success',
+    title:
+      hitCount < LIMITS.sliceCount
+        ? `Found ${formatCount(hitCount, 'hit')}`
+        : `Kept the ${hitCount} loudest hits`,
   };
 }
 
@@ -97,6 +117,7 @@ export function sliceByTransients(
           options,
         ),
       applyEdit: (project, frames) => sliceAtTransients(project, instrumentId, frames),
+      describeResult: ({ length }) => describeHitCount(length),
     },
   );
 }

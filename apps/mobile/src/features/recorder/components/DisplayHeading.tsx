@@ -29,7 +29,7 @@ export function DisplayHeading({ seconds, status, statusColor, detail }: Display
             {status}
           </AppText>
         </View>
-        <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.detail}>
+        <AppText variant="caption" tone="muted" numberOfLines={2} isDense style={styles.detail}>
           {detail}
         </AppText>
       </View>

@@ -25,17 +25,17 @@ export function RecorderLayout({
   if (useLayoutClass() === 'short') {
     return (
       <ScreenLayout isNested contentStyle={styles.columns}>
-        <ScrollView style={styles.column}>
-          {header}
-          <View style={styles.settings}>
-            {sourcePicker}
-            {banner}
-          </View>
-        </ScrollView>
-        <View style={[styles.column, styles.displayColumn]}>
-          {display}
+        <View style={styles.column}>
+          <ScrollView>
+            {header}
+            <View style={styles.settings}>
+              {sourcePicker}
+              {banner}
+            </View>
+          </ScrollView>
           {buttons}
         </View>
+        <View style={[styles.column, styles.displayColumn]}>{display}</View>
       </ScreenLayout>
     );
   }
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   settings: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  displayColumn: { paddingTop: spacing.xs, paddingRight: spacing.sm },
+  displayColumn: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
   content: {
     flexGrow: 1,
     width: '100%',

@@ -97,6 +97,7 @@ export function SourcePicker({ settings, isInputDenied, isLocked, onChange }: So
           <AppText
             variant="labelMedium"
             tone="muted"
+            isDense
             style={[styles.switchLabel, source.kind === 'master' && styles.choice]}
           >
             {source.kind === 'master' ? 'Start and stop on the bar' : 'On the bar'}
@@ -114,7 +115,7 @@ export function SourcePicker({ settings, isInputDenied, isLocked, onChange }: So
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.xs },
+  picker: { gap: 6 },
   tiles: { flexDirection: 'row', gap: spacing.xs },
   tile: { flex: 1 },
   options: {

@@ -48,6 +48,13 @@ test('slicing a long sample can be cancelled from the progress sheet', async () 
   expect(options?.signal?.aborted).toBe(true);
 });
 
+test('a stepper moves the trim without a drag', async () => {
+  await openSamplerEditor([{ name: 'Hit.wav', bytes: buildWav({ data: Buffer.alloc(2000) }) }]);
+  fireEvent.press(screen.getByRole('tab', { name: 'Key map' }));
+  await pressButton('Increase Trim start time');
+  expect(await screen.findByText(/^0\.001 – /)).toBeOnTheScreen();
+});
+
 test('a vintage character sets its bit depth', async () => {
   await openSamplerEditor([SLICED_FILE]);
   fireEvent.press(screen.getByRole('radio', { name: 'Vintage B' }));

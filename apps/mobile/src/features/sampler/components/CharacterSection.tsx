@@ -14,6 +14,7 @@ const MODE_OPTIONS = SAMPLER_MODES.map((mode) => ({
   value: mode,
   label: SAMPLER_MODE_DEFAULTS[mode].label,
 }));
+const MIN_SELECT_WIDTH = 104;
 const BIT_DEPTHS = [24, 16, 14, 12, 10, 8, 7, 6, 5, 4];
 const RATES_HZ = [48000, 44100, 32000, 27700, 26000, 22050, 16000, 11025, 8000, 6000, 4000];
 const INTERPOLATION_OPTIONS = [
@@ -46,7 +47,7 @@ export function CharacterSection({ view: { instrumentId, state } }: CharacterSec
           applyEdit('Character', (project) => setSamplerMode(project, instrumentId, mode))
         }
       />
-      <ControlRow>
+      <ControlRow minCellWidth={MIN_SELECT_WIDTH}>
         <Select
           label="Bit depth"
           options={listOptions(BIT_DEPTHS, state.bitDepth, (bits) => `${bits} bit`)}

@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
+
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { formatNote, getById, getZoneRange, setKeyMode } from '@polyrow/project';
-import { SegmentedControl } from '@polyrow/ui';
+import { SegmentedControl, useDenseTextScale } from '@polyrow/ui';
 
 import type { SamplerView } from '../sampler-view';
 import { KeyMapStrip } from './KeyMapStrip';
@@ -18,13 +20,15 @@ const KEY_MODE_OPTIONS = [
 
 interface KeyMapPageProps {
   view: SamplerView;
+  markerSteppers: ReactNode;
   onPadPressIn: (zoneIndex: number) => void;
   onPadPressOut: () => void;
 }
 
-export function KeyMapPage({ view, onPadPressIn, onPadPressOut }: KeyMapPageProps) {
+export function KeyMapPage({ view, markerSteppers, onPadPressIn, onPadPressOut }: KeyMapPageProps) {
   const { instrumentId, zoneIndex, state, color } = view;
   const { applyEdit } = useProjectEditor();
+  const textScale = useDenseTextScale();
   const samples = useAppSelector((rootState) => selectProject(rootState).samples);
   const pads = state.zones
     .map((zone, index) => {
@@ -55,14 +59,14 @@ export function KeyMapPage({ view, onPadPressIn, onPadPressOut }: KeyMapPageProp
       {pads.length > 1 && (
         <PadGrid
           pads={pads}
-          minPadWidth={MIN_PAD_WIDTH}
+          minPadWidth={MIN_PAD_WIDTH * textScale}
           color={color}
           selectedIndex={zoneIndex}
           onPressIn={onPadPressIn}
           onPressOut={onPadPressOut}
         />
       )}
-      <ZoneSettings view={view} />
+      <ZoneSettings view={view} markerSteppers={markerSteppers} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -12,7 +14,14 @@ import {
   setLoopMode,
   setSamplerSettings,
 } from '@polyrow/project';
-import { ListCard, ListItem, SectionLabel, SegmentedControl, Select, Switch } from '@polyrow/ui';
+import {
+  ListCard,
+  ListItem,
+  SectionLabel,
+  SegmentedControl,
+  Select,
+  SwitchItem,
+} from '@polyrow/ui';
 
 import { formatBeats } from '../format-labels';
 import { getLoopBeats, getTrimmedSeconds, type SamplerView } from '../sampler-view';
@@ -36,9 +45,10 @@ const STRETCH_MODE_OPTIONS = [
 
 interface LoopPageProps {
   view: SamplerView;
+  markerSteppers: ReactNode;
 }
 
-export function LoopPage({ view }: LoopPageProps) {
+export function LoopPage({ view, markerSteppers }: LoopPageProps) {
   const { instrumentId, state, zone, color } = view;
   const { applyEdit } = useProjectEditor();
   const projectBpm = useAppSelector((rootState) => selectProject(rootState).bpm);
@@ -66,6 +76,7 @@ export function LoopPage({ view }: LoopPageProps) {
         value={loopMode}
         onChange={(mode) => applyEdit('Loop', (project) => setLoopMode(project, view, mode))}
       />
+      {loopMode !== 'off' && markerSteppers}
       <ListCard>
         {loopMode !== 'off' && (
           <ListItem
@@ -82,19 +93,14 @@ export function LoopPage({ view }: LoopPageProps) {
             }
           />
         )}
-        <ListItem
+        <SwitchItem
           title="Reverse"
           subtitle="Plays each sample or slice backward"
-          trailing={
-            <Switch
-              label="Reverse"
-              value={state.reverse}
-              onChange={(reverse) =>
-                applyEdit('Reverse', (project) =>
-                  setSamplerSettings(project, instrumentId, { reverse }),
-                )
-              }
-            />
+          value={state.reverse}
+          onChange={(reverse) =>
+            applyEdit('Reverse', (project) =>
+              setSamplerSettings(project, instrumentId, { reverse }),
+            )
           }
         />
       </ListCard>

@@ -18,7 +18,7 @@ export function MissingSampleView({ sample, style }: MissingSampleViewProps) {
       <AppText variant="bodyStrong" tone="warning" isDense>
         “{sample.name}” is missing
       </AppText>
-      <AppText variant="detail" tone="muted" numberOfLines={2} style={styles.detail}>
+      <AppText variant="detail" tone="muted" numberOfLines={2} isDense style={styles.detail}>
         Its notes are silent. Choose the file again to bring it back with its slices and settings.
       </AppText>
       <LabelButton

@@ -23,6 +23,7 @@ import { CharacterSection } from './CharacterSection';
 import { FilterPage } from './FilterPage';
 import { KeyMapPage } from './KeyMapPage';
 import { LoopPage } from './LoopPage';
+import { MarkerSteppers } from './MarkerSteppers';
 import { ModulationPage } from './ModulationPage';
 import { SamplerHeader } from './SamplerHeader';
 import { SlicesPage } from './SlicesPage';
@@ -125,6 +126,7 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
   const header = (
     <SamplerHeader trackId={trackId} instrument={instrument} subtitle={describeSampler(view)} />
   );
+  const markerSteppers = <MarkerSteppers markers={overlay.markers} sample={view.sample} />;
   const pageColumn = (
     <PageColumn
       contentKey={page}
@@ -135,15 +137,21 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
           key={view.sample.id}
           view={view}
           sliceIndex={sliceIndex}
+          markerSteppers={markerSteppers}
           onPadPressIn={playSlice}
           onPadPressOut={releaseAudition}
         />
       )}
       {page === 'keyMap' && (
-        <KeyMapPage view={view} onPadPressIn={playZone} onPadPressOut={releaseAudition} />
+        <KeyMapPage
+          view={view}
+          markerSteppers={markerSteppers}
+          onPadPressIn={playZone}
+          onPadPressOut={releaseAudition}
+        />
       )}
       {(page === 'slices' || page === 'keyMap') && <CharacterSection view={view} />}
-      {page === 'loop' && <LoopPage view={view} />}
+      {page === 'loop' && <LoopPage view={view} markerSteppers={markerSteppers} />}
       {page === 'filter' && <FilterPage view={view} />}
       {page === 'mod' && <ModulationPage view={view} />}
     </PageColumn>

@@ -1,11 +1,18 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { useAppDispatch } from '@/store/hooks';
 import { insertSlice, LIMITS, removeSlice, sliceEvenly, type FrameRange } from '@polyrow/project';
 import { sizes, spacing } from '@polyrow/theme';
-import { AppText, LabelButton, SegmentedControl, Select, Slider } from '@polyrow/ui';
+import {
+  AppText,
+  LabelButton,
+  SegmentedControl,
+  Select,
+  Slider,
+  useDenseTextScale,
+} from '@polyrow/ui';
 
 import { sliceByTransients } from '../sampler-commands';
 import { DEFAULT_SENSITIVITY, type SamplerView } from '../sampler-view';
@@ -27,6 +34,8 @@ const GRID_DIVISIONS = [
   { beats: 1 / 4, label: '1/16 note' },
   { beats: 1 / 8, label: '1/32 note' },
 ];
+const MIN_METHODS_WIDTH = 204;
+const MIN_GRID_CONTROL_WIDTH = 120;
 const DEFAULT_DIVISION_BEATS = 1 / 4;
 
 interface SlicingControlsProps {
@@ -34,6 +43,7 @@ interface SlicingControlsProps {
   sliceIndex: number;
   /** The selected slice, or the trim while there are no slices. */
   selection: FrameRange;
+  markerSteppers: ReactNode;
   loopBeats: number;
   onLoopBeatsChange: (beats: number) => void;
 }
@@ -43,6 +53,7 @@ export function SlicingControls(props: SlicingControlsProps) {
   const { instrumentId, state } = view;
   const dispatch = useAppDispatch();
   const { applyEdit } = useProjectEditor();
+  const textScale = useDenseTextScale();
   const [method, setMethod] = useState<(typeof METHODS)[number]['value']>('transient');
   const [sensitivity, setSensitivity] = useState(DEFAULT_SENSITIVITY);
   const [isDetecting, setIsDetecting] = useState(false);
@@ -80,14 +91,14 @@ export function SlicingControls(props: SlicingControlsProps) {
 
   const sensitivityText = `${Math.round(sensitivity * 100)}%`;
   return (
-    <View style={method === 'grid' && styles.spaced}>
-      <View style={styles.row}>
+    <View style={method !== 'transient' && styles.spaced}>
+      <View style={[styles.row, styles.wrapping]}>
         <SegmentedControl
           label="Slicing method"
           options={METHODS}
           value={method}
           onChange={setMethod}
-          style={styles.flexible}
+          style={[styles.methods, { flexBasis: MIN_METHODS_WIDTH * textScale }]}
         />
         {method === 'manual' ? (
           <LabelButton
@@ -95,7 +106,7 @@ export function SlicingControls(props: SlicingControlsProps) {
             variant="tonal"
             isAtLimit={state.slices.length >= LIMITS.sliceCount}
             onPress={splitSelection}
-            style={styles.action}
+            style={styles.mainAction}
           />
         ) : (
           <LabelButton
@@ -104,7 +115,7 @@ export function SlicingControls(props: SlicingControlsProps) {
             variant="tonal"
             isBusy={isDetecting}
             onPress={() => void sliceAutomatically()}
-            style={styles.action}
+            style={styles.mainAction}
           />
         )}
       </View>
@@ -129,7 +140,7 @@ export function SlicingControls(props: SlicingControlsProps) {
         </View>
       )}
       {method === 'grid' && (
-        <ControlRow>
+        <ControlRow minCellWidth={MIN_GRID_CONTROL_WIDTH}>
           <LoopLengthStepper beats={loopBeats} onChange={props.onLoopBeatsChange} />
           <Select
             label="Slice every"
@@ -139,10 +150,11 @@ export function SlicingControls(props: SlicingControlsProps) {
           />
         </ControlRow>
       )}
+      {method === 'manual' && props.markerSteppers}
       {method === 'manual' && (
         <View style={styles.row}>
           <AppText variant="caption" tone="muted" style={[styles.flexible, styles.inset]}>
-            Double-tap the waveform to add a marker, and drag a marker to move it.
+            Double-tap the waveform to add a marker, or drag one.
           </AppText>
           <LabelButton
             label="Remove"
@@ -169,9 +181,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  methods: { flexGrow: 100 },
   spaced: { gap: spacing.xs },
   inset: { paddingHorizontal: spacing.xxs },
   flexible: { flex: 1 },
+  mainAction: { flexGrow: 1, minWidth: 110 },
   action: { minWidth: 110 },
   percentage: { minWidth: 32, textAlign: 'right' },
 });

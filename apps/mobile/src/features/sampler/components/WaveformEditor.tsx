@@ -39,6 +39,10 @@ const ZOOM_FACTOR = 3;
 /** A screen reader moves a marker by this share of the visible range. */
 const MARKER_STEP_FRACTION = 0.01;
 
+function getTargetLeft(x: number, width: number): number {
+  return clampValue(x - sizes.touchTarget / 2, 0, width - sizes.touchTarget);
+}
+
 interface WaveformEditorProps {
   view: SamplerView;
   overlay: WaveformOverlay;
@@ -126,7 +130,7 @@ export function WaveformEditor(props: WaveformEditorProps) {
                     )}
                     style={[
                       styles.handleTarget,
-                      { left: clampValue(convertFrameToX(scale, frame), 0, width) },
+                      { left: getTargetLeft(convertFrameToX(scale, frame), width) },
                     ]}
                   />
                 ),
@@ -205,7 +209,6 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginLeft: -sizes.touchTarget / 2,
   },
   footer: {
     height: sizes.touchTarget,

@@ -10,7 +10,9 @@ import { convertFrameToX, type WaveformScale } from '../waveform/viewport';
 import type { WaveformOverlay } from '../waveform/waveform-overlay';
 
 const GRIP_RADIUS = 6;
+const GRIP_OUTLINE = 2;
 const GRIP_INSET = 11;
+const GRIP_PITCH = 16;
 
 interface WaveformPlotProps {
   peaks: LoadedPeaks;
@@ -39,6 +41,13 @@ export function WaveformPlot({ peaks, scale, height, gainDb, overlay, color }: W
   const visibleMarkers = markers.filter(
     ({ frame }) => frame >= scale.startFrame && frame <= Math.ceil(scale.endFrame),
   );
+  const gripMargin = GRIP_RADIUS + GRIP_OUTLINE;
+  const handles = visibleMarkers
+    .filter(({ hasHandle }) => hasHandle)
+    .map(({ label, frame }) => ({
+      label,
+      x: clampValue(getX(frame), gripMargin, width - gripMargin),
+    }));
   const fadeStartX = getX(selection.endFrame - crossfadeFrames);
   const fadeEndX = getX(selection.endFrame);
 
@@ -87,19 +96,21 @@ export function WaveformPlot({ peaks, scale, height, gainDb, overlay, color }: W
           strokeWidth={hasHandle ? 1.5 : 1}
         />
       ))}
-      {visibleMarkers
-        .filter(({ hasHandle }) => hasHandle)
-        .map(({ label, frame }) => (
+      {handles.map(({ label, x }, index) => {
+        // The grips of a short selection would cover each other.
+        const isRaised = x - (handles[index - 1]?.x ?? -Infinity) < GRIP_PITCH;
+        return (
           <Circle
             key={label}
-            cx={clampValue(getX(frame), GRIP_RADIUS, width - GRIP_RADIUS)}
-            cy={height - GRIP_INSET}
+            cx={x}
+            cy={height - GRIP_INSET - (isRaised ? GRIP_PITCH : 0)}
             r={GRIP_RADIUS}
             fill={colors.foreground}
             stroke={colors.backgroundInset}
-            strokeWidth={2}
+            strokeWidth={GRIP_OUTLINE}
           />
-        ))}
+        );
+      })}
     </Svg>
   );
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { KnobGrid } from '@/features/parameters/components/KnobGrid';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { useAppDispatch } from '@/store/hooks';
@@ -43,9 +45,10 @@ const NOTE_LABELS = { pitched: 'Root note', kit: 'Note', slices: 'First note' };
 
 interface ZoneSettingsProps {
   view: SamplerView;
+  markerSteppers: ReactNode;
 }
 
-export function ZoneSettings({ view }: ZoneSettingsProps) {
+export function ZoneSettings({ view, markerSteppers }: ZoneSettingsProps) {
   const { instrumentId, zoneIndex, state, zone, sample, color } = view;
   const address = { instrumentId, zoneIndex };
   const dispatch = useAppDispatch();
@@ -58,7 +61,7 @@ export function ZoneSettings({ view }: ZoneSettingsProps) {
   return (
     <>
       <SectionLabel
-        title={sample.name}
+        title="Selected sample"
         detail={`${sample.rate / 1000} kHz · ${sample.channels === 1 ? 'mono' : 'stereo'}`}
       />
       <KnobGrid>
@@ -84,6 +87,7 @@ export function ZoneSettings({ view }: ZoneSettingsProps) {
           applyValue={(project, value) => setTuning(project, semitones, value)}
         />
       </KnobGrid>
+      {markerSteppers}
       <ControlRow>
         <NumberStepper
           {...gestureProps}
