@@ -2,7 +2,13 @@ import type { OperationOptions } from '@polyrow/contracts';
 import { LIMITS } from '@polyrow/project';
 
 import { encodeWav } from '../../../dev/storage/encode-wav';
-import { createHits, createRandomSource, DRUM_SAMPLE_RATE } from '../../support/drum-loops';
+import {
+  computeFMeasure,
+  createDrumLoop,
+  createHits,
+  createRandomSource,
+  DRUM_SAMPLE_RATE,
+} from '../../support/drum-loops';
 import { createSine } from '../../support/signal-analysis';
 import { SOURCE_PATH, storeSource } from './source-file';
 
@@ -18,16 +24,13 @@ async function readPeaks(
   return [...(await sampleTools.readPeaks(SOURCE_PATH, startFrame, endFrame, bucketCount))];
 }
 
-async function detectHits(channels: Float32Array[], { sensitivity = 0.5, startFrame = 0 } = {}) {
+async function detectHits(
+  channels: Float32Array[],
+  { sensitivity = 0.5, startFrame = 0, maxCount = LIMITS.sliceCount as number } = {},
+) {
   const { sampleTools } = await storeSource(encodeWav(channels, DRUM_SAMPLE_RATE));
   const endFrame = channels[0]!.length;
-  return sampleTools.detectTransients(
-    SOURCE_PATH,
-    sensitivity,
-    LIMITS.sliceCount,
-    startFrame,
-    endFrame,
-  );
+  return sampleTools.detectTransients(SOURCE_PATH, sensitivity, maxCount, startFrame, endFrame);
 }
 
 async function prepareSilenceDetection(seconds: number) {
@@ -122,6 +125,23 @@ describe('transients', () => {
       hit.forEach((level, frame) => (signal[startFrame + frame]! += level));
     }
     expectMarkersAt(await detectHits([signal]), [6000, 24_000, 36_000]);
+  });
+
+  test('a repeat is found under noise as loud as itself', async () => {
+    const hit = createNoise(0.5, 3600, 2);
+    const signal = new Float32Array(2 * DRUM_SAMPLE_RATE);
+    signal.set(hit, 6000);
+    signal.set(createNoise(0.1, signal.length - 24_000, 3), 24_000);
+    hit.forEach((level, frame) => (signal[48_000 + frame]! += 0.2 * level));
+    expectMarkersAt(await detectHits([signal]), [6000, 24_000, 48_000]);
+  });
+
+  test('a drum loop with ghost notes reaches an F-measure of 0.97', async () => {
+    const { signal, onsetFrames } = createDrumLoop(4, 1);
+    const markers = await detectHits([signal], { maxCount: 100 });
+    expect(computeFMeasure(onsetFrames, markers, 0.01 * DRUM_SAMPLE_RATE)).toBeGreaterThanOrEqual(
+      0.97,
+    );
   });
 
   test('a quiet hit under a ringing tone is found', async () => {

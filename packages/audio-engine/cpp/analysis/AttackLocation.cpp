@@ -18,7 +18,7 @@ constexpr int kSearchHops = 8;
 constexpr int kAttackHops = 5;
 constexpr int kSearchStartHop = kReferenceHops + kMaxSoftStartHops;
 constexpr int kScoredHops = kSearchStartHop + kSearchHops + kAttackHops;
-constexpr int kSearchLeadHops = 3;  // The search starts this far before the estimate.
+constexpr int kSearchLeadHops = 4;  // The search starts this far before the estimate.
 constexpr int kPositionsPerHop = 8;
 
 // A sound this far below the attack, such as dither or pre-echo, counts as silence.
@@ -27,7 +27,7 @@ constexpr double kSilentPower = 1e-20;
 // A cymbal's level fluctuates, so more than this many samples in a hop add little evidence.
 constexpr double kIndependentSamplesPerHop = 6;
 // A clap or a pedalled hi-hat starts softly before its main attack. The slice includes that start.
-constexpr double kMinSoftStartScore = 18;
+constexpr double kMinSoftStartScore = 30;
 
 // The prediction error of one band. Positions count from the end of the training hops.
 class BandError {

@@ -23,7 +23,6 @@ constexpr int kMaskLookaheadHops = 11;
 constexpr float kSilentPower = 1e-11f;
 
 constexpr float kPartialWeight = 3;
-constexpr int kBackgroundRadiusHops = 30;
 constexpr int kHitHops = 8;
 
 HopSeries measurePowers(const ChannelSamples& band, int samplesPerHop) {
@@ -55,21 +54,6 @@ HopSeries computeMaskedPowers(const HopSeries& totalPowers, float maskRatio) {
   return maskedPowers;
 }
 
-// Cymbals and narrow bins fluctuate, so only novelty above the local median counts.
-HopSeries subtractBackground(const HopSeries& novelties) {
-  HopSeries result = novelties;
-  std::vector<float> neighbors;
-  for (std::ptrdiff_t hop = 0; hop < std::ssize(novelties); hop++) {
-    const auto hops =
-        getHops(novelties, hop - kBackgroundRadiusHops, hop + kBackgroundRadiusHops + 1);
-    neighbors.assign(hops.begin(), hops.end());
-    const auto median = neighbors.begin() + std::ssize(neighbors) / 2;
-    std::ranges::nth_element(neighbors, median);
-    result[hop] -= *median;
-  }
-  return result;
-}
-
 OnsetCurve analyzeSegment(const ChannelSamples& channels, int hopFrames) {
   const std::vector<OctaveSplit> octaves = splitIntoOctaves(channels, hopFrames);
   const HopSeries zeros(channels.front().size() / hopFrames);
@@ -86,7 +70,8 @@ OnsetCurve analyzeSegment(const ChannelSamples& channels, int hopFrames) {
   for (size_t hop = 0; hop < novelties.size(); hop++) {
     novelties[hop] += kPartialWeight * partialRises[hop];
   }
-  curve.novelties = subtractBackground(novelties);
+  // Cymbals and narrow bins fluctuate all the time.
+  curve.novelties = subtractLocalMedian(novelties);
   return curve;
 }
 

@@ -9,14 +9,14 @@ namespace {
 
 // Training ends before the predicted hops, so that a predictor has not yet learned a new hit.
 constexpr int kTrainingHops = 32;
-constexpr int kTrainingLagHops = 4;
-constexpr int kPredictedHops = 8;
+constexpr int kTrainingLagHops = 2;
+constexpr int kPredictedHops = 12;
 
-constexpr int kRiseHops = 7;
+constexpr int kRiseHops = 6;
 constexpr int kReferenceHops = 8;
 constexpr int kReferenceLagHops = 1;
 // The standard deviation of a band's log power that a longer average does not remove.
-constexpr float kFluctuation = 0.25f;
+constexpr float kFluctuation = 0.17f;
 
 // Bands above about 12 kHz are left out: there, cymbals rattle long after they were hit.
 constexpr int kMaxSamplesPerHop = 32;
@@ -54,13 +54,17 @@ void addSquaredRises(const ChannelSamples& band, int samplesPerHop, const HopSer
   const float variance =
       (2.0f / kRiseHops + 2.0f / kReferenceHops) / static_cast<float>(samplesPerHop) +
       kFluctuation * kFluctuation;
+  HopSeries logRatios(hopCount);
   for (int hop = 0; hop < hopCount; hop++) {
     const int referenceEnd = hop - kReferenceLagHops;
     const float before = computeMean(powers, referenceEnd - kReferenceHops, referenceEnd);
     const float after = computeMean(powers, hop, hop + kRiseHops);
-    if (after <= before) continue;
-    const float rise = std::log((after + maskedPowers[hop]) / (before + maskedPowers[hop]));
-    squaredRises[hop] += rise * rise / variance;
+    logRatios[hop] = std::log((after + maskedPowers[hop]) / (before + maskedPowers[hop]));
+  }
+  // The median is the band's rate of decay. A ghost note may do no more than interrupt that decay.
+  const HopSeries rises = subtractLocalMedian(logRatios);
+  for (int hop = 0; hop < hopCount; hop++) {
+    if (rises[hop] > 0) squaredRises[hop] += rises[hop] * rises[hop] / variance;
   }
 }
 
