@@ -14,8 +14,10 @@ class BoundedList {
   const Item* begin() const { return items_.data(); }
   const Item* end() const { return items_.data() + count_; }
   const Item& operator[](int index) const { return items_[index]; }
+  const Item& getLast() const { return items_[count_ - 1]; }
 
   int getCount() const { return count_; }
+  bool isEmpty() const { return count_ == 0; }
   bool isFull() const { return count_ == kCapacity; }
 
   // Does nothing when the list is full.
