@@ -14,6 +14,7 @@ import { colors, motion, radii, sizes, spacing } from '@polyrow/theme';
 
 import { AppText } from '../foundation/app-text';
 import { timings } from '../foundation/timing';
+import { useMeasuredSize } from '../foundation/use-measured-size';
 import { SheetContext } from './sheet-context';
 import { useSheetRegistration } from './sheet-stack';
 
@@ -63,6 +64,9 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [hasOpened, setHasOpened] = useState(false);
+  // Measured here, because enableFooterMarginAdjustment does not always resize the sheet.
+  const [footerSize, onFooterLayout] = useMeasuredSize();
+  const paddingBottom = footer ? footerSize.height : insets.bottom + spacing.md;
   const topInset = insets.top + spacing.xxl;
   const isTopmost = useSheetRegistration(onClose);
   // A sheet rises only for its own fields, so the keyboard of a field behind it would cover it.
@@ -93,7 +97,7 @@ function OpenSheet({
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <SheetContext value={{ title, detail, footer, hasOpened, onClose }}>
+        <SheetContext value={{ title, detail, footer, onFooterLayout, hasOpened, onClose }}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -114,15 +118,8 @@ function OpenSheet({
               marginHorizontal: Math.max(insets.left, insets.right, (width - maxWidth) / 2),
             }}
           >
-            <BottomSheetScrollView
-              enableFooterMarginAdjustment={!!footer}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View
-                style={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.md }]}
-              >
-                {children}
-              </View>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom }]}>{children}</View>
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetContext>
@@ -156,16 +153,18 @@ function SheetHeader() {
 
 function SheetFooter(props: BottomSheetFooterProps) {
   const insets = useSafeAreaInsets();
+  const sheet = use(SheetContext);
   return (
     <BottomSheetFooter {...props}>
       <View
+        onLayout={sheet?.onFooterLayout}
         style={[
           styles.content,
           styles.footer,
           { paddingBottom: Math.max(insets.bottom, spacing.md) },
         ]}
       >
-        {use(SheetContext)?.footer}
+        {sheet?.footer}
       </View>
     </BottomSheetFooter>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { selectProject, selectTracks } from '@/features/project/selectors';
@@ -12,12 +13,14 @@ import {
   LIMITS,
   TRACK_LIMIT_HINT,
 } from '@polyrow/project';
+import { sizes, spacing } from '@polyrow/theme';
 import {
   ListCard,
   ListItem,
   ModalSheet,
   SegmentedControl,
   SheetButtons,
+  useLayoutClass,
   type SheetProps,
 } from '@polyrow/ui';
 
@@ -41,6 +44,7 @@ function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
   const pattern = useAppSelector(selectCurrentPattern);
   const bpm = useAppSelector((state) => selectProject(state).bpm);
   const trackCount = useAppSelector((state) => selectTracks(state).length);
+  const isShort = useLayoutClass() === 'short';
   const canAdd = trackCount < LIMITS.trackCount;
   const [destination, setDestination] = useState<BounceDestination>(canAdd ? 'add' : 'replace');
   const [tail, setTail] = useState<BounceRequest['tail']>('wrap');
@@ -65,6 +69,7 @@ function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
       isPersistent={isApplying}
       onClose={onClose}
       title="Bounce in place"
+      maxWidth={isShort ? sizes.contentMaxWidth : undefined}
       detail={`${formatCount(rowCount, 'row')} · ${seconds.toFixed(2)} s`}
       footer={
         <SheetButtons
@@ -76,27 +81,37 @@ function OpenBounceSheet({ onClose }: Pick<SheetProps, 'onClose'>) {
         />
       }
     >
-      <BouncePreviewCard preview={preview} />
-      <ListCard role="radiogroup">
-        <ListItem
-          title="Add a new track"
-          subtitle={
-            canAdd
-              ? `Becomes track ${trackCount + 1}. ${track.name} stays as it is.`
-              : TRACK_LIMIT_HINT
-          }
-          isChecked={destination === 'add'}
-          isDisabled={!canAdd}
-          onPress={() => setDestination('add')}
-        />
-        <ListItem
-          title={`Replace ${track.name}`}
-          subtitle="The sample takes over in this pattern."
-          isChecked={destination === 'replace'}
-          onPress={() => setDestination('replace')}
-        />
-      </ListCard>
-      <SegmentedControl label="Tail" options={TAIL_OPTIONS} value={tail} onChange={setTail} />
+      <View style={isShort ? styles.row : styles.stack}>
+        <View style={[styles.stack, isShort && styles.column]}>
+          <BouncePreviewCard preview={preview} />
+          <SegmentedControl label="Tail" options={TAIL_OPTIONS} value={tail} onChange={setTail} />
+        </View>
+        <ListCard role="radiogroup" style={isShort && styles.column}>
+          <ListItem
+            title="Add a new track"
+            subtitle={
+              canAdd
+                ? `Becomes track ${trackCount + 1}. ${track.name} stays as it is.`
+                : TRACK_LIMIT_HINT
+            }
+            isChecked={destination === 'add'}
+            isDisabled={!canAdd}
+            onPress={() => setDestination('add')}
+          />
+          <ListItem
+            title={`Replace ${track.name}`}
+            subtitle="The sample takes over in this pattern."
+            isChecked={destination === 'replace'}
+            onPress={() => setDestination('replace')}
+          />
+        </ListCard>
+      </View>
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  stack: { gap: spacing.sm },
+  column: { flex: 1 },
+});

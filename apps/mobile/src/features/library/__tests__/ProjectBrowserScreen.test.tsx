@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   forceQuitAndRelaunch,
@@ -40,6 +41,16 @@ test('search narrows the list', async () => {
   await fireEventAsync.changeText(screen.getByPlaceholderText('Search projects'), 'orb');
   expect(screen.getByText('Low Orbit')).toBeOnTheScreen();
   expect(screen.queryByText('Paper Lanterns')).toBeNull();
+});
+
+test('rotation keeps the sort sheet open', async () => {
+  const setWindow = (width: number, height: number) =>
+    act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+  await setWindow(390, 844);
+  await renderAppWithProjects(createSong('Song'));
+  await pressButton(/^Sort by/);
+  await setWindow(844, 390);
+  expect(screen.getByText('Longest first')).toBeOnTheScreen();
 });
 
 test('a damaged project says so, and a tap names the cause', async () => {

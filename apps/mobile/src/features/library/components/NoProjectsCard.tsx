@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { useAppDispatch } from '@/store/hooks';
 import { colors, spacing } from '@polyrow/theme';
-import { AppText, Card } from '@polyrow/ui';
+import { AppText, Card, LabelButton, useLayoutClass } from '@polyrow/ui';
+
+import { openNewProject } from '../open-commands';
 
 const GRID = { columnCount: 3, rowCount: 6, columnWidth: 21, rowHeight: 13 };
 
@@ -28,6 +31,9 @@ function EmptyGridDrawing() {
 }
 
 export function NoProjectsCard() {
+  const dispatch = useAppDispatch();
+  // On a phone, New project lies right beside this card.
+  const hasButton = useLayoutClass() === 'wide';
   return (
     <Card variant="dashed" style={styles.card}>
       <View aria-hidden>
@@ -39,6 +45,15 @@ export function NoProjectsCard() {
           Start with one track and 64 empty rows. Your work saves as you go and stays on this
           device.
         </AppText>
+        {hasButton && (
+          <LabelButton
+            label="Start from scratch"
+            icon="add"
+            variant="tonal"
+            onPress={() => dispatch(openNewProject())}
+            style={styles.button}
+          />
+        )}
       </View>
     </Card>
   );
@@ -54,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: 28,
   },
+  button: { alignSelf: 'flex-start' },
   texts: { flexShrink: 1, maxWidth: 320, gap: spacing.xs },
 });

@@ -53,7 +53,7 @@ export function ProjectCard({ entry, width, isOpening, onOpen, onOpenMenu }: Pro
           {isOpening && <ActivityIndicator color={colors.primaryText} style={styles.spinner} />}
         </View>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {entry.name}
           </AppText>
           {entry.status === 'ready' ? (
@@ -112,7 +112,8 @@ const styles = StyleSheet.create({
   thumbnail: { flex: 1, alignSelf: 'stretch' },
   spinner: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   texts: { flexGrow: 1, gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.sm },
+  name: { flexGrow: 1 },
   facts: { flexDirection: 'row', justifyContent: 'space-between' },
-  date: { marginTop: 'auto', marginRight: spacing.xl },
+  date: { marginRight: spacing.xl },
   menuButton: { position: 'absolute', right: -spacing.xxs, bottom: -6 },
 });

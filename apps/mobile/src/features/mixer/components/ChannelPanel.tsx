@@ -62,7 +62,7 @@ export function ChannelPanel({ channel, chainLayout, hasChainTitle }: ChannelPan
           {name}
         </AppText>
         <AppText variant="caption" tone="muted" isDense style={styles.growing}>
-          {channel.kind === 'track' && instrumentName}
+          {channel.kind === 'track' && instrumentName !== name && instrumentName}
         </AppText>
         <DspLoad />
         {chainLayout === 'tiles' && (

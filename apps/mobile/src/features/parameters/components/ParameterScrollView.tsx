@@ -4,13 +4,13 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { clampValue } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import type { Direction } from '@polyrow/ui';
 
 import { ParameterCursorContext } from '../cursor-context';
 
-/** Keeps the row above the cursor in view. */
-const SCROLL_MARGIN = 3 * spacing.xxl;
+const SCROLL_REPORT_INTERVAL_MS = 50;
 
 interface ParameterScrollViewProps {
   children: ReactNode;
@@ -31,6 +31,7 @@ export function ParameterScrollView({
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = callerScrollRef ?? ownScrollRef;
   const contentRef = useRef<View>(null);
+  const viewport = useRef({ offsetY: 0, height: 0 });
   const targetIds = useRef(new Set<string>());
   const [targetId, setTargetId] = useState<string | null>(null);
 
@@ -47,9 +48,11 @@ export function ParameterScrollView({
 
   function scrollToView(view: View) {
     if (contentRef.current === null) return;
-    view.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y: y - SCROLL_MARGIN, animated: !isMotionReduced }),
-    );
+    view.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const { offsetY, height: viewportHeight } = viewport.current;
+      const nextY = clampValue(offsetY, y + height + spacing.md - viewportHeight, y - spacing.md);
+      scrollRef.current?.scrollTo({ y: Math.max(0, nextY), animated: !isMotionReduced });
+    });
   }
 
   useShortcutHandlers(
@@ -62,7 +65,18 @@ export function ParameterScrollView({
   );
 
   return (
-    <ScrollView ref={scrollRef} style={style} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+      }}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.offsetY = nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={SCROLL_REPORT_INTERVAL_MS}
+      style={style}
+      contentContainerStyle={styles.content}
+    >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentContainerStyle]}>
         <ParameterCursorContext value={{ targetId, addTarget, scrollToView }}>
           {children}

@@ -1,12 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  BUILT_IN_EFFECT_TYPES,
-  EFFECT_CATALOG,
-  EFFECT_CATEGORIES,
-  type BuiltInEffectType,
-} from '@polyrow/project';
+import { EFFECT_CATALOG, EFFECT_CATEGORIES, type BuiltInEffectType } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import {
   FilterChipRow,
@@ -22,11 +17,12 @@ import {
 
 import { EFFECT_GLYPHS } from '../../effect-labels';
 
+const EFFECT_TYPES = Object.keys(EFFECT_CATALOG) as BuiltInEffectType[];
 const ALL_CATEGORY = 'All';
 const WIDE_SHEET_WIDTH = 760;
 
 function listTypes(category: string): BuiltInEffectType[] {
-  return BUILT_IN_EFFECT_TYPES.filter((type) => EFFECT_CATALOG[type].category === category);
+  return EFFECT_TYPES.filter((type) => EFFECT_CATALOG[type].category === category);
 }
 
 interface EffectChoicesProps {
