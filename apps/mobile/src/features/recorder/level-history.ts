@@ -13,23 +13,27 @@ export interface Levels {
 export function createLevelHistory() {
   let bars: number[] = [];
   let highestPeak = 0;
-  let openBar = { index: 0, peak: 0 };
+  let latestPeak = 0;
+  let openBar: { index: number; peak?: number } = { index: 0 };
   const getBarIndex = () => Math.floor(performance.now() / BAR_INTERVAL_MS);
 
-  /** A silent mixer channel reports nothing, so the bars follow the clock. */
+  /** Reports pause during silence and while the app is busy. Such bars hold the latest peak. */
   function closeElapsedBars(): void {
     const index = getBarIndex();
     if (index === openBar.index) return;
-    const silentBars = Array<number>(Math.min(index - openBar.index - 1, MAX_BAR_COUNT)).fill(0);
-    bars = [...bars, openBar.peak, ...silentBars].slice(-MAX_BAR_COUNT);
-    openBar = { index, peak: 0 };
+    const skippedBars = Array<number>(Math.min(index - openBar.index - 1, MAX_BAR_COUNT)).fill(
+      latestPeak,
+    );
+    bars = [...bars, openBar.peak ?? latestPeak, ...skippedBars].slice(-MAX_BAR_COUNT);
+    openBar = { index };
   }
 
   return {
     addPeaks([left, right]: StereoPeak): void {
       closeElapsedBars();
-      openBar.peak = Math.max(openBar.peak, left, right);
-      highestPeak = Math.max(highestPeak, left, right);
+      latestPeak = Math.max(left, right);
+      openBar.peak = Math.max(openBar.peak ?? 0, latestPeak);
+      highestPeak = Math.max(highestPeak, latestPeak);
     },
     getLevels(): Levels {
       closeElapsedBars();
@@ -41,7 +45,8 @@ export function createLevelHistory() {
     clearLevels(): void {
       bars = [];
       highestPeak = 0;
-      openBar = { index: getBarIndex(), peak: 0 };
+      latestPeak = 0;
+      openBar = { index: getBarIndex() };
     },
   };
 }

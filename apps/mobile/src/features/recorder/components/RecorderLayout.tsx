@@ -28,14 +28,14 @@ export function RecorderLayout({
         <View style={styles.column}>
           <ScrollView>
             {header}
-            <View style={styles.settings}>
-              {sourcePicker}
-              {banner}
-            </View>
+            <View style={styles.settings}>{sourcePicker}</View>
           </ScrollView>
           {buttons}
         </View>
-        <View style={[styles.column, styles.displayColumn]}>{display}</View>
+        <View style={[styles.column, styles.displayColumn]}>
+          {banner}
+          {display}
+        </View>
       </ScreenLayout>
     );
   }
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   settings: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  displayColumn: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  displayColumn: { gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   content: {
     flexGrow: 1,
     width: '100%',

@@ -50,7 +50,7 @@ export function TakeDisplay({ sound }: TakeDisplayProps) {
             isPlaying ? preview.pauseSound() : preview.playSound(sound, preview.positionSeconds)
           }
         />
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} isDense style={styles.name}>
           {sound.name}
         </AppText>
         <IconButton

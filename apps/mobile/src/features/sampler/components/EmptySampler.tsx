@@ -13,7 +13,6 @@ export function EmptySampler({ trackId, color }: EmptySamplerProps) {
   const isShort = useLayoutClass() === 'short';
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {' '}
       <EmptyView
         icon={isShort ? undefined : 'pulse-outline'}
         iconColor={color}
