@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { editProject } from '@/features/project/edit-project';
 import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
-import { selectCurrentPattern } from '@/features/selection/selectors';
+import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
 import {
   addInstrument,
@@ -13,6 +13,7 @@ import {
   createUniqueName,
   duplicateTrack,
   fitTrackToPatterns,
+  moveTrack,
   type Instrument,
   type Project,
 } from '@polyrow/project';
@@ -76,5 +77,13 @@ export function duplicateAndSelectTrack(sourceId: string): AppThunk {
       ),
     );
     if (isAdded) dispatch(trackSelected(copyId));
+  };
+}
+
+export function reorderTrack(fromIndex: number, toIndex: number): AppThunk {
+  return (dispatch, getState) => {
+    // Without a stored id the selection is the first track, whichever that becomes.
+    dispatch(trackSelected(selectCurrentTrack(getState()).id));
+    dispatch(editProject('Move track', (project) => moveTrack(project, fromIndex, toIndex)));
   };
 }

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { MacroLearnRow } from '@/features/midi/components/MacroLearnRow';
 import { RenameSheet } from '@/features/project/components/RenameSheet';
+import { editProject } from '@/features/project/edit-project';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject } from '@/features/project/selectors';
 import { selectCurrentTrack } from '@/features/selection/selectors';
-import { useAppSelector } from '@/store/hooks';
+import { ValueSlider } from '@/features/tracker/components/panel/ValueSlider';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   assignMacro,
   clearMacro,
@@ -19,9 +21,10 @@ import {
   type ParameterDefinition,
 } from '@polyrow/project';
 import { getTrackColor, spacing } from '@polyrow/theme';
-import { AppText, Card, FieldButton, Knob, LabelButton, ModalSheet } from '@polyrow/ui';
+import { AppText, Card, FieldButton, LabelButton, ModalSheet } from '@polyrow/ui';
 
 import { describeTargetOwner } from '../describe-target';
+import { getValueStep } from '../lane-points';
 import { MacroPicker } from './MacroPicker';
 import { TargetPickerSheet } from './TargetPickerSheet';
 
@@ -114,31 +117,53 @@ interface MacroRangeProps {
 }
 
 function MacroRange({ macroIndex, definition }: MacroRangeProps) {
-  const { applyEdit, gestureProps } = useProjectEditor();
+  const dispatch = useAppDispatch();
+  const { applyEdit } = useProjectEditor();
   const track = useAppSelector(selectCurrentTrack);
   const macro = getMacro(track, macroIndex);
-  const changeRange = (range: { min?: number; max?: number }) =>
-    applyEdit('Macro range', (project) => updateMacro(project, track.id, macroIndex, range));
+  const stepCount = Math.round(1 / getValueStep(definition));
+  const toStep = (value: number) =>
+    Math.round(normalizeParameterValue(definition, value) * stepCount);
+  const changeRange = (range: { min?: number; max?: number }, gestureId?: string) =>
+    dispatch(
+      editProject('Macro range', (project) => updateMacro(project, track.id, macroIndex, range), {
+        gestureId,
+      }),
+    );
 
   return (
     <>
-      <Card isPadded style={styles.row}>
-        {RANGE_ENDS.map(({ field, label }) => (
-          <Knob
-            key={field}
-            label={label}
-            layout="inline"
-            color={getTrackColor(track.colorIndex)}
-            value={normalizeParameterValue(definition, macro[field])}
-            valueText={formatParameterValue(definition, macro[field])}
-            defaultValue={normalizeParameterValue(definition, definition[field])}
-            onChange={(position) =>
-              changeRange({ [field]: denormalizeParameterValue(definition, position) })
-            }
-            {...gestureProps}
-            style={styles.fill}
-          />
-        ))}
+      <Card style={styles.range}>
+        {RANGE_ENDS.map(({ field, label }) => {
+          const valueText = formatParameterValue(definition, macro[field]);
+          return (
+            <View key={field} style={styles.rangeEnd}>
+              <View aria-hidden style={styles.readout}>
+                <AppText variant="labelMedium" tone="muted" isDense>
+                  {label}
+                </AppText>
+                <AppText variant="note" isDense>
+                  {valueText}
+                </AppText>
+              </View>
+              <ValueSlider
+                label={label}
+                value={toStep(macro[field])}
+                valueText={valueText}
+                range={[0, stepCount]}
+                defaultValue={toStep(definition[field])}
+                color={getTrackColor(track.colorIndex)}
+                hasButtons
+                onChange={(step, gestureId) =>
+                  changeRange(
+                    { [field]: denormalizeParameterValue(definition, step / stepCount) },
+                    gestureId,
+                  )
+                }
+              />
+            </View>
+          );
+        })}
       </Card>
       <View style={styles.row}>
         <LabelButton
@@ -164,5 +189,14 @@ function MacroRange({ macroIndex, definition }: MacroRangeProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
+  range: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    padding: spacing.sm,
+  },
+  rangeEnd: { flexGrow: 1, flexBasis: 230 },
+  readout: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.xs },
   hint: { paddingVertical: spacing.xl, paddingHorizontal: spacing.lg, textAlign: 'center' },
 });

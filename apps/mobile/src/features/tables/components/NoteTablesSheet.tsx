@@ -73,7 +73,7 @@ export function NoteTablesSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose
               <ListItem
                 key={table.id}
                 title={table.name}
-                subtitle={`NTBL ${formatFieldValue(index + 1, valueFormat)}  ·  ${summarizeEntries(table)}`}
+                subtitle={`NTBL ${formatFieldValue(index + 1, valueFormat)}:  ${summarizeEntries(table)}`}
                 subtitleLineCount={1}
                 leading={<NoteTablePreview table={table} />}
                 hasChevron

@@ -48,6 +48,14 @@ test("an assigned macro shows its target's name and value", async () => {
   });
 });
 
+test("a macro's range is set without a drag", async () => {
+  await openTrackSettings();
+  await assignResonanceMacro();
+  await pressButton('Edit targets');
+  await pressButton('Decrease To');
+  expect(screen.getByRole('adjustable', { name: 'To' })).toHaveAccessibilityValue({ text: '99%' });
+});
+
 test('a knob move while recording writes a lane', async () => {
   const { audioEngine } = await openTrackSettings();
   await assignResonanceMacro();

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { deleteTrack, LIMITS, renameTrack, setTrackColor } from '@polyrow/project';
 import { ActionListSheet, type SheetAction, type SheetProps } from '@polyrow/ui';
 
-import { duplicateAndSelectTrack } from '../track-commands';
+import { duplicateAndSelectTrack, reorderTrack } from '../track-commands';
 import { TrackColorSheet } from './TrackColorSheet';
 
 interface TrackActionsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -22,10 +22,23 @@ export function TrackActionsSheet({ trackId, ...sheetProps }: TrackActionsSheetP
   const track = tracks.find(({ id }) => id === trackId);
   if (track === undefined) return null;
 
+  const index = tracks.indexOf(track);
   const closeFollowUpSheet = () => setFollowUpSheet(null);
   const actions: SheetAction[] = [
     { label: 'Rename', icon: 'pencil-outline', onPress: () => setFollowUpSheet('rename') },
     { label: 'Colour', icon: 'color-palette-outline', onPress: () => setFollowUpSheet('color') },
+    {
+      label: 'Move left',
+      icon: 'arrow-back',
+      isDisabled: index === 0,
+      onPress: () => dispatch(reorderTrack(index, index - 1)),
+    },
+    {
+      label: 'Move right',
+      icon: 'arrow-forward',
+      isDisabled: index === tracks.length - 1,
+      onPress: () => dispatch(reorderTrack(index, index + 1)),
+    },
     {
       label: 'Duplicate',
       icon: 'duplicate-outline',

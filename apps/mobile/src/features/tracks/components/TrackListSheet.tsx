@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectProject, selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentTrack } from '@/features/selection/selectors';
@@ -10,7 +9,6 @@ import {
   findInstrument,
   formatListNumber,
   LIMITS,
-  moveTrack,
   type Project,
   type Track,
 } from '@polyrow/project';
@@ -25,6 +23,7 @@ import {
   type SheetProps,
 } from '@polyrow/ui';
 
+import { reorderTrack } from '../track-commands';
 import { AddTrackButton } from './AddTrackButton';
 import { TrackActionsSheet } from './TrackActionsSheet';
 
@@ -51,7 +50,7 @@ export function TrackListSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 
 
 function TrackList({ onSelected }: { onSelected: () => void }) {
   const dispatch = useAppDispatch();
-  const { applyEdit } = useProjectEditor();
+
   const project = useAppSelector(selectProject);
   const selectedTrack = useAppSelector(selectCurrentTrack);
   const [menu, setMenu] = useState({ isOpen: false, trackId: selectedTrack.id });
@@ -63,11 +62,7 @@ function TrackList({ onSelected }: { onSelected: () => void }) {
         getKey={(track) => track.id}
         getLabel={(track) => track.name}
         gap={spacing.xs}
-        onMove={(fromIndex, toIndex) => {
-          // Without a stored id the selection is the first track, whichever that becomes.
-          dispatch(trackSelected(selectedTrack.id));
-          applyEdit('Move track', (draft) => moveTrack(draft, fromIndex, toIndex));
-        }}
+        onMove={(fromIndex, toIndex) => dispatch(reorderTrack(fromIndex, toIndex))}
         renderItem={(track, index, { handle }) => (
           <Card style={track === selectedTrack && { borderColor: getTrackColor(track.colorIndex) }}>
             <ListItem
