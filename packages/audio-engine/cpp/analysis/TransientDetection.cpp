@@ -28,6 +28,7 @@ constexpr float kMinRhythmNovelty = 7;
 // A match below this score does not move an attack of this clarity.
 constexpr float kDecisiveMatchScore = 7.5f;
 constexpr double kDecisiveClarity = 100;
+constexpr double kHarmlessLeadSeconds = 0.004;
 // A weaker match leaves room for a second drum in the hit, which makes it worth a reference.
 constexpr float kCompleteMatchScore = 15;
 
@@ -83,6 +84,15 @@ void dropQuietCandidates(std::vector<Candidate>& candidates, double minLevelDb, 
   candidates = std::move(kept);
 }
 
+bool isBetterStart(const HitMatcher::Match& match, const Attack& attack, int sampleRate) {
+  if (attack.clarity < kDecisiveClarity) return true;
+  // A start that is slightly early does no harm, while a late one cuts the attack.
+  const double delaySeconds =
+      static_cast<double>(match.startFrame - attack.startFrame) / sampleRate;
+  const bool isSlightDelay = delaySeconds > 0 && delaySeconds < kHarmlessLeadSeconds;
+  return match.score > kDecisiveMatchScore && !isSlightDelay;
+}
+
 // Earlier sound can hide the start of a hit, so each repeat is cut where a clearer one is.
 void matchRepeats(AudioReader& reader, std::vector<Candidate>& candidates) {
   std::ranges::stable_sort(candidates, std::greater(), [](const Candidate& candidate) {
@@ -92,7 +102,7 @@ void matchRepeats(AudioReader& reader, std::vector<Candidate>& candidates) {
   for (Candidate& candidate : candidates) {
     Attack& attack = candidate.attack;
     const auto match = matcher.findRepeat(attack.startFrame);
-    if (match && (match->score > kDecisiveMatchScore || attack.clarity < kDecisiveClarity)) {
+    if (match && isBetterStart(*match, attack, reader.getSampleRate())) {
       attack.startFrame = match->startFrame;
     }
     if (candidate.isCertain && (!match || match->score < kCompleteMatchScore)) {
