@@ -108,8 +108,8 @@ export function createTestServices({
   rootDirectory = createTemporaryDirectory(),
 }: TestServicesOptions = {}): TestServices {
   const fileStorage = createTestFileStorage(rootDirectory);
-  // Otherwise a pending autosave would create the deleted directory again.
-  cleanupTasks.push(() => fileStorage.failAtWrite(1));
+  // Suspends a pending autosave. It would create the deleted directory again, or retry forever.
+  cleanupTasks.push(() => (fileStorage.writeText = () => new Promise(() => {})));
   return {
     rootDirectory,
     audioEngine: createSilentAudioEngine(fileStorage),
