@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1 },
+  detail: { maxWidth: '60%' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceTab } from '@/features/selection/selection-slice';
+import { selectCurrentInstrument } from '@/features/selection/selectors';
 import { settingsChanged } from '@/features/settings/settings-slice';
 import { selectIsRollOpen } from '@/features/tracker/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -25,6 +26,11 @@ export function TabHint({ tab }: TabHintProps) {
   const dismissedHintIds = useAppSelector((state) => state.settings.dismissedHintIds);
   const layoutClass = useLayoutClass();
   const isGridReplaced = useAppSelector(selectIsRollOpen) && layoutClass === 'compact';
+  const hasKnobs = useAppSelector((state) => {
+    const type = selectCurrentInstrument(state)?.type;
+    return type === 'synth' || type === 'sampler';
+  });
+  if (tab === 'sound' && !hasKnobs) return null;
   const id = tab === 'pattern' && isGridReplaced ? 'roll' : tab;
   const text = HINTS_BY_ID[id];
   if (text === undefined || layoutClass === 'short' || dismissedHintIds.includes(id)) return null;
