@@ -137,7 +137,7 @@ test('a muted track still drives a sidechain', async () => {
   expect(left[1.5 * ROW_FRAMES]).toBeLessThan(0.05);
 });
 
-test('an overflowing instrument is reset and leaves the other tracks alone', async () => {
+test('a stored zone gain of 700 dB gives finite output and leaves the other tracks alone', async () => {
   const sample = createTestSample(new Float32Array(64).fill(1));
   const instrument = buildSampler(sample);
   instrument.state.zones[0]!.gainDb = 700;
