@@ -14,6 +14,7 @@ test('dragging a point of a stage envelope is one undo step', async ({ page }) =
   await page.getByRole('tab', { name: 'Amp' }).tap();
   const point = page.getByRole('slider', { name: 'Amp envelope, point 3' });
   await expect(point).toHaveAttribute('aria-valuetext', '85% at 603 ms');
+  await expect(page.getByTestId('Amp envelope')).toHaveCSS('opacity', '1');
 
   await dragFinger(page, await getPointIn(point), { x: -50, y: 30 });
   await expect(point).not.toHaveAttribute('aria-valuetext', /85%|603 ms/);

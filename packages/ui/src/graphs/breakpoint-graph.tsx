@@ -151,7 +151,11 @@ export function BreakpointGraph(props: BreakpointGraphProps) {
       <View
         testID={label}
         onLayout={handleLayout}
-        style={[graphStyles.graph, { minHeight: height }]}
+        style={[
+          graphStyles.graph,
+          { minHeight: height },
+          size.width === 0 && graphStyles.unmeasured,
+        ]}
       >
         <GraphCanvas
           size={{ width: size.width, height: Math.max(0, baselineY + 2) }}

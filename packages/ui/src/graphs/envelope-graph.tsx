@@ -79,7 +79,11 @@ export function EnvelopeGraph({
       <View
         testID={label}
         onLayout={handleLayout}
-        style={[graphStyles.graph, { minHeight: height }]}
+        style={[
+          graphStyles.graph,
+          { minHeight: height },
+          size.width === 0 && graphStyles.unmeasured,
+        ]}
       >
         <GraphCanvas size={size} gridXs={positions.slice(0, -1).map(({ x }) => x)}>
           <FilledCurve

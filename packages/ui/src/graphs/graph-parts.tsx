@@ -131,6 +131,8 @@ export function AxisLabel({ text, position }: AxisLabelProps) {
 
 export const graphStyles = StyleSheet.create({
   graph: { flexGrow: 1, overflow: 'hidden' },
+  /** Before the first layout, every handle lies in one corner. */
+  unmeasured: { opacity: 0 },
 });
 
 const styles = StyleSheet.create({

@@ -123,7 +123,11 @@ export function ResponseGraph(props: ResponseGraphProps) {
       <View
         testID={`${variant}-graph`}
         onLayout={handleLayout}
-        style={[graphStyles.graph, { minHeight: height }]}
+        style={[
+          graphStyles.graph,
+          { minHeight: height },
+          size.width === 0 && graphStyles.unmeasured,
+        ]}
       >
         <GraphCanvas
           size={plot}
