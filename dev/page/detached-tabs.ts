@@ -2,14 +2,14 @@ const SCENE_SELECTOR = '[data-testid="tab-scene"]';
 const HIDDEN_SCENE_SELECTOR = `${SCENE_SELECTOR}[aria-hidden="true"]`;
 
 /**
- * On a phone, the navigator detaches a hidden tab: it keeps its layout, but is neither drawn nor
- * focusable. In a browser it only lies behind the selected tab. No inherited property changes
- * here, because that would restyle every element of two tabs on each switch.
+ * On a phone, react-native-screens detaches a hidden tab: it keeps its layout, but is neither
+ * drawn nor focusable. In a browser its Screen is a view without a style. These rules change no
+ * inherited property, because that would restyle every element of two tabs on each switch.
  */
 export function emulateDetachedTabs(): void {
   const style = document.createElement('style');
   style.textContent = `
-    ${SCENE_SELECTOR} { pointer-events: auto; contain: strict }
+    ${SCENE_SELECTOR} { position: absolute; inset: 0; contain: strict }
     ${HIDDEN_SCENE_SELECTOR} { transform: scale(0) }
   `;
   document.head.append(style);

@@ -65,6 +65,17 @@ test('an edit that Song does not show renders nothing', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
+test('a knob move on an instrument renders nothing', async () => {
+  const { app, onRender } = await renderSong(2);
+  onRender.mockClear();
+  await act(async () => {
+    app.dispatch(
+      editProject('Knob', (project) => void (project.instruments[0].state.params.cutoffHz = 440)),
+    );
+  });
+  expect(onRender).not.toHaveBeenCalled();
+});
+
 test('the playhead moves within a section without a render', async () => {
   const { app, onRender } = await renderSong(2);
   const reportRow = (patternRow: number) =>

@@ -2,24 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { PatternThumbnail } from '@/features/library/components/PatternThumbnail';
-import { createPatternPreview } from '@/features/library/pattern-preview';
 import { usePlaybackStatus } from '@/features/playback/provider';
 import {
   selectIsPlaying,
   selectPendingCue,
   selectPlayingSectionId,
 } from '@/features/playback/selectors';
-import { selectInstruments, selectPatterns, selectTracks } from '@/features/project/selectors';
+import { selectPatterns } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   formatCount,
   formatDuration,
   formatListNumber,
   getById,
-  type Pattern,
   type Section,
-  type Track,
 } from '@polyrow/project';
 import {
   breakpoints,
@@ -36,6 +32,7 @@ import { cueSection } from '../cue-commands';
 import { RowCueBar } from './RowCueBar';
 import { SectionProgress } from './SectionProgress';
 import { PlayingStatus, QueuedStatus } from './SectionStatus';
+import { SectionThumbnail } from './SectionThumbnail';
 
 interface SectionRowProps {
   section: Section;
@@ -144,31 +141,6 @@ export function SectionRow({
   );
 }
 
-const PREVIEWED_TRACK_FIELDS = ['id', 'colorIndex', 'lengthRows', 'instrumentId'] as const;
-
-/** A mute or a macro move changes a track, and no thumbnail. */
-function haveSamePreview(tracks: Track[], otherTracks: Track[]): boolean {
-  return (
-    tracks.length === otherTracks.length &&
-    tracks.every((track, index) =>
-      PREVIEWED_TRACK_FIELDS.every((field) => track[field] === otherTracks[index]?.[field]),
-    )
-  );
-}
-
-function SectionThumbnail({ pattern }: { pattern: Pattern }) {
-  const tracks = useAppSelector(selectTracks, haveSamePreview);
-  const instruments = useAppSelector(selectInstruments);
-  return (
-    <View style={styles.thumbnailFrame}>
-      <PatternThumbnail
-        preview={createPatternPreview({ tracks, instruments }, pattern)}
-        style={styles.text}
-      />
-    </View>
-  );
-}
-
 interface SectionCueButtonProps {
   section: Section;
   rowsPerBeat: number;
@@ -233,13 +205,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   number: { minWidth: 18, textAlign: 'center' },
-  thumbnailFrame: {
-    width: 48,
-    height: 40,
-    padding: spacing.xs,
-    borderRadius: radii.cell,
-    backgroundColor: colors.backgroundInset,
-  },
   text: { flex: 1 },
   repeats: {
     minWidth: 40,

@@ -1,5 +1,4 @@
 import { useState, type ComponentType } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
 import SongScreen from '@/features/arrangement/screens/SongScreen';
@@ -8,10 +7,9 @@ import { TabHint } from '@/features/hints/components/TabHint';
 import MixerScreen from '@/features/mixer/screens/MixerScreen';
 import { FocusedPlaybackProvider } from '@/features/playback/provider';
 import type { WorkspaceTab } from '@/features/selection/selection-slice';
-import { selectCurrentTab } from '@/features/selection/selectors';
 import TrackerScreen from '@/features/tracker/screens/TrackerScreen';
 import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
-import { useAppSelector, useAppStore } from '@/store/hooks';
+import { useAppStore } from '@/store/hooks';
 
 import { createTabStore } from '../create-tab-store';
 import SoundScreen from '../screens/SoundScreen';
@@ -26,19 +24,14 @@ const SCREENS_BY_TAB: Record<WorkspaceTab, ComponentType> = {
 
 interface TabSceneProps {
   tab: WorkspaceTab;
-  isPreloaded: boolean;
+  isNeeded: boolean;
 }
 
-/** Mounts its tab once it is preloaded or selected, and keeps it mounted. */
-export function TabScene({ tab, isPreloaded }: TabSceneProps) {
-  const isSelected = useAppSelector((state) => selectCurrentTab(state) === tab);
-  const [hasBeenSelected, setHasBeenSelected] = useState(isSelected);
-  if (isSelected && !hasBeenSelected) setHasBeenSelected(true);
-  return (
-    <View testID="tab-scene" aria-hidden={!isSelected} style={styles.scene}>
-      {(isPreloaded || hasBeenSelected) && <TabContent tab={tab} />}
-    </View>
-  );
+/** Mounts its tab when it is first needed, and keeps it mounted. */
+export function TabScene({ tab, isNeeded }: TabSceneProps) {
+  const [isMounted, setIsMounted] = useState(isNeeded);
+  if (isNeeded && !isMounted) setIsMounted(true);
+  return isMounted && <TabContent tab={tab} />;
 }
 
 /** Follows neither the store nor playback while it is hidden. */
@@ -57,5 +50,3 @@ function TabContent({ tab }: Pick<TabSceneProps, 'tab'>) {
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({ scene: { flex: 1 } });
