@@ -28,5 +28,15 @@ export const EDITOR_SHORTCUTS: Record<string, EditorShortcut[]> = {
     { label: 'Turn in large steps', actionIds: ['selectUp', 'selectDown'] },
     { label: 'Reset', actionIds: ['clear'] },
     { label: 'Automate', actionIds: ['openTrackSettings'] },
+    { label: 'Previous or next page or effect', actionIds: ['pageUp', 'pageDown'] },
+  ],
+  Mixer: [
+    { label: 'Previous or next channel', actionIds: ['moveLeft', 'moveRight'] },
+    { label: 'Volume', actionIds: ['moveUp', 'moveDown'] },
+    { label: 'Volume in large steps', actionIds: ['selectUp', 'selectDown'] },
+    { label: 'Pan', actionIds: ['decreaseValue', 'increaseValue'] },
+    { label: 'Send A', actionIds: ['transposeUp', 'transposeDown'] },
+    { label: 'Send B', actionIds: ['transposeOctaveUp', 'transposeOctaveDown'] },
+    { label: 'Open the first effect', actionIds: ['openTrackSettings'] },
   ],
 };

@@ -13,9 +13,18 @@ import {
   formatCount,
   LANE_LIMIT_HINT,
   LIMITS,
+  removeAutomationLane,
 } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
-import { AppText, Card, Icon, LabelButton, SectionLabel, useLayoutClass } from '@polyrow/ui';
+import {
+  AppText,
+  Card,
+  Icon,
+  LabelButton,
+  NoticeBanner,
+  SectionLabel,
+  useLayoutClass,
+} from '@polyrow/ui';
 
 import { AutomationLane } from './AutomationLane';
 import { LaneChips, LaneList } from './LaneSelectors';
@@ -43,7 +52,9 @@ export function AutomationPanel({ selectedPath, onSelectPath, onLaneAdded }: Aut
     return target ? [{ lane, target }] : [];
   });
   const selectedEntry = entries.find(({ lane }) => lane.paramPath === selectedPath) ?? entries[0];
-  const inactiveCount = track.automation.length - entries.length;
+  const inactiveLanes = track.automation.filter(
+    (lane) => !entries.some((entry) => entry.lane === lane),
+  );
   const isAtLimit = track.automation.length >= LIMITS.automationLaneCount;
 
   function requestLane() {
@@ -56,17 +67,24 @@ export function AutomationPanel({ selectedPath, onSelectPath, onLaneAdded }: Aut
       onLaneAdded(path);
   }
 
+  function removeInactiveLanes() {
+    applyEdit('Remove unused lanes', (draft) => {
+      for (const { paramPath } of inactiveLanes) removeAutomationLane(draft, track.id, paramPath);
+    });
+  }
+
   return (
     <>
       <SectionLabel
         title="Automation"
         detail={`${track.automation.length} of ${LIMITS.automationLaneCount} lanes`}
       />
-      {inactiveCount > 0 && (
-        <AppText variant="caption" tone="warning">
-          Not shown: {formatCount(inactiveCount, 'lane')} for controls that this track does not have
-          now.
-        </AppText>
+      {inactiveLanes.length > 0 && (
+        <NoticeBanner
+          title={formatCount(inactiveLanes.length, 'unused lane')}
+          detail="For controls that this track does not have now."
+          action={{ label: 'Remove', onPress: removeInactiveLanes }}
+        />
       )}
       {selectedEntry ? (
         <Card style={[styles.card, isWide && styles.wideCard]}>

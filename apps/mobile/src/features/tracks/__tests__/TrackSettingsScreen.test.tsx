@@ -82,6 +82,15 @@ test('a 13th lane shows the limit', async () => {
   expect(await screen.findByText('A track holds up to 12 automation lanes.')).toBeOnTheScreen();
 });
 
+test('Remove deletes only the lanes whose controls the track does not have', async () => {
+  const paths = ['instrument.absentParameter', 'mixer.pan'];
+  await openTrackSettings({ automation: paths.map((paramPath) => ({ paramPath, points: [] })) });
+  await screen.findByText('1 unused lane');
+  await pressButton('Remove');
+  expect(screen.getByText('1 of 12 lanes')).toBeOnTheScreen();
+  expect(screen.queryByText('1 unused lane')).toBeNull();
+});
+
 describe('a lane', () => {
   const points = [
     { row: 2, value: 0.5 },
