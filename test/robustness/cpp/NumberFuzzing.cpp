@@ -77,6 +77,7 @@ void playProject(CompiledProject project) {
   const auto graph =
       buildGraph(std::make_shared<const CompiledProject>(std::move(project)), kSampleRate, nullptr);
   const auto block = std::make_unique<RenderBlock>(*graph);
+  block->allowsDeferral = true;
   const DenormalGuard denormalGuard;
   VoiceMixer voiceMixer(kSampleRate);
   Transport transport(kSampleRate);
@@ -88,8 +89,9 @@ void playProject(CompiledProject project) {
   for (int index = 0; index < kBlockCount; ++index) {
     transport.advanceBlock(block->transport);
     renderAllStages(*graph, {}, voiceMixer, *block);
-    std::ranges::copy(block->output.getBlock().left, audio.left.begin());
-    std::ranges::copy(block->output.getBlock().right, audio.right.begin());
+    const StereoBlock& output = block->getOutput(*graph, kMasterKey).getBlock();
+    std::ranges::copy(output.left, audio.left.begin());
+    std::ranges::copy(output.right, audio.right.begin());
     audio.measurePeak();
   }
 }
