@@ -55,9 +55,14 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
   const samples = useAppSelector((rootState) => selectProject(rootState).samples);
   const { applyEdit } = useProjectEditor();
   const { startAudition, releaseAudition, playheadFrame } = useAudition();
-  const [chosenPage, setChosenPage] = useState<SamplerPage>(
-    state.zones.length > 1 ? 'keyMap' : 'slices',
-  );
+  const isKit = state.zones.length > 1;
+  const [chosenPage, setChosenPage] = useState<SamplerPage>(isKit ? 'keyMap' : 'slices');
+  // A kit that was just loaded shows its pads.
+  const [wasKit, setWasKit] = useState(isKit);
+  if (isKit !== wasKit) {
+    setWasKit(isKit);
+    if (isKit) setChosenPage('keyMap');
+  }
   const [chosenZoneIndex, setChosenZoneIndex] = useState(0);
   const [chosenSliceIndex, setChosenSliceIndex] = useState(0);
 
