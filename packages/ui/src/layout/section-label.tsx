@@ -19,7 +19,7 @@ export function SectionLabel({ title, detail, action }: SectionLabelProps) {
         {title}
       </AppText>
       {!!detail && (
-        <AppText variant="caption" tone="subtle" numberOfLines={1} style={styles.detail}>
+        <AppText variant="caption" tone="subtle" numberOfLines={2} style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  detail: { maxWidth: '60%' },
+  detail: { maxWidth: '60%', textAlign: 'right' },
 });

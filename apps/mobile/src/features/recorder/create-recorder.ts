@@ -149,7 +149,7 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
     }
   }
 
-  async function recordSound(settings: RecorderSettings): Promise<Sound | null> {
+  async function recordSound(settings: RecorderSettings) {
     await armSource(settings);
     if (phase !== 'armed' || session === null) return null;
     const input = session;
@@ -159,7 +159,8 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
     try {
       const take = await dispatch(beginTake(settings.source, isBarAligned));
       const outcome = stopReason ?? (await streamTake(input, take, settings));
-      return await dispatch(finishTake(take, outcome));
+      const sound = await dispatch(finishTake(take, outcome));
+      return sound && { sound, outcome };
     } catch (error) {
       dispatch(reportFailure('Could not record', error));
       return null;
@@ -171,11 +172,14 @@ export function createRecorder({ store, fileStorage, onStateChange, onPeaks }: R
   /** Arms the source if need be. Resolves to the saved sound when the recording has ended. */
   async function recordTake(settings: RecorderSettings): Promise<Sound | null> {
     const projectId = getState().project.current?.id;
-    const sound = await recordSound(settings);
-    if (sound === null) return null;
+    const result = await recordSound(settings);
+    if (result === null) return null;
+    const { sound, outcome } = result;
     const project = getState().project.current;
     const track = project?.tracks.find(({ id }) => id === settings.targetTrackId);
+    // A take that was cut short replaces nothing, and its warning stays on screen.
     const isLoadedIntoTrack =
+      outcome === 'complete' &&
       track !== undefined &&
       project?.id === projectId &&
       (await dispatch(loadSoundsIntoTrack(track.id, [sound])));

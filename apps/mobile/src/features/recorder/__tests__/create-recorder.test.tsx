@@ -46,9 +46,10 @@ async function waitForAudioFile(app, minByteCount = 0) {
 }
 
 /** Returns with FRAME_COUNT frames on disk and the recording still running. */
-async function startMicrophoneTake() {
+async function startMicrophoneTake({ hasTargetTrack = false } = {}) {
   const { app, recorder } = await openRecorder();
-  const take = recorder.recordTake(MICROPHONE);
+  const targetTrackId = hasTargetTrack ? app.getState().project.current.tracks[0].id : undefined;
+  const take = recorder.recordTake({ ...MICROPHONE, targetTrackId });
   await waitForAudioFile(app);
   app.microphone.emitFrames(FRAME_COUNT);
   await waitForAudioFile(app, 4 * FRAME_COUNT);
@@ -94,6 +95,13 @@ test('an interruption keeps what was recorded', async () => {
   app.microphone.interruptRecording();
   expect(await take).toMatchObject({ frames: FRAME_COUNT });
   expect(app.notices).toMatchObject([{ title: 'The recording was interrupted' }]);
+});
+
+test('an interrupted take is not loaded into its track', async () => {
+  const { app, take } = await startMicrophoneTake({ hasTargetTrack: true });
+  app.microphone.interruptRecording();
+  await take;
+  expect(app.getState().project.current.samples).toEqual([]);
 });
 
 test('releasing the source saves the take and closes the input', async () => {

@@ -28,6 +28,7 @@ export function LiveDisplay({ isBarAligned }: LiveDisplayProps) {
 
   function describeInput(): string {
     if (input === null) return 'Arm to check the level';
+    if (phase === 'waiting') return 'Starts on the next bar';
     const barCount = Math.ceil((elapsedSeconds * bpm) / 60 / SAMPLER_BEATS_PER_BAR);
     const subject = isBarAligned && barCount > 0 ? formatCount(barCount, 'bar') : input.inputName;
     return `${subject} · ${input.channelCount === 1 ? 'mono' : 'stereo'}`;

@@ -150,12 +150,14 @@ export function WaveformEditor(props: WaveformEditorProps) {
             ]}
           />
         )}
-        <AppText variant="captionStrong" isDense style={styles.flexible}>
-          {overlay.title}
-        </AppText>
-        <AppText variant="rowNumber" tone="muted" isDense>
-          {formatFrameRange(overlay.selection, sample)}
-        </AppText>
+        <View style={styles.labels}>
+          <AppText variant="captionStrong" isDense style={styles.title}>
+            {overlay.title}
+          </AppText>
+          <AppText variant="rowNumber" tone="muted" isDense>
+            {formatFrameRange(overlay.selection, sample)}
+          </AppText>
+        </View>
         <View style={styles.zoomButtons}>
           <IconButton
             icon="remove"
@@ -218,6 +220,15 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     backgroundColor: colors.surfaceLow,
   },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   scrollThumb: {
     position: 'absolute',
     top: 0,
