@@ -32,10 +32,10 @@ export function RecorderLayout({
           </ScrollView>
           {buttons}
         </View>
-        <View style={[styles.column, styles.displayColumn]}>
+        <ScrollView style={styles.column} contentContainerStyle={styles.displayColumn}>
           {banner}
           {display}
-        </View>
+        </ScrollView>
       </ScreenLayout>
     );
   }
@@ -56,7 +56,12 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   settings: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  displayColumn: { gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  displayColumn: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+  },
   content: {
     flexGrow: 1,
     width: '100%',
