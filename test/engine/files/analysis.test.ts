@@ -136,6 +136,16 @@ describe('transients', () => {
     expectMarkersAt(await detectHits([signal]), [6000, 24_000, 48_000]);
   });
 
+  test('a faint swell between repeats of one sample gets no marker', async () => {
+    const { signal, onsetFrames } = createHits([...new Array(12).fill(1), 0, 0, 0, 1]);
+    const swellFrame = onsetFrames[13]!;
+    createNoise(0.004, signal.length, 2).forEach((level, frame) => {
+      signal[frame]! += level * (1 + 2 * Math.exp(-(((frame - swellFrame) / 960) ** 2)));
+    });
+    const hitFrames = [0, ...onsetFrames.slice(0, 12), onsetFrames[15]!];
+    expectMarkersAt(await detectHits([signal]), hitFrames);
+  });
+
   test('a drum loop with ghost notes reaches an F-measure of 0.97', async () => {
     const { signal, onsetFrames } = createDrumLoop(4, 1);
     const markers = await detectHits([signal], { maxCount: 100 });

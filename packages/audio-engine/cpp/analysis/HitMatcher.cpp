@@ -60,7 +60,7 @@ std::optional<HitMatcher::Match> HitMatcher::findRepeat(int64_t estimatedFrame) 
     const float score = *peak / std::sqrt(energy / static_cast<float>(shiftCount) + kSilentPower);
     const int shift = static_cast<int>(peak - correlations.begin()) - maxShift;
     if (score > (best ? best->score : kMinScore) && !isSharedTail(reference, excerpt, shift)) {
-      best = {estimatedFrame + int64_t{shift} * stepFrames_, score};
+      best = {estimatedFrame + int64_t{shift} * stepFrames_, score, reference.startFrame};
     }
   }
   return best;
@@ -98,7 +98,7 @@ HitMatcher::Excerpt HitMatcher::readWhitenedExcerpt(int64_t startFrame) {
     imaginary *= gain;
   }
   std::ranges::copy(transform_.transformInverse(spectrum), samples.begin());
-  return {std::move(samples), std::move(spectrum)};
+  return {startFrame, std::move(samples), std::move(spectrum)};
 }
 
 std::span<const float> HitMatcher::correlateSpectra(const ComplexSeries& searched,

@@ -15,7 +15,8 @@ class HitMatcher {
  public:
   struct Match {
     int64_t startFrame = 0;
-    float score = 0;  // The peak of the correlation, in standard deviations.
+    float score = 0;             // The peak of the correlation, in standard deviations.
+    int64_t referenceFrame = 0;  // The startFrame of the reference that it repeats.
   };
 
   explicit HitMatcher(AudioReader& reader);
@@ -27,6 +28,7 @@ class HitMatcher {
 
  private:
   struct Excerpt {
+    int64_t startFrame = 0;
     std::vector<float> samples;
     ComplexSeries spectrum;
   };

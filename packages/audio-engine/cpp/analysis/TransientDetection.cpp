@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <cmath>
 #include <functional>
+#include <optional>
 #include <set>
 #include <utility>
 
@@ -17,7 +18,8 @@ namespace {
 
 // The thresholds at sensitivity 0.5, and how far they move from sensitivity 0 to 1.
 constexpr double kMedianMinEvidence = 7;
-constexpr double kMinEvidenceRangeOctaves = 3;
+constexpr double kMedianMinUniqueClarity = 50;
+constexpr double kThresholdRangeOctaves = 3;
 constexpr double kMedianMinLevelDb = -45;
 constexpr double kMinLevelRangeDb = 66;
 
@@ -31,6 +33,8 @@ constexpr double kDecisiveClarity = 100;
 constexpr double kHarmlessLeadSeconds = 0.004;
 // A weaker match leaves room for a second drum in the hit, which makes it worth a reference.
 constexpr float kCompleteMatchScore = 15;
+// A loop counts as programmed from samples when this share of its certain hits are repeats.
+constexpr double kMinProgrammedRepeatRatio = 0.75;
 
 constexpr double kMinGapSeconds = 0.05;
 // Two candidates can settle on the same attack.
@@ -44,6 +48,7 @@ struct Candidate {
   float power = 0;
   bool isCertain = false;  // Otherwise it counts only if it repeats a certain hit.
   Attack attack;
+  std::optional<int64_t> repeatedFrame;  // The start of the hit that it repeats.
 };
 
 // A sound that is cut off also defies prediction in every band, but little follows it.
@@ -65,7 +70,7 @@ std::vector<Candidate> findCandidates(const OnsetCurve& curve, double minEvidenc
        findPeakHops(evidence, static_cast<float>(kRepeatEvidenceRatio * minEvidence), gapHops)) {
     if (isCutOff(curve, hop)) continue;
     const auto powers = getHops(curve.addedPowers, hop - kPowerRadiusHops, hop + kPowerRadiusHops);
-    candidates.push_back({hop, std::ranges::max(powers), evidence[hop] >= minEvidence, {}});
+    candidates.push_back({hop, std::ranges::max(powers), evidence[hop] >= minEvidence, {}, {}});
   }
   return candidates;
 }
@@ -108,9 +113,32 @@ void matchRepeats(AudioReader& reader, std::vector<Candidate>& candidates) {
     if (candidate.isCertain && (!match || match->score < kCompleteMatchScore)) {
       matcher.addReference(attack.startFrame);
     }
-    if (match) candidate.isCertain = true;
+    if (match) candidate.repeatedFrame = match->referenceFrame;
   }
-  std::erase_if(candidates, [](const Candidate& candidate) { return !candidate.isCertain; });
+}
+
+bool isProgrammedLoop(const std::vector<Candidate>& candidates) {
+  const auto certainCount = std::ranges::count_if(candidates, &Candidate::isCertain);
+  const auto repeatCount = std::ranges::count_if(candidates, [](const Candidate& candidate) {
+    return candidate.isCertain && candidate.repeatedFrame;
+  });
+  return static_cast<double>(repeatCount) >=
+         kMinProgrammedRepeatRatio * static_cast<double>(certainCount);
+}
+
+// Where nearly every hit repeats, an unclear one that occurs once is a swell in a cymbal's decay.
+void dropUnconfirmedCandidates(std::vector<Candidate>& candidates, double minUniqueClarity) {
+  const bool isProgrammed = isProgrammedLoop(candidates);
+  std::set<int64_t> repeatedFrames;
+  for (const Candidate& candidate : candidates) {
+    if (candidate.repeatedFrame) repeatedFrames.insert(*candidate.repeatedFrame);
+  }
+  std::erase_if(candidates, [&](const Candidate& candidate) {
+    if (candidate.repeatedFrame) return false;
+    if (!candidate.isCertain) return true;
+    return isProgrammed && candidate.attack.clarity < minUniqueClarity &&
+           !repeatedFrames.contains(candidate.attack.startFrame);
+  });
 }
 
 int64_t placeMarker(int64_t attackFrame, int sampleRate) {
@@ -140,15 +168,17 @@ std::vector<int64_t> detectTransientFrames(AudioReader& reader, double sensitivi
   const DenormalGuard denormalGuard;
   const OnsetCurve curve = computeOnsetCurve(reader, reportProgress);
   const double strictness = 0.5 - sensitivity;
+  const double thresholdScale = std::exp2(strictness * kThresholdRangeOctaves);
   const auto gapHops =
       static_cast<int>(std::lround(kMinGapSeconds * reader.getSampleRate() / curve.hopFrames));
-  std::vector<Candidate> candidates = findCandidates(
-      curve, kMedianMinEvidence * std::exp2(strictness * kMinEvidenceRangeOctaves), gapHops);
+  std::vector<Candidate> candidates =
+      findCandidates(curve, kMedianMinEvidence * thresholdScale, gapHops);
   dropQuietCandidates(candidates, kMedianMinLevelDb + strictness * kMinLevelRangeDb, maxCount);
   for (Candidate& candidate : candidates) {
     candidate.attack = locateAttack(reader, candidate.hop * curve.hopFrames);
   }
   matchRepeats(reader, candidates);
+  dropUnconfirmedCandidates(candidates, kMedianMinUniqueClarity * thresholdScale);
   return placeLoudestMarkers(reader, std::move(candidates), maxCount);
 }
 
