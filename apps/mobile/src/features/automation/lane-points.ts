@@ -1,3 +1,4 @@
+import { POSITION_STEP } from '@/features/parameters/step-parameter';
 import {
   clampValue,
   normalizeParameterValue,
@@ -5,8 +6,6 @@ import {
   type ParameterDefinition,
 } from '@polyrow/project';
 import { findWidestGapPoint, insertPoint, movePoint, type Point } from '@polyrow/ui';
-
-const CONTINUOUS_STEP = 0.01;
 
 /** The points that the track reaches, with y from 0 to 1. */
 export function listGraphPoints(
@@ -21,7 +20,7 @@ export function listGraphPoints(
 
 /** The change of y that one press makes: 1%, or one choice of a stepped parameter. */
 export function getValueStep({ curve, min, max }: ParameterDefinition): number {
-  return curve === 'stepped' ? 1 / (max - min) : CONTINUOUS_STEP;
+  return curve === 'stepped' ? 1 / (max - min) : POSITION_STEP;
 }
 
 /** The points of a lane as they are being edited. selectedIndex is -1 while there are none. */

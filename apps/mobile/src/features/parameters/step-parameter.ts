@@ -5,7 +5,7 @@ import {
   type ParameterDefinition,
 } from '@polyrow/project';
 
-const POSITION_STEP = 0.01;
+export const POSITION_STEP = 0.01;
 
 /** A step is 1 for a stepped parameter, and a hundredth of the control's travel for any other. */
 export function stepParameterValue(

@@ -10,6 +10,7 @@ import {
   ListItem,
   SegmentedControl,
   useMeasuredSize,
+  splitIntoRows,
 } from '@polyrow/ui';
 
 import { matchesQuery } from '../search';
@@ -22,9 +23,8 @@ const KINDS: readonly PluginKind[] = ['instrument', 'effect'];
 function splitIntoColumns(plugins: PluginDescription[], width: number): PluginDescription[][] {
   const maxColumnCount = Math.max(1, Math.floor(width / sizes.inspector));
   const rowCount = Math.ceil(plugins.length / maxColumnCount);
-  return Array.from({ length: Math.ceil(plugins.length / rowCount) }, (_, columnIndex) =>
-    plugins.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount),
-  );
+  // Each run of rowCount plug-ins is shown as one column.
+  return splitIntoRows(plugins, rowCount);
 }
 
 interface PluginListProps {
