@@ -31,6 +31,9 @@ export function getSteps(pattern: Pattern, trackId: string): readonly Step[] {
   return pattern.cells[trackId] ?? NO_STEPS;
 }
 
-export function getTrackLengthRows(pattern: Pattern, track: Track): number {
+export function getTrackLengthRows(
+  pattern: Pattern,
+  track: Pick<Track, 'id' | 'lengthRows'>,
+): number {
   return pattern.lengthRowsByTrackId[track.id] ?? track.lengthRows;
 }

@@ -5,6 +5,7 @@ import {
   setTargetValue,
   type ParameterTarget,
 } from '../../parameters';
+import { getSnapshot } from '../draft-snapshot';
 import { removeAutomationLane } from './lanes';
 
 export function getParameterTarget(project: Project, track: Track, path: string): ParameterTarget {
@@ -24,16 +25,17 @@ export function setParameterValue(
 
 /** Call after removing or replacing an effect or an instrument, in the same edit. */
 export function removeDanglingTargets(project: Project): void {
-  for (const track of project.tracks) {
+  const snapshot = getSnapshot(project);
+  for (const track of snapshot.tracks) {
     const isDangling = (path: string) =>
-      findParameterTarget(project, track, path) === null &&
-      !isUnlistedPluginPath(project, track, path);
+      findParameterTarget(snapshot, track, path) === null &&
+      !isUnlistedPluginPath(snapshot, track, path);
     for (const path of track.automation.map((lane) => lane.paramPath).filter(isDangling)) {
       removeAutomationLane(project, track.id, path);
     }
     track.macros.forEach((macro, macroIndex) => {
       if (macro.targetParam !== '' && isDangling(macro.targetParam))
-        track.macros[macroIndex] = createMacro(macroIndex);
+        getById(project.tracks, track.id).macros[macroIndex] = createMacro(macroIndex);
     });
   }
 }

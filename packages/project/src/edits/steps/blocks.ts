@@ -7,9 +7,10 @@ import {
   type Project,
   type Step,
 } from '../../model';
+import { getSnapshot } from '../draft-snapshot';
 import { getIndexById } from '../list-edits';
 import { createChord } from './note-edits';
-import { findStep, getEditablePattern, getSnapshot, transformSteps } from './step-access';
+import { findStep, getEditablePattern, transformSteps } from './step-access';
 import type { StepAddress } from './step-access';
 import { mergeCommand } from './step-commands';
 

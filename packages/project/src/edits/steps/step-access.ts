@@ -1,7 +1,7 @@
-import { castDraft, current, isDraft } from 'immer';
+import { isDraft, original } from 'immer';
 
-import { createStep, getSteps, type Pattern, type Project, type Step } from '../../model';
-import { getIndexById } from '../list-edits';
+import { createStep, getById, getSteps, type Pattern, type Project, type Step } from '../../model';
+import { getSnapshot } from '../draft-snapshot';
 
 /** One track's steps in one pattern. */
 export interface ClipAddress {
@@ -13,15 +13,11 @@ export interface StepAddress extends ClipAddress {
   row: number;
 }
 
-/** Searching a draft creates a proxy for every item visited; searching its snapshot creates none. */
-export function getSnapshot<Value>(value: Value): Value {
-  return isDraft(value) ? current(castDraft(value)) : value;
-}
-
-export function getEditablePattern(project: Project, patternId: string): Pattern {
-  const pattern = project.patterns[getIndexById(getSnapshot(project.patterns), patternId)];
-  if (pattern === undefined) throw new Error(`No pattern has id="${patternId}"`);
-  return pattern;
+export function getEditablePattern({ patterns }: Project, patternId: string): Pattern {
+  // A snapshot would copy all that the edit has changed so far, so this searches the original list.
+  const originalPatterns = (isDraft(patterns) && original(patterns)) || patterns;
+  const unmovedPattern = patterns[originalPatterns.findIndex(({ id }) => id === patternId)];
+  return unmovedPattern?.id === patternId ? unmovedPattern : getById(patterns, patternId);
 }
 
 export function findStep(steps: readonly Step[], row: number): Step | undefined {
