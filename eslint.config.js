@@ -63,6 +63,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['apps/mobile/src/features/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@react-navigation/native',
+          importNames: ['useIsFocused', 'useFocusEffect'],
+          message: 'A hidden tab stays focused. Use useIsScreenVisible.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

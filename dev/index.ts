@@ -1,13 +1,13 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
-import { emulateDetachedTabs } from './page/detached-tabs';
+import { emulateDetachedScenes } from './page/detached-scenes';
 import { PreviewRoot } from './page/PreviewRoot';
 
 // Otherwise the browser scrolls the page to reach a sheet that is still sliding in.
 document.getElementById('root')?.style.setProperty('overflow', 'clip');
 
-emulateDetachedTabs();
+emulateDetachedScenes();
 
 // Safari has no idle callbacks, which React Native provides.
 window.requestIdleCallback ??= (callback) => window.setTimeout(callback);

@@ -63,6 +63,15 @@ test('a finger on empty lanes scrolls without drawing', async ({ page }) => {
   await expect(getNote(page, /row/)).toHaveCount(1);
 });
 
+test('the roll opens on notes that the grid moved out of its view', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Keys' }).tap();
+  await page.keyboard.press('Control+KeyA');
+  await page.keyboard.press('Shift+Alt+ArrowUp');
+  await page.keyboard.press('Shift+Alt+ArrowUp');
+  await page.keyboard.press('Alt+KeyR');
+  await expect(getNote(page, 'C-6, row 2,')).toBeInViewport();
+});
+
 test('a pointer draws by dragging, erases by secondary click and scrolls by wheel', async ({
   page,
 }) => {

@@ -47,6 +47,7 @@ export * from './graphs/oscilloscope';
 export * from './graphs/point';
 export * from './graphs/response-graph';
 export * from './layout/card';
+export * from './layout/deferred-render';
 export * from './layout/incremental-mount';
 export * from './layout/list-item';
 export * from './layout/page-header';

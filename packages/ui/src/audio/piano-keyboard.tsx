@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -45,40 +46,34 @@ export function PianoKeyboard({
       {layOutKeys(firstNote, octaveCount).map((layout) => (
         <PianoKey
           key={layout.note - firstNote}
-          layout={layout}
+          {...layout}
           noteName={formatNote(layout.note)}
           color={color}
           isHighlighted={highlightedNotes?.includes(layout.note) ?? false}
           isDimmed={isNoteDimmed?.(layout.note) ?? false}
-          onPressIn={() => onNoteOn(layout.note)}
-          onPressOut={() => onNoteOff(layout.note)}
+          onNoteOn={onNoteOn}
+          onNoteOff={onNoteOff}
         />
       ))}
     </View>
   );
 }
 
-interface PianoKeyProps {
-  layout: KeyLayout;
+interface PianoKeyProps extends KeyLayout, Pick<PianoKeyboardProps, 'onNoteOn' | 'onNoteOff'> {
   noteName: string;
   color: string;
   isHighlighted: boolean;
   isDimmed: boolean;
-  onPressIn: () => void;
-  onPressOut: () => void;
 }
 
-function PianoKey({
-  layout,
-  noteName,
-  color,
-  isHighlighted,
-  isDimmed,
-  onPressIn,
-  onPressOut,
-}: PianoKeyProps) {
-  const { pitchName, isBlack, left, width } = layout;
-  const { gesture, isHeld, viewProps } = useNoteTouches(noteName, { onPressIn, onPressOut });
+// Memoized by hand: the keyboard creates every key anew, and a note must render only its own.
+const PianoKey = memo(function PianoKey(props: PianoKeyProps) {
+  const { note, pitchName, isBlack, left, width, noteName, color } = props;
+  const { isHighlighted, isDimmed, onNoteOn, onNoteOff } = props;
+  const { gesture, isHeld, viewProps } = useNoteTouches(noteName, {
+    onPressIn: () => onNoteOn(note),
+    onPressOut: () => onNoteOff(note),
+  });
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: isHighlighted || isHeld.get() ? 1 : 0,
   }));
@@ -115,7 +110,7 @@ function PianoKey({
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keyboard: {

@@ -1,4 +1,11 @@
-import { getSteps, getTrackLengthRows, type TimedSection, type Track } from '@polyrow/project';
+import {
+  getSteps,
+  getTrackLengthRows,
+  type Pattern,
+  type Section,
+  type TimedSection,
+  type Track,
+} from '@polyrow/project';
 import { colors } from '@polyrow/theme';
 
 export const BLOCK_GAP = 2;
@@ -12,7 +19,9 @@ const LABEL_GAP = 4;
 
 export type SectionSpan = Pick<TimedSection, 'section' | 'startSeconds' | 'durationSeconds'>;
 
-export interface LaneGeometry {
+export type TrackLength = Pick<Track, 'id' | 'lengthRows'>;
+
+interface LaneGeometry {
   top: number;
   height: number;
   pointsPerSecond: number;
@@ -29,7 +38,7 @@ export function getBlockWidth({ durationSeconds }: SectionSpan, pointsPerSecond:
 }
 
 /** From 0, for a track that is silent in the section, to 1, in DENSITY_LEVEL_COUNT steps. */
-export function getNoteDensity({ section, pattern }: TimedSection, track: Track): number {
+export function getNoteDensity(section: Section, pattern: Pattern, track: TrackLength): number {
   if (section.mutedTrackIds.includes(track.id)) return 0;
   const lengthRows = getTrackLengthRows(pattern, track);
   let noteCount = 0;
@@ -38,6 +47,11 @@ export function getNoteDensity({ section, pattern }: TimedSection, track: Track)
   }
   const density = Math.min(1, (ROWS_PER_NOTE_AT_FULL_DENSITY * noteCount) / lengthRows);
   return Math.ceil(density * DENSITY_LEVEL_COUNT) / DENSITY_LEVEL_COUNT;
+}
+
+/** Keeps paths short, and equal when a new tempo scales the song as a whole. */
+function roundCoordinate(points: number): number {
+  return Math.round(points * 100) / 100;
 }
 
 /** A block too narrow for round corners is a plain rectangle, which keeps long songs' paths short. */
@@ -64,8 +78,9 @@ export function createLanePaths(
   const blocksByDensity = new Map<number, string>();
   for (const [index, span] of spans.entries()) {
     const density = densities[index] ?? 0;
-    const left = span.startSeconds * pointsPerSecond;
-    const block = drawBlock(left, top, getBlockWidth(span, pointsPerSecond), blockHeight);
+    const left = roundCoordinate(span.startSeconds * pointsPerSecond);
+    const width = roundCoordinate(getBlockWidth(span, pointsPerSecond));
+    const block = drawBlock(left, top, width, blockHeight);
     blocksByDensity.set(density, (blocksByDensity.get(density) ?? '') + block);
   }
   return Array.from(blocksByDensity, ([density, d]) =>

@@ -1,20 +1,19 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { dequal } from 'dequal/lite';
 
-import { selectProject } from '@/features/project/selectors';
+import { selectProject, selectTracks } from '@/features/project/selectors';
 import type { RootState } from '@/store/types';
-import { getSongTimeline, type Track } from '@polyrow/project';
+import { getSongTimeline, type Pattern, type Section } from '@polyrow/project';
 
-import { getNoteDensity, type SectionSpan } from './overview-lane';
+import { getNoteDensity, type SectionSpan, type TrackLength } from './overview-lane';
 
 const KEEP_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: dequal } };
 
 export const selectArrangement = (state: RootState) => selectProject(state).arrangement;
 
-/** Stays the same array through edits that change no section, pattern or tempo. */
-const selectSongTimeline = createSelector([selectProject], getSongTimeline, KEEP_EQUAL_RESULT);
+const selectSongTimeline = createSelector([selectProject], getSongTimeline);
 
-/** Stays the same array through edits of notes too. */
+/** Stays the same array through edits that change no section, pattern length or tempo. */
 export const selectSectionSpans = createSelector(
   [selectSongTimeline],
   (timeline) =>
@@ -26,8 +25,22 @@ export const selectSectionSpans = createSelector(
   KEEP_EQUAL_RESULT,
 );
 
-/** One density of track for each of selectSectionSpans. */
+const selectTrackLengths = createSelector(
+  [selectTracks],
+  (tracks) => tracks.map(({ id, lengthRows }): TrackLength => ({ id, lengthRows })),
+  KEEP_EQUAL_RESULT,
+);
+
+// Cached per section, so that an edit counts only the notes of the pattern that it changed.
+const listSectionDensities = weakMapMemoize(
+  (section: Section, pattern: Pattern, tracks: TrackLength[]) =>
+    tracks.map((track) => getNoteDensity(section, pattern, track)),
+);
+
+/** For each of selectSectionSpans, the note density of each track. */
 export const selectNoteDensities = createSelector(
-  [selectSongTimeline, (_state: RootState, track: Track) => track],
-  (timeline, track) => timeline.map((entry) => getNoteDensity(entry, track)),
+  [selectSongTimeline, selectTrackLengths],
+  (timeline, tracks) =>
+    timeline.map(({ section, pattern }) => listSectionDensities(section, pattern, tracks)),
+  KEEP_EQUAL_RESULT,
 );

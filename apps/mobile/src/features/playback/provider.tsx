@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 import { createContext, use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
 import { STOPPED_STATUS, type PlaybackStatus } from '@polyrow/contracts';
@@ -54,11 +54,11 @@ export function PlaybackProvider({ children }: PropsWithChildren) {
   return <PlaybackContext value={{ status, getCurrentStatus }}>{children}</PlaybackContext>;
 }
 
-/** Reports a stopped status while its screen is not focused, so that nothing hidden animates. */
-export function FocusedPlaybackProvider({ children }: PropsWithChildren) {
+/** Reports a stopped status while its screen is not visible, so that nothing hidden animates. */
+export function VisiblePlaybackProvider({ children }: PropsWithChildren) {
   const { status: liveStatus, getCurrentStatus } = usePlaybackStatus();
-  const isFocused = useIsFocused();
-  const status = useDerivedValue(() => (isFocused ? liveStatus.get() : STOPPED_STATUS));
+  const isVisible = useIsScreenVisible();
+  const status = useDerivedValue(() => (isVisible ? liveStatus.get() : STOPPED_STATUS));
   return <PlaybackContext value={{ status, getCurrentStatus }}>{children}</PlaybackContext>;
 }
 

@@ -13,8 +13,8 @@ interface RecorderContextValue extends RecorderState {
   recorder: Recorder;
   peaks: SharedValue<readonly number[]>;
   levelHistory: LevelHistory;
-  isScreenFocused: boolean;
-  setIsScreenFocused: (isFocused: boolean) => void;
+  isScreenVisible: boolean;
+  setIsScreenVisible: (isFocused: boolean) => void;
 }
 
 const RecorderContext = createContext<RecorderContextValue | null>(null);
@@ -25,7 +25,7 @@ export function RecorderProvider({ children }: PropsWithChildren) {
   const { fileStorage } = useServices();
   const peaks = useSharedValue<readonly number[]>([0, 0]);
   const [state, setState] = useState(IDLE_STATE);
-  const [isScreenFocused, setIsScreenFocused] = useState(false);
+  const [isScreenVisible, setIsScreenVisible] = useState(false);
   const [levelHistory] = useState(createLevelHistory);
   const [recorder] = useState(() =>
     createRecorder({
@@ -46,7 +46,7 @@ export function RecorderProvider({ children }: PropsWithChildren) {
 
   return (
     <RecorderContext
-      value={{ ...state, recorder, peaks, levelHistory, isScreenFocused, setIsScreenFocused }}
+      value={{ ...state, recorder, peaks, levelHistory, isScreenVisible, setIsScreenVisible }}
     >
       {children}
       {state.settings && <ArmedEffects isInput={isInputSource(state.settings.source)} />}

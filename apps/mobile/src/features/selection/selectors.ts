@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { selectPatterns, selectProject, selectTracks } from '@/features/project/selectors';
 import type { RootState } from '@/store/types';
 import { findInstrument } from '@polyrow/project';
@@ -13,8 +15,11 @@ export const selectCurrentTab = (state: RootState) => state.selection.tab;
 export const selectCurrentTrack = (state: RootState) =>
   getByIdOrFirst(selectTracks(state), state.selection.trackId);
 
-export const selectCurrentPattern = (state: RootState) =>
-  getByIdOrFirst(selectPatterns(state), state.selection.patternId);
+// Memoized, because most selectors of the editors start here and a song has up to 256 patterns.
+export const selectCurrentPattern = createSelector(
+  [selectPatterns, (state: RootState) => state.selection.patternId],
+  (patterns, patternId) => getByIdOrFirst(patterns, patternId),
+);
 
 export const selectCurrentInstrument = (state: RootState) =>
   findInstrument(selectProject(state), selectCurrentTrack(state).instrumentId);

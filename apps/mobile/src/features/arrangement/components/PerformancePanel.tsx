@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
-import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentTrack } from '@/features/selection/selectors';
+import { toggleMute, toggleSolo } from '@/features/tracker/commands/track-commands';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { toggleTrackMute, toggleTrackSolo, type Track } from '@polyrow/project';
+import type { Track } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
 import { SectionLabel, SegmentedControl } from '@polyrow/ui';
 
@@ -60,44 +61,41 @@ export function PerformancePanel() {
   );
 }
 
-function TrackPads({ page, isWrapped }: { page: PerformancePage; isWrapped: boolean }) {
+interface TrackPadProps {
+  track: Track;
+  page: PerformancePage;
+  isWrapped: boolean;
+}
+
+// Memoized by hand: a change of one track must not render the pads of the others.
+const TrackPad = memo(function TrackPad({ track, page, isWrapped }: TrackPadProps) {
+  const { id, name, muted, solo } = track;
   const dispatch = useAppDispatch();
-  const { applyEdit } = useProjectEditor();
+  const isSelected = useAppSelector((state) => selectCurrentTrack(state).id === id);
+  const togglesByPage = {
+    mutes: { label: `${name} plays`, isOn: !muted, onPress: () => dispatch(toggleMute(track)) },
+    solos: { label: `Solo ${name}`, isOn: solo, onPress: () => dispatch(toggleSolo(track)) },
+    macros: {
+      label: `Macros of ${name}`,
+      isOn: isSelected,
+      onPress: () => dispatch(trackSelected(id)),
+    },
+  };
+  return (
+    <TrackToggle
+      track={track}
+      {...togglesByPage[page]}
+      style={isWrapped ? styles.wrappedPad : styles.scrolledPad}
+    />
+  );
+});
+
+function TrackPads({ page, isWrapped }: Omit<TrackPadProps, 'track'>) {
   const tracks = useAppSelector(selectTracks);
-  const selectedTrackId = useAppSelector((state) => selectCurrentTrack(state).id);
-
-  function getToggleProps({ id, name, muted, solo }: Track) {
-    switch (page) {
-      case 'mutes':
-        return {
-          label: `${name} plays`,
-          isOn: !muted,
-          onPress: () => applyEdit('Mute', (project) => toggleTrackMute(project, id)),
-        };
-      case 'solos':
-        return {
-          label: `Solo ${name}`,
-          isOn: solo,
-          onPress: () => applyEdit('Solo', (project) => toggleTrackSolo(project, id)),
-        };
-      case 'macros':
-        return {
-          label: `Macros of ${name}`,
-          isOn: id === selectedTrackId,
-          onPress: () => dispatch(trackSelected(id)),
-        };
-    }
-  }
-
   return (
     <View style={[styles.pads, isWrapped && styles.wrappedPads]}>
       {tracks.map((track) => (
-        <TrackToggle
-          key={track.id}
-          track={track}
-          {...getToggleProps(track)}
-          style={isWrapped ? styles.wrappedPad : styles.scrolledPad}
-        />
+        <TrackPad key={track.id} track={track} page={page} isWrapped={isWrapped} />
       ))}
     </View>
   );

@@ -6,7 +6,7 @@ import { moveSection } from '@polyrow/project';
 import { sizes } from '@polyrow/theme';
 import { EmptyView, ReorderableList, type ListScroll } from '@polyrow/ui';
 
-import { selectArrangement, selectSectionSpans } from '../selectors';
+import { selectArrangement } from '../selectors';
 import { SectionRow } from './SectionRow';
 import { SectionSheet } from './SectionSheet';
 
@@ -21,7 +21,6 @@ interface SectionListProps {
 export function SectionList({ scroll, onAddSection }: SectionListProps) {
   const { applyEdit } = useProjectEditor();
   const arrangement = useAppSelector(selectArrangement);
-  const spans = useAppSelector(selectSectionSpans);
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedSection = arrangement.find(({ id }) => id === editedId);
 
@@ -38,20 +37,19 @@ export function SectionList({ scroll, onAddSection }: SectionListProps) {
   return (
     <>
       <ReorderableList
-        items={spans}
-        getKey={({ section }) => section.id}
-        getLabel={({ section }) => section.name}
+        items={arrangement}
+        getKey={({ id }) => id}
+        getLabel={({ name }) => name}
         gap={6}
         scroll={scroll}
         estimatedItemSize={ROW_HEIGHT}
         onMove={(fromIndex, toIndex) =>
           applyEdit('Move section', (draft) => moveSection(draft, fromIndex, toIndex))
         }
-        renderItem={({ section, durationSeconds }, index, { handle }) => (
+        renderItem={(section, index, { handle }) => (
           <SectionRow
             section={section}
             sectionIndex={index}
-            durationSeconds={durationSeconds}
             dragHandle={handle}
             onEdit={() => setEditedId(section.id)}
           />

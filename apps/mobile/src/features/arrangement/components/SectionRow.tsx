@@ -10,13 +10,7 @@ import {
 } from '@/features/playback/selectors';
 import { selectPatterns } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import {
-  formatCount,
-  formatDuration,
-  formatListNumber,
-  getById,
-  type Section,
-} from '@polyrow/project';
+import { formatCount, getById, type Section } from '@polyrow/project';
 import {
   breakpoints,
   colors,
@@ -32,12 +26,12 @@ import { cueSection } from '../cue-commands';
 import { RowCueBar } from './RowCueBar';
 import { SectionProgress } from './SectionProgress';
 import { PlayingStatus, QueuedStatus } from './SectionStatus';
+import { SectionSummary } from './SectionSummary';
 import { SectionThumbnail } from './SectionThumbnail';
 
 interface SectionRowProps {
   section: Section;
   sectionIndex: number;
-  durationSeconds: number;
   dragHandle: ReactNode;
   onEdit: () => void;
 }
@@ -54,13 +48,7 @@ function getStateText(isPlaying: boolean, isQueued: boolean): string | undefined
   return isPlaying ? 'Playing' : undefined;
 }
 
-export function SectionRow({
-  section,
-  sectionIndex,
-  durationSeconds,
-  dragHandle,
-  onEdit,
-}: SectionRowProps) {
+export function SectionRow({ section, sectionIndex, dragHandle, onEdit }: SectionRowProps) {
   const pattern = useAppSelector((state) => getById(selectPatterns(state), section.patternId));
   const isCondensed = useIsCondensed();
   const isPlaying = useAppSelector(
@@ -70,17 +58,6 @@ export function SectionRow({
     const cue = selectPendingCue(state);
     return cue?.kind === 'section' && cue.sectionId === section.id ? cue.boundary : null;
   });
-  const patternNumber = useAppSelector((state) =>
-    formatListNumber(selectPatterns(state).indexOf(pattern)),
-  );
-  const summary = [
-    isCondensed && `×${section.repeats}`,
-    `Pattern ${patternNumber}`,
-    formatDuration(durationSeconds),
-    section.bpm !== null && `${section.bpm} BPM`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
   return (
     <Card style={[isPlaying && styles.playingCard, pendingBoundary !== null && styles.queuedCard]}>
@@ -106,9 +83,7 @@ export function SectionRow({
             ) : isPlaying ? (
               <PlayingStatus repeatCount={section.repeats} />
             ) : (
-              <AppText variant="caption" tone="muted" numberOfLines={isCondensed ? 2 : 1}>
-                {summary}
-              </AppText>
+              <SectionSummary section={section} isCondensed={isCondensed} />
             )}
           </View>
           {!isCondensed && (

@@ -1,21 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path, Text } from 'react-native-svg';
-import { shallowEqual } from 'react-redux';
 
 import { usePlaybackStatus } from '@/features/playback/provider';
 import { selectPendingCue, selectPlayingSectionId } from '@/features/playback/selectors';
 import { selectSongSeconds, selectTracks } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
-import type { Track } from '@polyrow/project';
 import { colors, fontFamilies, getTrackColor, spacing, withOpacity } from '@polyrow/theme';
-import { Card, useMeasuredSize } from '@polyrow/ui';
+import { Card, DeferredRender, useMeasuredSize } from '@polyrow/ui';
 
 import {
   createLanePaths,
   getBlockWidth,
   listSectionLabels,
-  type LaneGeometry,
+  type SectionSpan,
 } from '../overview-lane';
 import { selectNoteDensities, selectSectionSpans } from '../selectors';
 
@@ -33,6 +31,8 @@ interface TimeScaleProps {
 
 export function SongOverview({ maxHeight }: SongOverviewProps) {
   const tracks = useAppSelector(selectTracks);
+  const spans = useAppSelector(selectSectionSpans);
+  const densities = useAppSelector(selectNoteDensities);
   const songSeconds = useAppSelector(selectSongSeconds);
   const [{ width }, handleLayout] = useMeasuredSize();
   const pointsPerSecond = width / songSeconds;
@@ -43,19 +43,22 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
     <Card variant="inset" accessible role="img" aria-label="Song overview" style={styles.card}>
       <View onLayout={handleLayout} style={{ height }}>
         {width > 0 && (
-          <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-            <SectionNumbers pointsPerSecond={pointsPerSecond} width={width} />
-
-            {tracks.map((track, trackIndex) => (
-              <TrackLane
-                key={track.id}
-                track={track}
-                top={LABEL_HEIGHT + trackIndex * laneHeight}
-                height={laneHeight}
-                pointsPerSecond={pointsPerSecond}
-              />
-            ))}
-          </Svg>
+          <DeferredRender>
+            <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+              <SectionNumbers spans={spans} pointsPerSecond={pointsPerSecond} width={width} />
+              {tracks.map((track, trackIndex) => (
+                <TrackLane
+                  key={track.id}
+                  spans={spans}
+                  densities={densities}
+                  trackIndex={trackIndex}
+                  color={getTrackColor(track.muted ? -1 : track.colorIndex)}
+                  height={laneHeight}
+                  pointsPerSecond={pointsPerSecond}
+                />
+              ))}
+            </Svg>
+          </DeferredRender>
         )}
         <IdleSectionShades pointsPerSecond={pointsPerSecond} />
         <QueuedSectionMarker pointsPerSecond={pointsPerSecond} />
@@ -65,17 +68,34 @@ export function SongOverview({ maxHeight }: SongOverviewProps) {
   );
 }
 
-function TrackLane({ track, top, height, pointsPerSecond }: LaneGeometry & { track: Track }) {
-  const spans = useAppSelector(selectSectionSpans);
-  const densities = useAppSelector((state) => selectNoteDensities(state, track), shallowEqual);
-  const color = getTrackColor(track.muted ? -1 : track.colorIndex);
-  return createLanePaths(spans, densities, color, { top, height, pointsPerSecond }).map((path) => (
+interface SectionScaleProps extends TimeScaleProps {
+  spans: SectionSpan[];
+}
+
+interface TrackLaneProps extends SectionScaleProps {
+  /** From selectNoteDensities. */
+  densities: number[][];
+  trackIndex: number;
+  color: string;
+  height: number;
+}
+
+function TrackLane({
+  spans,
+  densities,
+  trackIndex,
+  color,
+  height,
+  pointsPerSecond,
+}: TrackLaneProps) {
+  const trackDensities = densities.map((sectionDensities) => sectionDensities[trackIndex] ?? 0);
+  const geometry = { top: LABEL_HEIGHT + trackIndex * height, height, pointsPerSecond };
+  return createLanePaths(spans, trackDensities, color, geometry).map((path) => (
     <Path key={path.fillOpacity} {...path} />
   ));
 }
 
-function SectionNumbers({ pointsPerSecond, width }: TimeScaleProps & { width: number }) {
-  const spans = useAppSelector(selectSectionSpans);
+function SectionNumbers({ spans, pointsPerSecond, width }: SectionScaleProps & { width: number }) {
   const playingSectionId = useAppSelector(selectPlayingSectionId);
   return listSectionLabels(spans, pointsPerSecond, width).map(({ sectionId, text, left }) => {
     const isDimmed = playingSectionId !== null && playingSectionId !== sectionId;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { selectPlayingSectionId } from '@/features/playback/selectors';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectSongSeconds } from '@/features/project/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { addSection, formatCount, formatDuration } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
@@ -46,7 +46,7 @@ export default function SongScreen() {
   const [drawerPage, setDrawerPage] = useState<PerformancePage | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isCompact = layoutClass === 'compact';
-  useNoteKeys({ isEnabled: useIsFocused() });
+  useNoteKeys({ isEnabled: useIsScreenVisible() });
 
   function appendSection(patternId: string) {
     closeSheet();

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { clampValue } from '@polyrow/project';
 import type { Direction } from '@polyrow/ui';
 
@@ -24,6 +23,6 @@ export function useLaneShortcuts(lane: LanePoints): void {
       insertRow: () => addPoint(lane),
       deleteRow: () => deleteSelectedPoint(lane),
     },
-    useIsFocused(),
+    useIsScreenVisible(),
   );
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
 import { IconButton, LabelButton, ScreenLayout, SearchField, useLayoutClass } from '@polyrow/ui';
@@ -36,7 +36,7 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const layoutClass = useLayoutClass();
   const isShort = layoutClass === 'short';
   const isInline = layoutClass !== 'compact';
-  const navigation = useNavigation();
+  const isVisible = useIsScreenVisible();
   const preview = useSoundPreview();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -46,7 +46,9 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const query = { searchText: searchText ?? '', filter, order };
 
   const hasSelection = selectedSound !== undefined;
-  useEffect(() => navigation.addListener('blur', pauseSound), [navigation, pauseSound]);
+  useEffect(() => {
+    if (!isVisible) pauseSound();
+  }, [isVisible, pauseSound]);
   useEffect(() => {
     if (!hasSelection) pauseSound();
   }, [hasSelection, pauseSound]);

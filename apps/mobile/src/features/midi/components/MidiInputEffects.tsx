@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useParameterControl } from '@/features/parameters/hooks/useParameterControl';
 import { selectCurrentTrack } from '@/features/selection/selectors';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { getMacroParameterPath, LIMITS } from '@polyrow/project';
 
@@ -19,11 +19,11 @@ interface MidiInputEffectsProps {
 
 /** Connects the MIDI inputs to the open project. It draws nothing. */
 export function MidiInputEffects({ isPageOpen }: MidiInputEffectsProps) {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const trackId = useAppSelector((state) => selectCurrentTrack(state).id);
   const macroControls = useAppSelector((state) => state.midi.settings.macroControls);
   const isLearning = useAppSelector((state) => state.midi.learningMacroIndex !== null);
-  useMidiNoteInput(isPageOpen || !isFocused);
+  useMidiNoteInput(isPageOpen || !isVisible);
 
   if (isLearning) return null;
   return macroControls.map((control) => (

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 
 import { selectTracks } from '@/features/project/selectors';
@@ -6,6 +6,7 @@ import { selectCurrentTrack } from '@/features/selection/selectors';
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import { toggleMute, toggleSolo } from '@/features/tracker/commands/track-commands';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppStore } from '@/store/hooks';
 import type { ChannelRef } from '@polyrow/project';
 import type { Direction } from '@polyrow/ui';
@@ -24,7 +25,7 @@ export function useMixerShortcuts(
 ): void {
   const { dispatch, getState } = useAppStore();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isTrack = channel.kind === 'track';
 
   function selectAdjacentChannel(direction: Direction) {
@@ -38,7 +39,7 @@ export function useMixerShortcuts(
     if (slot) navigation.navigate('EffectEditor', { channel, slotId: slot.id });
   }
 
-  useNoteKeys({ isEnabled: isFocused });
+  useNoteKeys({ isEnabled: isVisible });
   useShortcutHandlers(
     {
       moveLeft: () => selectAdjacentChannel(-1),
@@ -57,6 +58,6 @@ export function useMixerShortcuts(
       toggleSolo: () => isTrack && dispatch(toggleSolo(selectCurrentTrack(getState()))),
       openTrackSettings: openFirstEffect,
     },
-    isFocused,
+    isVisible,
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { PluginEffectEditor } from '@/features/plugins/components/PluginEffectEd
 import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import type { WorkspaceRoutes } from '@/navigation/routes';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
 import {
@@ -34,9 +34,9 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
   const { name, badgeText, color, slots } = useChannel(channel);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useChannelProbe(channel);
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isChainInHeader = useLayoutClass() === 'short';
-  useNoteKeys({ isEnabled: isFocused });
+  useNoteKeys({ isEnabled: isVisible });
 
   // After its slot is removed, the page shows another of the chain; an undo brings it back.
   const slot = slots.find(({ id }) => id === slotId) ?? slots[0];
@@ -53,7 +53,7 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
       pageDown: () => showAdjacentSlot(1),
       toggleMute: () => slot && dispatch(toggleSlotBypass(channel, slot)),
     },
-    isFocused,
+    isVisible,
   );
 
   if (slot === undefined) {

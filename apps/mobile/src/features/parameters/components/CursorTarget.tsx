@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useId, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { colors, gridSizes, radii } from '@polyrow/theme';
 
 import { ParameterCursorContext } from '../cursor-context';
@@ -55,7 +55,7 @@ function Cursor({ control, onShow }: CursorProps) {
       clear: () => setValue(definition.defaultValue, gestureId),
       openTrackSettings: controlProps.onLongPress,
     },
-    useIsFocused(),
+    useIsScreenVisible(),
   );
 
   return (

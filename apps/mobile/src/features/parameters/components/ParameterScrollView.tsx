@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { clampValue } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
 import type { Direction } from '@polyrow/ui';
@@ -61,7 +61,7 @@ export function ParameterScrollView({
       moveRight: () => moveCursor(1),
       deselect: () => setTargetId(null),
     },
-    useIsFocused(),
+    useIsScreenVisible(),
   );
 
   return (

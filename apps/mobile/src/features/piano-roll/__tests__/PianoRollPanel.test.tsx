@@ -9,12 +9,6 @@ import { renderTracker } from '../../../../../../test/support/render-tracker';
 import { createTrackerProject } from '../../../../../../test/support/tracker-session';
 
 jest.useFakeTimers();
-// Reanimated's scrollTo only logs a warning under Jest; the browser tests cover scrolling.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  scrollTo: jest.fn(),
-}));
 
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
@@ -87,6 +81,13 @@ test('the arrow keys move the selected notes', async () => {
   roll.typeKey('KeyA', { hasCommand: true });
   roll.typeKeys('ArrowRight', 'ArrowUp');
   expect(roll.getSteps()).toMatchObject([{ row: 3, notes: [61] }]);
+});
+
+test('a roll that was closed leaves the keys to the grid', async () => {
+  const { dispatch, typeKey, store } = await renderRoll();
+  act(() => void dispatch(rollVisibilityChanged(false)));
+  typeKey('ArrowRight');
+  expect(store.getState().tracker.cursor).toMatchObject({ row: 0, field: 'instrument' });
 });
 
 test('the stepper lengthens the selected note', async () => {

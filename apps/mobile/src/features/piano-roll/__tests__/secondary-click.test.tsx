@@ -8,12 +8,6 @@ import { renderTracker } from '../../../../../../test/support/render-tracker';
 import { createTrackerProject } from '../../../../../../test/support/tracker-session';
 
 jest.useFakeTimers();
-// Reanimated's scrollTo only logs a warning under Jest.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  scrollTo: jest.fn(),
-}));
 
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 

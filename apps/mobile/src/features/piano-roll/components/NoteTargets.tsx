@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -48,8 +49,9 @@ function describeNote(name: string, { row, lengthRows, velocity }: RollNote): st
 /** An invisible element over each note, through which a screen reader reads and edits it. */
 export function NoteTargets({ geometry }: { geometry: RollGeometry }) {
   const dispatch = useAppDispatch();
-  const notes = useAppSelector(selectRollNotes);
-  const selectedNotes = useAppSelector(selectSelectedNotes);
+  // Deferred, because these cover the whole track and not only the drawn area.
+  const notes = useDeferredValue(useAppSelector(selectRollNotes));
+  const selectedNotes = useDeferredValue(useAppSelector(selectSelectedNotes));
   const padNames = useAppSelector(selectPadNames);
 
   return notes.map((note, index) => {

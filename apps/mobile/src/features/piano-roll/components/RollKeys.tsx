@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { pressNote, releaseNote } from '@/features/tracker/commands/note-input';
@@ -68,6 +69,53 @@ function PadFace({ note, litColor, name, hasTwoLines }: PadFaceProps) {
   );
 }
 
+interface RollKeyProps extends KeyFaceProps {
+  top: number;
+  height: number;
+  isPad: boolean;
+  padName: string | undefined;
+}
+
+// Memoized by hand: every key is created anew when the roll scrolls or a note changes.
+const RollKey = memo(function RollKey({
+  top,
+  height,
+  isPad,
+  padName,
+  note,
+  litColor,
+}: RollKeyProps) {
+  const { dispatch, getState } = useAppStore();
+  return (
+    <PressableBase
+      aria-label={`${padName ?? formatNote(note)} key`}
+      hasPressScale={false}
+      onPressIn={() => dispatch(pressNote({ note, status: null }))}
+      onPressOut={() => dispatch(releaseNote(note))}
+      {...getActionProps([
+        { name: 'activate', label: 'Play', onPerform: () => dispatch(auditionNote(note)) },
+        {
+          name: 'addNote',
+          label: 'Add this note at the cursor',
+          onPerform: () => dispatch(drawNote({ row: selectCursorRow(getState()), note })),
+        },
+      ])}
+      style={[styles.key, { top, height }]}
+    >
+      {isPad ? (
+        <PadFace
+          note={note}
+          litColor={litColor}
+          name={padName}
+          hasTwoLines={height >= MIN_TWO_LINE_HEIGHT}
+        />
+      ) : (
+        <PianoKeyFace note={note} litColor={litColor} />
+      )}
+    </PressableBase>
+  );
+});
+
 interface RollKeysProps {
   geometry: RollGeometry;
   area: Rectangle;
@@ -77,7 +125,6 @@ interface RollKeysProps {
 
 /** The keys beside the lanes, or the names of a kit's samples. They sound but never write. */
 export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
-  const { dispatch, getState } = useAppStore();
   const padNames = useAppSelector(selectPadNames);
   const heldNotes = useAppSelector((state) => state.tracker.heldNotes);
   const selectedNotes = useAppSelector(selectSelectedNotes);
@@ -85,37 +132,17 @@ export function RollKeys({ geometry, area, width, color }: RollKeysProps) {
 
   return (
     <View style={{ width, height: geometry.height }}>
-      {listLaneNotesIn(geometry, area).map((note) => {
-        const faceProps = { note, litColor: litNotes.includes(note) ? color : undefined };
-        return (
-          <PressableBase
-            key={note}
-            aria-label={`${padNames?.get(note) ?? formatNote(note)} key`}
-            hasPressScale={false}
-            onPressIn={() => dispatch(pressNote({ note, status: null }))}
-            onPressOut={() => dispatch(releaseNote(note))}
-            {...getActionProps([
-              { name: 'activate', label: 'Play', onPerform: () => dispatch(auditionNote(note)) },
-              {
-                name: 'addNote',
-                label: 'Add this note at the cursor',
-                onPerform: () => dispatch(drawNote({ row: selectCursorRow(getState()), note })),
-              },
-            ])}
-            style={[styles.key, { top: getLaneTop(geometry, note), height: geometry.laneHeight }]}
-          >
-            {padNames ? (
-              <PadFace
-                {...faceProps}
-                name={padNames.get(note)}
-                hasTwoLines={geometry.laneHeight >= MIN_TWO_LINE_HEIGHT}
-              />
-            ) : (
-              <PianoKeyFace {...faceProps} />
-            )}
-          </PressableBase>
-        );
-      })}
+      {listLaneNotesIn(geometry, area).map((note) => (
+        <RollKey
+          key={note}
+          note={note}
+          top={getLaneTop(geometry, note)}
+          height={geometry.laneHeight}
+          isPad={padNames !== null}
+          padName={padNames?.get(note)}
+          litColor={litNotes.includes(note) ? color : undefined}
+        />
+      ))}
     </View>
   );
 }

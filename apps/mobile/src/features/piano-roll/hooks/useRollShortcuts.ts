@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
 import { pasteClipboard } from '@/features/tracker/commands/block-commands';
 import { moveCursorByRows, moveCursorByTracks } from '@/features/tracker/commands/cursor-commands';
 import { shiftKeyRange } from '@/features/tracker/commands/entry-option-commands';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 
 import * as commands from '../note-commands';
@@ -13,7 +12,7 @@ import { selectCursorNotes, selectHasNoteSelection, selectSelectedNotes } from '
 /** The keys edit the selected notes. Without any, a docked roll leaves them to the grid. */
 export function useRollShortcuts(isDocked: boolean): void {
   const { dispatch, getState } = useAppStore();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const hasSelection = useAppSelector(selectHasNoteSelection);
   const getNotes = () => selectSelectedNotes(getState());
   const shiftBy = (rows: number, semitones: number) =>
@@ -54,6 +53,6 @@ export function useRollShortcuts(isDocked: boolean): void {
       octaveDown: () => dispatch(shiftKeyRange(-1)),
       octaveUp: () => dispatch(shiftKeyRange(1)),
     },
-    isFocused && (hasSelection || !isDocked),
+    isVisible && (hasSelection || !isDocked),
   );
 }

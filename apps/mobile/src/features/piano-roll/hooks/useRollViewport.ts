@@ -3,6 +3,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import { selectCursorRow } from '@/features/tracker/selectors';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { MIDDLE_C_NOTE } from '@polyrow/project';
 import type { Point, Size } from '@polyrow/ui';
@@ -32,6 +33,7 @@ function revealPosition(controls: ScrollControls, position: number) {
 /** Scrolls to a track's notes when it opens, follows the cursor, and zooms about the centre. */
 export function useRollViewport(geometry: RollGeometry, viewport: Size) {
   const store = useAppStore();
+  const isVisible = useIsScreenVisible();
   const horizontal = useScrollAxis('x', viewport.width, geometry.width);
   const vertical = useScrollAxis('y', viewport.height, geometry.height);
   const clipKey = useAppSelector(
@@ -43,6 +45,12 @@ export function useRollViewport(geometry: RollGeometry, viewport: Size) {
   const isMeasured = viewport.width > 0;
   const previousScale = useRef<Point>({ x: rowWidth, y: laneHeight });
   const getLaneCenter = (note: number) => getLaneTop(geometry, note) + laneHeight / 2;
+
+  function isInView(note: RollNote): boolean {
+    const x = horizontal.controls.offset.get();
+    const y = vertical.controls.offset.get();
+    return areRectanglesOverlapping({ ...viewport, x, y }, getNoteRectangle(geometry, note));
+  }
 
   const keepCenter = useEffectEvent(() => {
     const { x, y } = previousScale.current;
@@ -69,16 +77,17 @@ export function useRollViewport(geometry: RollGeometry, viewport: Size) {
   });
   useEffect(() => showNotes(), [clipKey, viewport.height]);
 
+  // The grid may have written notes elsewhere while the roll was hidden.
+  const showNotesIfNoneInView = useEffectEvent(() => {
+    const notes = selectRollNotes(store.getState());
+    if (notes.length > 0 && !notes.some(isInView)) showNotes();
+  });
+  useEffect(() => {
+    if (isVisible) showNotesIfNoneInView();
+  }, [isVisible]);
+
   const showCursor = useEffectEvent(() => {
-    const selectedNotes = selectSelectedNotes(store.getState());
-    const visibleArea = {
-      ...viewport,
-      x: horizontal.controls.offset.get(),
-      y: vertical.controls.offset.get(),
-    };
-    const isVisible = (note: RollNote) =>
-      areRectanglesOverlapping(visibleArea, getNoteRectangle(geometry, note));
-    if (!isMeasured || selectedNotes.some(isVisible)) return;
+    if (!isMeasured || selectSelectedNotes(store.getState()).some(isInView)) return;
     revealPosition(horizontal.controls, (cursorRow + 0.5) * rowWidth);
     if (selectedNote !== undefined) revealPosition(vertical.controls, getLaneCenter(selectedNote));
   });

@@ -14,8 +14,8 @@ const TIMER_INTERVAL_MS = 250;
 
 /** Shows a running take on every screen of the project other than the Recorder. */
 export function RecordingBar() {
-  const { phase, isScreenFocused } = useRecorder();
-  return isTakeRunning(phase) && !isScreenFocused ? <RunningTakeBar /> : null;
+  const { phase, isScreenVisible } = useRecorder();
+  return isTakeRunning(phase) && !isScreenVisible ? <RunningTakeBar /> : null;
 }
 
 function RunningTakeBar() {

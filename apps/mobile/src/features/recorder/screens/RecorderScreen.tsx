@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
@@ -6,6 +5,7 @@ import { deleteSound } from '@/features/crate/crate-commands';
 import { selectCrateSounds } from '@/features/crate/selectors';
 import { selectTracks } from '@/features/project/selectors';
 import type { WorkspaceRoutes } from '@/navigation/routes';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ConfirmationSheet, NoticeBanner, PageHeader } from '@polyrow/ui';
@@ -29,24 +29,24 @@ export default function RecorderScreen({ navigation, route }: RecorderScreenProp
   const dispatch = useAppDispatch();
   const { openSystemSettings } = useServices();
   const { isDenied, requestPermission } = useMicrophonePermission();
-  const isFocused = useIsFocused();
-  const { recorder, phase, settings: armedSettings, setIsScreenFocused } = useRecorder();
+  const isVisible = useIsScreenVisible();
+  const { recorder, phase, settings: armedSettings, setIsScreenVisible } = useRecorder();
   const [chosenSettings, setChosenSettings] = useState(armedSettings ?? DEFAULT_SETTINGS);
   const [takeId, setTakeId] = useState<string | null>(null);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
 
   useEffect(() => {
-    if (!isFocused) return;
-    setIsScreenFocused(true);
+    if (!isVisible) return;
+    setIsScreenVisible(true);
     const unsubscribe = recorder.subscribeToTakes(({ sound, isLoadedIntoTrack }) =>
       isLoadedIntoTrack ? navigation.goBack() : setTakeId(sound.id),
     );
     return () => {
       unsubscribe();
-      setIsScreenFocused(false);
+      setIsScreenVisible(false);
       recorder.cancelArming();
     };
-  }, [isFocused, navigation, recorder, setIsScreenFocused]);
+  }, [isVisible, navigation, recorder, setIsScreenVisible]);
 
   const isSourceDenied = isDenied && isInputSource(chosenSettings.source);
   const settings: RecorderSettings = armedSettings ?? {

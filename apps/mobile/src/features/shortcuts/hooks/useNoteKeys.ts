@@ -10,7 +10,7 @@ import { findNoteKeySemitone } from '../key-matching';
 import { useHardwareKeys } from './useHardwareKeys';
 
 interface NoteKeyOptions {
-  /** A screen that stays mounted behind another passes its focus. */
+  /** A screen that stays mounted while hidden passes its visibility. */
   isEnabled?: boolean;
   /** Whether armed recording writes the notes. By default they only sound. */
   canWrite?: boolean;

@@ -6,7 +6,7 @@ import { useHardwareKeys } from './useHardwareKeys';
 
 export type ShortcutHandlers = Partial<Record<ShortcutActionId, () => void>>;
 
-/** Keys do nothing while a sheet is open. A screen behind another passes its focus as isEnabled. */
+/** Keys do nothing while a sheet is open. A screen that can be hidden passes isEnabled. */
 export function useShortcutHandlers(handlers: ShortcutHandlers, isEnabled = true): void {
   useHardwareKeys((event) => {
     const actionId = isEnabled && !hasOpenSheet() ? findShortcutAction(event) : null;

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
 import { PageTabs, SectionLabel, splitIntoRows, type Direction } from '@polyrow/ui';
@@ -41,7 +41,7 @@ export function EnginePages({ editor }: { editor: EngineEditor }) {
 
   useShortcutHandlers(
     { pageUp: () => showAdjacentPage(-1), pageDown: () => showAdjacentPage(1) },
-    useIsFocused(),
+    useIsScreenVisible(),
   );
 
   if (layout === 'panel') return <Panel key={editor.label} sections={sections} />;

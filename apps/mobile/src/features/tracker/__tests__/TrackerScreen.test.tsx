@@ -61,6 +61,21 @@ describe('rendering', () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
+  test("the playhead's number follows the measured height of the lines", async () => {
+    const { services } = await renderTracks([]);
+    const numbers = screen.getByTestId('playhead-numbers', { includeHiddenElements: true });
+    const lineCount = numbers.props.children.split('\n').length;
+    fireEvent(numbers, 'layout', {
+      nativeEvent: { layout: { width: 32, height: lineCount * 24.25 } },
+    });
+    await act(async () => services.audioEngine.updateStatus(PLAYING_STATUS));
+    await act(async () => {
+      services.audioEngine.updateStatus({ trackRows: [12] });
+      jest.advanceTimersByTime(50);
+    });
+    expect(numbers).toHaveAnimatedStyle({ transform: [{ translateY: -12 * 24.25 }] });
+  });
+
   test("rows past a track's length show the length instead of cells", async () => {
     const project = createTrackerProject();
     project.tracks[0].lengthRows = 12;

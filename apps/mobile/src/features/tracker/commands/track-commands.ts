@@ -12,13 +12,13 @@ import {
 
 import { sheetOpened } from '../tracker-slice';
 
-export function toggleMute({ id, muted }: Track): AppThunk<boolean> {
+export function toggleMute({ id, muted }: Pick<Track, 'id' | 'muted'>): AppThunk<boolean> {
   return editProject(muted ? 'Unmute' : 'Mute', (project) => toggleTrackMute(project, id), {
     location: { trackId: id },
   });
 }
 
-export function toggleSolo({ id, solo }: Track): AppThunk<boolean> {
+export function toggleSolo({ id, solo }: Pick<Track, 'id' | 'solo'>): AppThunk<boolean> {
   return editProject(solo ? 'Unsolo' : 'Solo', (project) => toggleTrackSolo(project, id), {
     location: { trackId: id },
   });

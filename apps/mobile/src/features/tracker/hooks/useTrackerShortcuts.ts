@@ -92,7 +92,7 @@ function createViewHandlers({ dispatch, getState }: AppStore): ShortcutHandlers 
 }
 
 interface TrackerShortcutOptions {
-  isFocused: boolean;
+  isVisible: boolean;
   /** False while the piano roll takes the cursor and editing keys. */
   isGridActive: boolean;
   onOpenTrackSettings: () => void;
@@ -100,21 +100,21 @@ interface TrackerShortcutOptions {
 
 /** Letters and digits play notes on the note field, and type values on the others. */
 export function useTrackerShortcuts(options: TrackerShortcutOptions): void {
-  const { isFocused, isGridActive, onOpenTrackSettings } = options;
+  const { isVisible, isGridActive, onOpenTrackSettings } = options;
   const store = useAppStore();
   const isOnNote = useAppSelector((state) => selectCursorField(state) === 'note');
-  const isEditing = isFocused && isGridActive;
+  const isEditing = isVisible && isGridActive;
 
   useShortcutHandlers(
     { ...createViewHandlers(store), openTrackSettings: onOpenTrackSettings },
-    isFocused,
+    isVisible,
   );
   useShortcutHandlers({ ...createCursorHandlers(store), ...createEditHandlers(store) }, isEditing);
   useShortcutHandlers(
     { enterNoteOff: () => store.dispatch(enterNoteOff()) },
     isEditing && isOnNote,
   );
-  useNoteKeys({ isEnabled: isFocused && (isOnNote || !isGridActive), canWrite: true });
+  useNoteKeys({ isEnabled: isVisible && (isOnNote || !isGridActive), canWrite: true });
   useHardwareKeys((event) => {
     const isTyped = event.isDown && !event.isRepeat && !event.hasAlt && !event.hasCommand;
     if (isTyped && isEditing && !isOnNote && !hasOpenSheet()) store.dispatch(typeIntoField(event));

@@ -1,8 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
 import { selectHasNoteSelection } from '@/features/piano-roll/selectors';
+import { Scene, SceneContainer } from '@/navigation/Scene';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { colors, gridSizes, sizes, spacing } from '@polyrow/theme';
 import { IconButton, useLayoutClass } from '@polyrow/ui';
@@ -27,8 +29,33 @@ function KeyRangeEffect() {
   return null;
 }
 
-export default function TrackerScreen() {
+interface GridWithKeypadProps {
+  isShort: boolean;
+  onOpenTrackSettings: () => void;
+}
+
+function GridWithKeypad({ isShort, onOpenTrackSettings }: GridWithKeypadProps) {
   const dispatch = useAppDispatch();
+  return (
+    <View style={[styles.fill, isShort && styles.sideBySide]}>
+      <View style={styles.fill}>
+        <TrackerGrid isWide={false} onOpenTrackSettings={onOpenTrackSettings} />
+        <IconButton
+          icon="color-wand-outline"
+          label="Edit tools"
+          variant="filled"
+          iconSize={sizes.iconSmall}
+          backgroundColor={colors.surfaceSelected}
+          onPress={() => dispatch(sheetOpened('tools'))}
+          style={styles.toolsButton}
+        />
+      </View>
+      <KeypadPanel isTall={isShort} style={isShort ? styles.sideKeypad : styles.bottomKeypad} />
+    </View>
+  );
+}
+
+export default function TrackerScreen() {
   const navigation = useNavigation();
   const layoutClass = useLayoutClass();
   const isRollOpen = useAppSelector(selectIsRollOpen);
@@ -38,7 +65,7 @@ export default function TrackerScreen() {
   const openTrackSettings = () => navigation.navigate('TrackSettings');
   useFollowedPattern();
   useTrackerShortcuts({
-    isFocused: useIsFocused(),
+    isVisible: useIsScreenVisible(),
     isGridActive: !isRollOpen || (isWide && !hasNoteSelection),
     onOpenTrackSettings: openTrackSettings,
   });
@@ -55,23 +82,15 @@ export default function TrackerScreen() {
         </>
       );
     }
-    if (isRollOpen) return <PianoRollPanel modeSwitch={<ModeSwitch />} isDocked={false} />;
     return (
-      <View style={[styles.fill, isShort && styles.sideBySide]}>
-        <View style={styles.fill}>
-          <TrackerGrid isWide={false} onOpenTrackSettings={openTrackSettings} />
-          <IconButton
-            icon="color-wand-outline"
-            label="Edit tools"
-            variant="filled"
-            iconSize={sizes.iconSmall}
-            backgroundColor={colors.surfaceSelected}
-            onPress={() => dispatch(sheetOpened('tools'))}
-            style={styles.toolsButton}
-          />
-        </View>
-        <KeypadPanel isTall={isShort} style={isShort ? styles.sideKeypad : styles.bottomKeypad} />
-      </View>
+      <SceneContainer>
+        <Scene selectIsShown={(state) => !selectIsRollOpen(state)}>
+          <GridWithKeypad isShort={isShort} onOpenTrackSettings={openTrackSettings} />
+        </Scene>
+        <Scene selectIsShown={selectIsRollOpen}>
+          <PianoRollPanel modeSwitch={<ModeSwitch />} isDocked={false} />
+        </Scene>
+      </SceneContainer>
     );
   }
 

@@ -9,23 +9,23 @@ interface MuteSoloTogglesProps {
 }
 
 /** Two siblings, which the parent lays out as a row or as a column. */
-export function MuteSoloToggles({ track }: MuteSoloTogglesProps) {
+export function MuteSoloToggles({ track: { id, name, muted, solo } }: MuteSoloTogglesProps) {
   const dispatch = useAppDispatch();
   return (
     <>
       <LetterToggle
         letter="M"
-        label={`Mute ${track.name}`}
-        isOn={track.muted}
+        label={`Mute ${name}`}
+        isOn={muted}
         color={colors.warning}
-        onPress={() => dispatch(toggleMute(track))}
+        onPress={() => dispatch(toggleMute({ id, muted }))}
       />
       <LetterToggle
         letter="S"
-        label={`Solo ${track.name}`}
-        isOn={track.solo}
+        label={`Solo ${name}`}
+        isOn={solo}
         color={colors.primaryText}
-        onPress={() => dispatch(toggleSolo(track))}
+        onPress={() => dispatch(toggleSolo({ id, solo }))}
       />
     </>
   );

@@ -46,6 +46,15 @@ test('only the shown tab plays a hardware key', async () => {
   expect(startNote).not.toHaveBeenCalled();
 });
 
+test('an open piano roll takes no key while its tab is hidden', async () => {
+  const { hardwareKeys } = await openWorkspace();
+  await pressControl('radio', 'Roll');
+  await pressControl('tab', 'Crate');
+  act(() => hardwareKeys.sendKey('ArrowRight'));
+  await pressControl('tab', 'Pattern');
+  expect(screen.getByLabelText('Cursor')).toHaveAccessibilityValue({ text: 'Row 0' });
+});
+
 test('a sheet of the transport stays open through a rotation', async () => {
   await openWorkspace();
   await pressButton(/^BPM/);

@@ -5,15 +5,14 @@ import { colors, radii, sizes, spacing } from '@polyrow/theme';
 import { useLayoutClass } from '@polyrow/ui';
 
 import { WORKSPACE_TABS } from '../tabs';
-import { NavigationItem } from './NavigationItem';
-import type { TabNavigationProps } from './ProjectTabBar';
+import { TabItem, type TabNavigationProps } from './TabItem';
 
 interface NavigationRailProps extends TabNavigationProps {
   /** Items at the bottom of the rail, where there is room for them. */
   footer: ReactNode;
 }
 
-export function NavigationRail({ selectedTab, onSelectTab, footer }: NavigationRailProps) {
+export function NavigationRail({ onSelectTab, footer }: NavigationRailProps) {
   const isWide = useLayoutClass() === 'wide';
   return (
     <ScrollView
@@ -22,17 +21,13 @@ export function NavigationRail({ selectedTab, onSelectTab, footer }: NavigationR
       showsVerticalScrollIndicator={false}
     >
       <View role="tablist" style={isWide && styles.group}>
-        {WORKSPACE_TABS.map(({ id, label, icon, selectedIcon }) => (
-          <NavigationItem
-            key={id}
-            label={label}
-            icon={id === selectedTab ? selectedIcon : icon}
-            isSelected={id === selectedTab}
-            onPress={() => onSelectTab(id)}
-            style={[
-              isWide ? styles.wideItem : styles.shortItem,
-              id === selectedTab && styles.selectedItem,
-            ]}
+        {WORKSPACE_TABS.map((tab) => (
+          <TabItem
+            key={tab.id}
+            tab={tab}
+            onSelectTab={onSelectTab}
+            style={isWide ? styles.wideItem : styles.shortItem}
+            selectedStyle={styles.selectedItem}
           />
         ))}
       </View>

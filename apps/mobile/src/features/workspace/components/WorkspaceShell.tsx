@@ -38,7 +38,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const layoutClass = useLayoutClass();
-  const selectedTab = useAppSelector(selectCurrentTab);
+  const isPatternTab = useAppSelector((state) => selectCurrentTab(state) === 'pattern');
   const [openSheet, setOpenSheet] = useState<ProjectSheetName | null>(null);
   // Held here, because a rotation moves the transport into the header and so remounts it.
   const [transportSheet, setTransportSheet] = useState<TransportSheetName | null>(null);
@@ -54,14 +54,14 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
   });
   function goBack() {
     if (dispatch(leaveEditorMode())) return;
-    if (selectedTab === 'pattern') requestClose();
+    if (isPatternTab) requestClose();
     else showTab('pattern');
   }
   useHardwareBack(!isPageOpen, goBack);
 
   const isCompact = layoutClass === 'compact';
   const transportProps = {
-    isEditingNotes: selectedTab === 'pattern' && !isPageOpen,
+    isEditingNotes: isPatternTab && !isPageOpen,
     onOpenSheet: setTransportSheet,
   };
   const closeTransportSheet = () => setTransportSheet(null);
@@ -87,7 +87,6 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
       <View style={styles.body}>
         {!isCompact && (
           <NavigationRail
-            selectedTab={selectedTab}
             onSelectTab={showTab}
             footer={
               <>
@@ -107,7 +106,7 @@ export function WorkspaceShell({ isPageOpen, onShowPage, children }: WorkspaceSh
         )}
         <View style={styles.page}>{children}</View>
       </View>
-      {isCompact && <ProjectTabBar selectedTab={selectedTab} onSelectTab={showTab} />}
+      {isCompact && <ProjectTabBar onSelectTab={showTab} />}
       <ProjectMenu
         openSheet={openSheet}
         onOpenSheetChange={setOpenSheet}

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { metronomeToggled } from '@/features/playback/playback-slice';
 import {
   openAdjacentPattern,
@@ -12,6 +10,7 @@ import {
   useShortcutHandlers,
   type ShortcutHandlers,
 } from '@/features/shortcuts/hooks/useShortcutHandlers';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppDispatch } from '@/store/hooks';
 
 /** The shortcuts that work on every page of an open project. */
@@ -36,6 +35,6 @@ export function useWorkspaceShortcuts(
       showCrateTab: () => showTab('crate'),
       ...shellHandlers,
     },
-    useIsFocused(),
+    useIsScreenVisible(),
   );
 }

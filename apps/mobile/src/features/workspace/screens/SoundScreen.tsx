@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import MidiTrackScreen from '@/features/midi/screens/MidiTrackScreen';
@@ -9,12 +8,13 @@ import { useNoteKeys } from '@/features/shortcuts/hooks/useNoteKeys';
 import SynthEditorScreen from '@/features/synth/screens/SynthEditorScreen';
 import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader';
 import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
+import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { EmptyView, ScreenLayout } from '@polyrow/ui';
 
 /** Shows the editor of the selected track's instrument. */
 export default function SoundScreen() {
-  useNoteKeys({ isEnabled: useIsFocused() });
+  useNoteKeys({ isEnabled: useIsScreenVisible() });
   const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
   const isMidiTrack = useAppSelector((state) => selectCurrentTrack(state).kind === 'midi');
   if (isMidiTrack) return <MidiTrackScreen />;

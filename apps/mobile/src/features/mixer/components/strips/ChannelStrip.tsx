@@ -93,7 +93,7 @@ function TrackFader({ track, trackIndex, color, isSilent, onSelect }: TrackFader
         controlProps.onChangeStart();
       }}
       isMuted={isSilent}
-      meter={<LevelMeter peaks={peaks} color={color} />}
+      meter={<LevelMeter peaks={peaks} color={getTrackColor(track.colorIndex)} />}
       renderReadout={(dragValue) => (
         <AppText
           aria-hidden

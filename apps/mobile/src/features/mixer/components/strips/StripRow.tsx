@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -67,7 +67,8 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
     stripWidth,
     rowWidth,
   );
-  const hasSolo = tracks.some((track) => track.solo);
+  // Deferred, because the first solo dims every other strip.
+  const hasSolo = useDeferredValue(tracks.some((track) => track.solo));
 
   const strips = tracks.map((track, trackIndex) => (
     <ChannelStrip

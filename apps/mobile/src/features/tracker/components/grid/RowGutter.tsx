@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAppSelector } from '@/store/hooks';
 import { colors, textStyles } from '@polyrow/theme';
+import { useMeasuredSize } from '@polyrow/ui';
 
 import { listRows, type RowWindow } from '../../grid-layout';
-import { scaleTextStyle } from '../../grid-metrics';
+import { scaleTextStyle, type GridMetrics } from '../../grid-metrics';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { usePlayheadRow, usePlayheadStyle } from '../../hooks/usePlayheadRow';
 import { selectCurrentTrackIndex } from '../../selectors';
@@ -17,40 +19,68 @@ interface RowGutterProps {
   rowsPerBeat: number;
 }
 
+function getNumberStyle(metrics: GridMetrics) {
+  return [styles.number, scaleTextStyle('rowNumber', metrics), { width: metrics.gutterWidth }];
+}
+
+interface RowNumberProps {
+  row: number;
+  isBeat: boolean;
+  metrics: GridMetrics;
+}
+
+// Memoized for the same reason as StepCell.
+const RowNumber = memo(function RowNumber({ row, isBeat, metrics }: RowNumberProps) {
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[getNumberStyle(metrics), isBeat && styles.beat, { top: row * metrics.rowHeight }]}
+    >
+      {formatRow(row)}
+    </Text>
+  );
+});
+
+/** A window onto a dark copy of the numbers, so that its text needs no render. */
+function NumberedPlayhead({ rowCount }: { rowCount: number }) {
+  const metrics = useGridMetrics();
+  const playheadRow = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));
+  const playheadStyle = usePlayheadStyle(playheadRow);
+  // Measured, because Android rounds the height of each line up to whole pixels.
+  const [textSize, onTextLayout] = useMeasuredSize();
+  const lineHeight = textSize.height / rowCount;
+  const numbersStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -playheadRow.get() * lineHeight }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        styles.playhead,
+        { width: metrics.gutterWidth, height: metrics.rowHeight },
+        playheadStyle,
+      ]}
+    >
+      <Animated.Text
+        testID="playhead-numbers"
+        allowFontScaling={false}
+        onLayout={onTextLayout}
+        style={[getNumberStyle(metrics), styles.playing, numbersStyle]}
+      >
+        {listRows({ startRow: 0, endRow: rowCount }).map(formatRow).join('\n')}
+      </Animated.Text>
+    </Animated.View>
+  );
+}
+
 /** Row numbers, and the playhead of the selected track. */
 export function RowGutter({ rowWindow, rowCount, rowsPerBeat }: RowGutterProps) {
   const metrics = useGridMetrics();
-  const { rowHeight, gutterWidth } = metrics;
-  const numberStyle = [styles.number, scaleTextStyle('rowNumber', metrics), { width: gutterWidth }];
-  const playheadRow = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));
-  const playheadStyle = usePlayheadStyle(playheadRow);
-  const allNumbers = listRows({ startRow: 0, endRow: rowCount }).map(formatRow).join('\n');
-  // The playhead is a window onto a dark copy of the numbers, so its text needs no render.
-  const numbersStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -playheadRow.get() * rowHeight }],
-  }));
-
   return (
-    <View aria-hidden style={[styles.gutter, { width: gutterWidth }]}>
+    <View aria-hidden style={[styles.gutter, { width: metrics.gutterWidth }]}>
       {listRows(rowWindow).map((row) => (
-        <Text
-          key={row}
-          allowFontScaling={false}
-          style={[numberStyle, row % rowsPerBeat === 0 && styles.beat, { top: row * rowHeight }]}
-        >
-          {formatRow(row)}
-        </Text>
+        <RowNumber key={row} row={row} isBeat={row % rowsPerBeat === 0} metrics={metrics} />
       ))}
-      <Animated.View
-        style={[styles.playhead, { width: gutterWidth, height: rowHeight }, playheadStyle]}
-      >
-        <Animated.Text
-          allowFontScaling={false}
-          style={[numberStyle, styles.playing, { height: rowCount * rowHeight }, numbersStyle]}
-        >
-          {allNumbers}
-        </Animated.Text>
-      </Animated.View>
+      <NumberedPlayhead rowCount={rowCount} />
     </View>
   );
 }

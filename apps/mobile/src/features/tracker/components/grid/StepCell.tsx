@@ -41,7 +41,10 @@ function createPlaceholder(step: Step | undefined, commandCount: number, slotCou
     commandCount > 0 ? '    ' : '····',
     commandCount > 1 ? '' : '      ····',
   ];
-  return fields.slice(0, slotCount === 0 ? 1 : slotCount + 2).join('');
+  return fields
+    .slice(0, slotCount === 0 ? 1 : slotCount + 2)
+    .join('')
+    .trimEnd();
 }
 
 function FieldText({ style, children }: { style: StyleProp<TextStyle>; children: string }) {
@@ -65,6 +68,7 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
   const [rootNote] = step?.notes ?? [];
 
   const commands = step?.cmds.slice(props.firstCommandIndex).slice(0, commandSlotCount) ?? [];
+  const placeholder = createPlaceholder(step, commands.length, commandSlotCount);
 
   const placeCursor = () => dispatch(tapCell({ trackIndex, row }, NOTE_FIELD, false));
 
@@ -78,9 +82,9 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       onAccessibilityTap={placeCursor}
       style={[styles.cell, { top: row * rowHeight }]}
     >
-      <FieldText style={[styles.placeholder, { left: noteLeft }]}>
-        {createPlaceholder(step, commands.length, commandSlotCount)}
-      </FieldText>
+      {placeholder !== '' && (
+        <FieldText style={[styles.placeholder, { left: noteLeft }]}>{placeholder}</FieldText>
+      )}
       {step?.noteOff && rootNote === undefined && (
         <FieldText style={[styles.noteOff, { left: noteLeft }]}>OFF</FieldText>
       )}

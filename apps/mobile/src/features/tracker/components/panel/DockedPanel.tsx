@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MacroKnobs } from '@/features/automation/components/MacroKnobs';
 import { PianoRollPanel } from '@/features/piano-roll/components/PianoRollPanel';
+import { Scene, SceneContainer } from '@/navigation/Scene';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { clampValue } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
@@ -80,7 +81,6 @@ function DockedMacros({ isSingleRow }: { isSingleRow: boolean }) {
 /** The tablet's keys, piano roll or macros under the grid, with the step inspector beside them. */
 export function DockedPanel() {
   const { width, height } = useWindowDimensions();
-  const mode = useAppSelector(selectPanelMode);
   const isCollapsed = useAppSelector(selectIsPanelCollapsed);
   if (isCollapsed) {
     return (
@@ -96,15 +96,19 @@ export function DockedPanel() {
     <View
       style={[styles.dock, { height: clampValue(height * HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT) }]}
     >
-      <View style={styles.editor}>
-        {mode === 'roll' ? (
-          <PianoRollPanel modeSwitch={<DockModeSwitch />} isDocked />
-        ) : (
+      <SceneContainer>
+        <Scene selectIsShown={(state) => selectPanelMode(state) === 'keys'}>
           <EditorHeader actions={<DockModeSwitch />} />
-        )}
-        {mode === 'keys' && <DockedKeys />}
-        {mode === 'macros' && <DockedMacros isSingleRow={isRegular} />}
-      </View>
+          <DockedKeys />
+        </Scene>
+        <Scene selectIsShown={(state) => selectPanelMode(state) === 'roll'}>
+          <PianoRollPanel modeSwitch={<DockModeSwitch />} isDocked />
+        </Scene>
+        <Scene selectIsShown={(state) => selectPanelMode(state) === 'macros'}>
+          <EditorHeader actions={<DockModeSwitch />} />
+          <DockedMacros isSingleRow={isRegular} />
+        </Scene>
+      </SceneContainer>
       <StepInspector style={{ width: isRegular ? sizes.inspector : NARROW_INSPECTOR_WIDTH }} />
     </View>
   );

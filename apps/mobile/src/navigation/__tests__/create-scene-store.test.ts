@@ -3,14 +3,14 @@ import { selectProject } from '@/features/project/selectors';
 import { tabSelected } from '@/features/selection/selection-slice';
 import { setBpm } from '@polyrow/project';
 
-import { openTrackerSession } from '../../../../../../test/support/tracker-session';
-import { createTabStore } from '../create-tab-store';
+import { openTrackerSession } from '../../../../../test/support/tracker-session';
+import { createSceneStore } from '../create-scene-store';
 
 const changeTempo = editProject('Tempo', (project) => setBpm(project, 99));
 
 function openWithHiddenSongTab() {
   const { store } = openTrackerSession();
-  return { store, songStore: createTabStore(store, 'song') };
+  return { store, songStore: createSceneStore(store, (state) => state.selection.tab === 'song') };
 }
 
 test("an edit does not notify a hidden tab's subscribers", () => {

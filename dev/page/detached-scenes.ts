@@ -1,16 +1,16 @@
-const SCENE_SELECTOR = '[data-testid="tab-scene"]';
+const SCENE_SELECTOR = '[data-testid="scene"]';
 const HIDDEN_SCENE_SELECTOR = `${SCENE_SELECTOR}[aria-hidden="true"]`;
 
 /**
- * On a phone, react-native-screens detaches a hidden tab: it keeps its layout, but is neither
- * drawn nor focusable. In a browser its Screen is a view without a style. These rules change no
- * inherited property, because that would restyle every element of two tabs on each switch.
+ * On a phone, react-native-screens detaches a hidden scene: it keeps its layout, but is neither
+ * drawn nor focusable, and is drawn anew when it is attached. A browser does the same for content
+ * far outside the viewport. An inherited property would restyle every element on each switch.
  */
-export function emulateDetachedTabs(): void {
+export function emulateDetachedScenes(): void {
   const style = document.createElement('style');
   style.textContent = `
     ${SCENE_SELECTOR} { position: absolute; inset: 0; contain: strict }
-    ${HIDDEN_SCENE_SELECTOR} { transform: scale(0) }
+    ${HIDDEN_SCENE_SELECTOR} { transform: translateX(-100000px) }
   `;
   document.head.append(style);
   window.addEventListener('keydown', skipHiddenScenes, { capture: true });

@@ -1,0 +1,9 @@
+import { useDeferredValue, type PropsWithChildren } from 'react';
+
+/**
+ * Shows the previous children while React renders the new ones in slices, between which touches
+ * are handled. Previous children must not look up anything that an edit can delete.
+ */
+export function DeferredRender({ children }: PropsWithChildren) {
+  return useDeferredValue(children);
+}
