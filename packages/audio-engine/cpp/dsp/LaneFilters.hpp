@@ -33,6 +33,7 @@ struct LaneSvf {
   }
 
   Float4 getBandState() const { return bandState; }
+  Float4 getLowState() const { return lowState; }
 
   // The high-pass output is input - lowpass - damping x bandpass.
   Outputs processFrame(Float4 input) {
@@ -52,36 +53,41 @@ struct LaneSvf {
   Float4 lowInput{};
 };
 
-// The low-pass output of LaneSvf in fewer operations. It keeps the band state multiplied by
-// coupling, as the low state receives it, and rescales it when the coefficients change.
+// The low-pass output of LaneSvf in fewer operations, through a change of variables:
+// level = lowState - warpedCutoff x bandState, and slope = 2 x warpedCutoff x bandState.
+// New coefficients keep LaneSvf's states, so both filters respond alike to modulation.
 struct LaneLowpass {
+  // Takes the states of LaneSvf. The warped cutoff is 1 until setCoefficients.
+  LaneLowpass(Float4 bandState, Float4 lowState)
+      : level(lowState - bandState), slope(2.f * bandState) {}
+
   void setCoefficients(Float4 warpedCutoff, Float4 damping) {
-    const Float4 scale = 2.f / (1.f + warpedCutoff * (warpedCutoff + damping));
-    const Float4 nextCoupling = warpedCutoff * scale;
-    coupledBandState *= nextCoupling / coupling;
-    coupling = nextCoupling;
-    bandFeedback = scale - 1.f;
-    bandInput = coupling * coupling;
-    lowInput = warpedCutoff * coupling;
+    const Float4 nextSlope = slope * (warpedCutoff / cutoff);
+    level += 0.5f * (slope - nextSlope);
+    slope = nextSlope;
+    cutoff = warpedCutoff;
+    const Float4 scale = 2.f / (1.f + cutoff * (cutoff + damping));
+    const Float4 halfInputGain = cutoff * cutoff * scale;
+    inputGain = halfInputGain + halfInputGain;
+    slopeFeedback = (scale - 1.f) - halfInputGain;
   }
 
-  Float4 getBandState() const { return coupledBandState / coupling; }
+  Float4 getBandState() const { return 0.5f * slope / cutoff; }
+  Float4 getLowState() const { return level + 0.5f * slope; }
 
   Float4 processFrame(Float4 input) {
-    const Float4 difference = input - lowState;
-    const Float4 nextLow = (lowState + coupledBandState) + lowInput * difference;
-    const Float4 output = 0.5f * (lowState + nextLow);
-    coupledBandState = bandFeedback * coupledBandState + bandInput * difference;
-    lowState = nextLow;
+    const Float4 nextSlope = slopeFeedback * slope + inputGain * (input - level);
+    level += slope;
+    const Float4 output = level - 0.25f * (slope - nextSlope);
+    slope = nextSlope;
     return output;
   }
 
-  Float4 coupledBandState{};
-  Float4 lowState{};
-  Float4 coupling = broadcastFloat(1);
-  Float4 bandFeedback{};
-  Float4 bandInput{};
-  Float4 lowInput{};
+  Float4 level;
+  Float4 slope;
+  Float4 cutoff = broadcastFloat(1);
+  Float4 inputGain{};
+  Float4 slopeFeedback{};
 };
 
 // A linear 4-pole ladder low-pass. Its input gain restores half of the bass that resonance removes.

@@ -74,7 +74,7 @@ struct SvfKernel {
   SvfKernel(const ControlRamps& controls, const FloatMatrix4& states)
       : cutoff(controls.cutoff), damping(controls.damping), filter{states[0], states[1]} {}
 
-  FloatMatrix4 getStates() const { return {filter.getBandState(), filter.lowState}; }
+  FloatMatrix4 getStates() const { return {filter.getBandState(), filter.getLowState()}; }
   void startSegment(float fraction) {
     filter.setCoefficients(cutoff.getValue(fraction), damping.getValue(fraction));
   }
