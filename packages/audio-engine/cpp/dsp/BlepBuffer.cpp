@@ -13,12 +13,6 @@ namespace {
 constexpr double kCutoff = 0.428;
 constexpr double kKaiserBeta = 7.2;
 
-// As integers, which lets SSE write to another register and saves a copy.
-inline Float4 broadcastLane(Float4 values, int lane) {
-  const int32_t bits = ((Int4)values)[lane];
-  return (Float4)Int4{bits, bits, bits, bits};
-}
-
 }  // namespace
 
 BlepBuffer::BlepBuffer() {
@@ -42,9 +36,9 @@ BlepBuffer::Tables BlepBuffer::buildTables() {
   }
 
   Tables tables{};
-  for (int phase = 0; phase < kPhaseCount + 2; ++phase) {
+  for (int phase = 0; phase < kPhaseCount + 1; ++phase) {
     for (int tap = 0; tap < kTapCount; ++tap) {
-      const int point = std::min(tap * kPointsPerFrame + phase * kPointsPerPhase, kPointCount);
+      const int point = tap * kPointsPerFrame + phase * kPointsPerPhase;
       const double naiveRamp = std::max(0.0, 1.0 * point / kPointsPerFrame - kDelayFrames);
       tables.step[phase][kLaneCount + tap] = static_cast<float>(step[point] / step.back() - 1);
       tables.corner[phase][kLaneCount + tap] =
@@ -52,12 +46,6 @@ BlepBuffer::Tables BlepBuffer::buildTables() {
     }
   }
   return tables;
-}
-
-void BlepBuffer::addResidual(const ResidualTable& table, float time, float scale) {
-  int firstFrame = static_cast<int>(time);
-  if (static_cast<float>(firstFrame) < time) ++firstFrame;
-  addResidual(table, firstFrame, static_cast<float>(firstFrame) - time, scale);
 }
 
 // A delayed rise lags the naive one by the sum of the last kDelayFrames slopes. At high pitch that
@@ -87,18 +75,21 @@ void BlepBuffer::addSlopeChange(RampSegment change) {
 
 void BlepBuffer::readBlock(float* output) {
   const RampSegment delayedLine = takeDelayedLine();
-  const float vectorSlope = kLaneCount * delayedLine.step;
+  const Float4 groupRises = delayedLine.step * (float{kLaneCount} * Float4{1, 2, 3, 4});
   Float4 line = delayedLine.getVector(0);
 #pragma GCC unroll 8
   for (size_t firstVector = 0; firstVector < lineJumps_.size(); firstVector += kLaneCount) {
-    const Float4 increments = loadVector(&lineJumps_[firstVector]) + vectorSlope;
+    // Each vector adds to the start of its group, so that the additions do not wait for each other.
+    const Float4 groupStart = line;
+    const FloatMatrix4 rises =
+        broadcastLanes(loadAlignedVector(&lineJumps_[firstVector]) + groupRises);
     storeVector(&lineJumps_[firstVector], Float4{});
 #pragma GCC unroll 4
     for (int index = 0; index < kLaneCount; ++index) {
       const size_t frame = (firstVector + index) * kLaneCount;
       storeVector(output + frame, line + loadAlignedVector(&frames_[frame]));
       storeVector(&frames_[frame], Float4{});
-      line += broadcastLane(increments, index);
+      line = groupStart + rises[index];
     }
   }
 #pragma GCC unroll 8

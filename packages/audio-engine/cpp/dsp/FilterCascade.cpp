@@ -9,12 +9,6 @@ constexpr int kPairsPerBlock = kBlockFrames / 2;
 
 Float4 repeatPair(float first, float second) { return Float4{first, second, first, second}; }
 
-// Shuffling as integers lets SSE write to another register, which saves a copy.
-template <int... kLanes>
-Float4 selectLanes(Float4 value) {
-  return (Float4)__builtin_shufflevector((Int4)value, (Int4)value, kLanes...);
-}
-
 Float4 swapPairLanes(Float4 value) { return selectLanes<1, 0, 3, 2>(value); }
 Float4 swapPairs(Float4 value) { return selectLanes<2, 3, 0, 1>(value); }
 

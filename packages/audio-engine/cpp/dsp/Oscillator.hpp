@@ -87,11 +87,9 @@ class Oscillator {
     isPulseRunning_ = waveform == Waveform::kPulse;
   }
 
-  // The same as addBlock, when the previous block had this waveform and level.
-  void addSteadyBlock(BlepBuffer& buffer, Waveform waveform, uint32_t increment, float pulseWidth,
-                      float level) {
-    if (waveform == Waveform::kSaw) return saw_.addBlock(buffer, increment, level);
-    addBlock(buffer, waveform, increment, pulseWidth, {level, 0});
+  // The same as addBlock, when the previous block was a saw at this level.
+  void continueSaw(BlepBuffer& buffer, uint32_t increment, float level) {
+    saw_.addBlock(buffer, increment, level);
   }
 
  private:

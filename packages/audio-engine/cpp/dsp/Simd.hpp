@@ -64,6 +64,18 @@ inline Float4 clampVector(Float4 value, float minimum, float maximum) {
   return getMinimum(getMaximum(value, broadcastFloat(minimum)), broadcastFloat(maximum));
 }
 
+// Shuffling as integers lets SSE write to another register, which saves a copy.
+template <int... kLanes>
+inline Float4 selectLanes(Float4 value) {
+  return (Float4)__builtin_shufflevector((Int4)value, (Int4)value, kLanes...);
+}
+
+// Row n holds lane n of value in all of its lanes.
+inline FloatMatrix4 broadcastLanes(Float4 value) {
+  return {selectLanes<0, 0, 0, 0>(value), selectLanes<1, 1, 1, 1>(value),
+          selectLanes<2, 2, 2, 2>(value), selectLanes<3, 3, 3, 3>(value)};
+}
+
 inline float sumLanes(Float4 value) { return (value[0] + value[1]) + (value[2] + value[3]); }
 
 // Lane n is first[2n] x second[2n] + first[2n + 1] x second[2n + 1].

@@ -35,8 +35,9 @@ int roundUpToFrame(float time) { return static_cast<int>(std::ceil(time)); }
 
 // addStep expects an undelayed naive waveform, so the step is repeated until the delayed one jumps.
 void addDelayedStep(BlepBuffer& buffer, float time, float height) {
-  buffer.addStep(time, height);
-  float* frames = buffer.getFrames() + roundUpToFrame(time);
+  const EdgeTime edgeTime = EdgeTime::createFromFrames(time);
+  buffer.addStep(edgeTime, height);
+  float* frames = buffer.getFrames() + edgeTime.frame;
   for (int frame = 0; frame < BlepBuffer::kDelayFrames; frame += kLaneCount) {
     addVector(frames + frame, broadcastFloat(height));
   }
@@ -75,7 +76,8 @@ void SyncOscillator::addBlock(BlepBuffer& buffer, const Settings& settings) {
     if (after.value != before.value) {
       addDelayedStep(buffer, eventTime, gain * (after.value - before.value));
     }
-    if (slopeChange != 0) buffer.addCorner(eventTime, gain * slopeChange);
+    if (slopeChange != 0)
+      buffer.addCorner(EdgeTime::createFromFrames(eventTime), gain * slopeChange);
   }
 }
 

@@ -91,8 +91,12 @@ inline void SubVoice::addSteadySources(float pulseWidth) {
     const SubSettings::OscillatorSettings& settings = settings_.oscillators[index];
     if (settings.level <= 0) continue;
     Source& source = sources_[index];
-    source.oscillator.addSteadyBlock(buffer_, settings.waveform, source.increment,
-                                     selectPulseWidth(index, pulseWidth), settings.level);
+    if (settings.waveform == Waveform::kSaw) {
+      source.oscillator.continueSaw(buffer_, source.increment, settings.level);
+    } else {
+      source.oscillator.addBlock(buffer_, settings.waveform, source.increment,
+                                 selectPulseWidth(index, pulseWidth), {settings.level, 0});
+    }
   }
   if (settings_.noiseLevel > 0) noise_.addBlock(buffer_.getFrames(), {settings_.noiseLevel, 0});
 }
