@@ -2,6 +2,7 @@
 
 #include <span>
 
+#include "engine/InstrumentBatch.hpp"
 #include "instruments/VoiceMixer.hpp"
 #include "midi/MidiNoteTarget.hpp"
 
@@ -55,8 +56,8 @@ void automateTrack(const TrackNode& track, const HeldControls& heldControls,
   applyControls(track.instrumentBindings, values);
 }
 
-inline void submitVoices(const TrackNode& track, const BlockContext& context,
-                         VoiceMixer& voiceMixer) {
+inline void submitInstruments(const TrackNode& track, const BlockContext& context,
+                              InstrumentBatch& batch) {
   for (const InstrumentNode& node : track.instruments) {
     Instrument& instrument = *node.instance->instrument;
     // A retired instrument has no bindings, and keeps its last automated values.
@@ -64,7 +65,7 @@ inline void submitVoices(const TrackNode& track, const BlockContext& context,
     if (instrument.isActive() || (node.plugin && node.plugin->requiresRendering(context))) {
       const bool isDirect = node.settings->bypassesTrackEffects;
       VoiceBus& bus = isDirect ? track.state->directVoices : track.state->voices;
-      instrument.renderVoices(context, voiceMixer, bus.getAccumulator());
+      batch.addInstrument(instrument, bus.getAccumulator());
     } else if (node.isRetired) {
       node.instance->isFinished.store(true, std::memory_order_release);
     }
@@ -84,26 +85,27 @@ bool hasDirectPathToFader(const Graph& graph, const TrackNode& track) {
          track.state->directDelay.isIdle();
 }
 
-void collectVoices(const Graph& graph, const TrackNode& track, const RenderBlock& block,
-                   TrackBlock& output) {
-  TrackState& state = *track.state;
+[[gnu::noinline]] void takeVoices(const TrackNode& track, TrackBlock& output) {
+  const bool isFinite = track.state->voices.takeBlock(output.signal);
+  const bool isDirectFinite = track.state->directVoices.takeBlock(output.directSignal);
+  if (!isFinite || !isDirectFinite) silenceInstruments(track);
+  if (!track.isSidechainSource) return;
+  output.sidechain.copyFrom(output.signal);
+  output.sidechain.addSignal(output.directSignal);
+}
+
+inline void collectVoices(const Graph& graph, const TrackNode& track, const RenderBlock& block,
+                          TrackBlock& output) {
+  const TrackState& state = *track.state;
   output.isIdle = state.voices.isIdle() && state.directVoices.isIdle();
   output.wasDeferred = output.isDeferred;
   output.isDeferred = block.allowsDeferral && !state.voices.isIdle() &&
                       state.directVoices.isIdle() && !isProbed(track, block) &&
                       (output.wasDeferred || hasDirectPathToFader(graph, track));
-  if (output.isDeferred) {
-    if (output.wasDeferred) return;
-    output.signal.isSilent = false;
-    output.directSignal.isSilent = true;
-    return;
-  }
-  const bool isFinite = state.voices.takeBlock(output.signal);
-  const bool isDirectFinite = state.directVoices.takeBlock(output.directSignal);
-  if (!isFinite || !isDirectFinite) silenceInstruments(track);
-  if (!track.isSidechainSource) return;
-  output.sidechain.copyFrom(output.signal);
-  output.sidechain.addSignal(output.directSignal);
+  if (!output.isDeferred) return takeVoices(track, output);
+  if (output.wasDeferred) return;
+  output.signal.isSilent = false;
+  output.directSignal.isSilent = true;
 }
 
 // Returns true when the channel holds no sound.
@@ -219,18 +221,21 @@ void renderInstruments(const Graph& graph, TrackGroup group, const HeldControls&
                        VoiceMixer& voiceMixer, RenderBlock& block) {
   const std::span tracks(graph.tracks);
   const std::span outputs(block.tracks);
+  InstrumentBatch batch(block.transport.context, voiceMixer);
+  const double dueTime = block.transport.findDueTime();
   for (size_t index = group.firstIndex; index < tracks.size(); index += group.stride) {
     const TrackNode& track = tracks[index];
     if (!track.isRetired) {
-      if (track.state->player.hasEventsIn(block.transport)) [[unlikely]] {
+      if (track.state->player.hasEventsUntil(dueTime)) [[unlikely]] {
         playTrack(graph, track, block);
       }
       if (!track.settings->controls.empty()) {
         automateTrack(track, heldControls, block.transport, outputs[index].controlValues);
       }
     }
-    submitVoices(track, block.transport.context, voiceMixer);
+    submitInstruments(track, block.transport.context, batch);
   }
+  batch.renderInstruments();
   voiceMixer.finishBlock();
   for (size_t index = group.firstIndex; index < tracks.size(); index += group.stride) {
     collectVoices(graph, tracks[index], block, outputs[index]);

@@ -39,7 +39,7 @@ inline void finishJob(MixJob& job) {
 
 }  // namespace
 
-void VoiceMixer::finishBlock() {
+[[gnu::flatten]] void VoiceMixer::finishBlock() {
   const std::span<MixJob> jobs = getQueuedJobs();
   if (jobs.empty()) return;
   filterVoices(jobs, sampleRate_);
@@ -49,7 +49,7 @@ void VoiceMixer::finishBlock() {
 
 // Finishing the job at once leaves the batch's lanes to filtered voices, and its buffer in the
 // cache for the next voice. It waits only to keep the order of its track's voices.
-void VoiceMixer::submitUnfilteredJob() {
+[[gnu::flatten]] void VoiceMixer::submitUnfilteredJob() {
   MixJob& job = getNextJob();
   for (const MixJob& queued : getQueuedJobs()) {
     if (queued.destination == job.destination) return queueJob();

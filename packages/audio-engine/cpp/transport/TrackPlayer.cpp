@@ -12,7 +12,7 @@ void TrackPlayer::playBlock(const Song& song, const TrackSequence& track,
   }
   for (const RowSpan& span : block.spans) {
     if (span.isRowStart) startRow({*song.arrangement, track, block.randomSeed}, span, target);
-    if (hasEventsIn(span)) playDueEvents(song, span, target);
+    if (span.isRowStart || nextEventTime_ < span.endTime) playDueEvents(song, span, target);
   }
   if (block.songEndFrame) {
     chords_.releaseNotes(target, *block.songEndFrame);

@@ -10,13 +10,8 @@ namespace polyrow {
 // Plays one track along the transport's rows. Tracks share no state, so they can run in parallel.
 class TrackPlayer {
  public:
-  // False when playBlock would do nothing, as in most blocks.
-  bool hasEventsIn(const TransportBlock& block) const {
-    for (const RowSpan& span : block.spans) {
-      if (hasEventsIn(span)) return true;
-    }
-    return block.stopFrame || block.songEndFrame;
-  }
+  // False when playBlock would do nothing, as in most blocks. dueTime is from findDueTime.
+  bool hasEventsUntil(double dueTime) const { return nextEventTime_ <= dueTime; }
   void playBlock(const Song& song, const TrackSequence& track, const TransportBlock& block,
                  NoteTarget& target);
   // Drops every scheduled step without telling the instruments.
@@ -29,9 +24,6 @@ class TrackPlayer {
   // With the extremes of groove and DLAY, steps of four rows wait at once.
   static constexpr int kMaxPendingStepCount = 4;
 
-  bool hasEventsIn(const RowSpan& span) const {
-    return span.isRowStart || nextEventTime_ < span.endTime;
-  }
   void startRow(const StepReader& reader, const RowSpan& span, NoteTarget& target);
   void chaseMacroCommands(const StepReader& reader, const RowSpan& span, bool includesRow);
   void scheduleStep(std::optional<ScheduledStep> step, double earliestTime);

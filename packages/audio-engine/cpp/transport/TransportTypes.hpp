@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <cmath>
 #include <cstdint>
 #include <limits>
@@ -89,6 +90,16 @@ struct Beat {
 struct TransportBlock {
   // Two blocks hold at most six spans of the shortest row at kMinSampleRate.
   static constexpr int kMaxSpanCount = 6;
+
+  // No event after this time is due in the block. A new row or an end concerns every track, so it
+  // makes the time infinite.
+  double findDueTime() const {
+    double time = stopFrame || songEndFrame ? kNever : -kNever;
+    for (const RowSpan& span : spans) {
+      time = std::max(time, span.isRowStart ? kNever : span.endTime);
+    }
+    return time;
+  }
 
   BlockContext context;
   Playhead playhead;  // At the block's last frame; it stays where playback stopped.
