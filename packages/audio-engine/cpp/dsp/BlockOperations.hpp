@@ -35,9 +35,9 @@ inline bool hasEqualChannels(const StereoBlock& block) {
   return (differences[0] | differences[1] | differences[2] | differences[3]) == 0;
 }
 
-// Replaces each vector of block with transform(vector, frame).
-template <class Transform>
-inline void transformBlock(MonoBlock& block, Transform transform) {
+// Replaces each vector of block, which is one channel, with transform(vector, frame).
+template <class Channel, class Transform>
+inline void transformBlock(Channel& block, Transform transform) {
 #pragma GCC unroll 4
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
     storeVector(&block[frame], transform(loadVector(&block[frame]), frame));
@@ -73,7 +73,8 @@ inline void scaleBlock(Block& block, RampSegment gain) {
   });
 }
 
-inline void addScaledBlock(MonoBlock& block, const MonoBlock& source, RampSegment gain) {
+template <class Channel>
+inline void addScaledBlock(Channel& block, const Channel& source, RampSegment gain) {
   runWithRamp(gain, [&](auto getGain) {
     transformBlock(block, [&source, getGain](Float4 value, int frame) {
       return value + loadVector(&source[frame]) * getGain(frame);

@@ -84,11 +84,11 @@ Float4 shiftLanes(Float4 previous, Float4 current) {
 }
 
 template <class Curve>
-void averageCurve(const OversampledBlock& input, float lastInput, OversampledBlock& output) {
-  CurvePoint previous = Curve::createPoint(broadcastFloat(lastInput));
+[[gnu::flatten]] void averageCurve(const UpsampledBlock& input, OversampledBlock& output) {
+  CurvePoint previous = Curve::createPoint(input.readOdd(-kLaneCount));
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    const CurvePoint even = Curve::createPoint(loadVector(&input.even[frame]));
-    const CurvePoint odd = Curve::createPoint(loadVector(&input.odd[frame]));
+    const CurvePoint even = Curve::createPoint(input.readEven(frame));
+    const CurvePoint odd = Curve::createPoint(input.readOdd(frame));
     const CurvePoint beforeEven{shiftLanes(previous.input, odd.input),
                                 shiftLanes(previous.term, odd.term)};
     storeVector(&output.even[frame], Curve::computeAverage(beforeEven, even));
@@ -110,25 +110,23 @@ float Waveshaper::computeMakeupGain(float drive) {
 
 void Waveshaper::Channel::shapeBlock(MonoBlock& block, ShaperCurve targetCurve, RampSegment drive,
                                      RampSegment gain) {
-  OversampledBlock input;
+  const UpsampledBlock input(block, drive, inputHistory);
   OversampledBlock shaped;
-  scaleBlock(block, drive);
-  oversampler.upsampleBlock(block, input);
-  curve.renderBlock(targetCurve, shaped, [&](ShaperCurve setting, OversampledBlock& output) {
-    kCurveFunctions[static_cast<size_t>(setting)](input, lastInput, output);
+  curve.renderBlock(targetCurve, shaped, [&input](ShaperCurve setting, OversampledBlock& output) {
+    kCurveFunctions[static_cast<size_t>(setting)](input, output);
   });
-  lastInput = input.odd.back();
-  oversampler.downsampleBlock(shaped, block);
+  PaddedBlock averaged;
+  downsampler.downsampleBlock(shaped, &averaged[0]);
+  outputHistory.fillPadding(averaged);
 
   // Averaging loses 1 dB at 15 kHz, which three taps restore.
   constexpr float kSideTap = -0.046f;
-  const auto window = outputHistory.appendBlock(block);
-  const float* frames = window.getBlockFrames();
   runWithRamp(gain, [&](auto getGain) {
-    transformBlock(block, [frames, getGain](Float4 current, int frame) {
-      const Float4 sides = current + loadVector(frames + frame - 2);
-      return getGain(frame) *
-             ((1 - 2 * kSideTap) * loadVector(frames + frame - 1) + kSideTap * sides);
+    transformBlock(block, [&averaged, getGain](Float4 /*input*/, int frame) {
+      const Float4 gains = getGain(frame);
+      const Float4 sides = loadAlignedVector(&averaged[frame]) + loadVector(&averaged[frame - 2]);
+      return (gains * (1 - 2 * kSideTap)) * loadVector(&averaged[frame - 1]) +
+             (gains * kSideTap) * sides;
     });
   });
 }

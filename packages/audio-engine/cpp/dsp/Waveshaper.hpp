@@ -13,7 +13,7 @@ enum class ShaperCurve : uint8_t { kSoft, kTube, kHard, kFold, kOctave };
 class Waveshaper {
  public:
   // The averaging adds a quarter of a frame to this.
-  static constexpr int kLatencyFrames = Oversampler::kLatencyFrames + 1;
+  static constexpr int kLatencyFrames = Downsampler::kRoundTripFrames + 1;
 
   // The gain after the curve that keeps a level of -12 dBFS about equally loud at any drive.
   static float computeMakeupGain(float drive);
@@ -22,10 +22,10 @@ class Waveshaper {
 
  private:
   struct Channel {
-    Oversampler oversampler;
+    UpsampledBlock::History inputHistory;
     Crossfade<ShaperCurve> curve;
+    Downsampler downsampler;
     FrameHistory<kLaneCount> outputHistory;
-    float lastInput = 0;
 
     void shapeBlock(MonoBlock& block, ShaperCurve targetCurve, RampSegment drive, RampSegment gain);
   };

@@ -27,7 +27,7 @@ void PhaseDistortionVoice::startNote(const NoteEvent& event) {
   pitchEnvelope_.restart(settings_.pitchEnvelope);
   vibrato_.restart(event.randomSeed);
   random_ = RandomGenerator(event.randomSeed);
-  oversampler_ = {};
+  downsampler_ = {};
   dcBlocker_ = {};
 }
 
@@ -46,7 +46,7 @@ void PhaseDistortionVoice::renderBlock(const VoiceContext& context, VoiceOutput&
   const RampSegment firstGain = renderLine(0, note, context, first);
   const RampSegment secondGain = renderLine(1, note + noiseSemitones, context, second);
   const bool multipliesLines = settings_.mode != LineMode::kMix;
-  const auto combineLines = [&](MonoBlock& firstFrames, const MonoBlock& secondFrames) {
+  const auto combineLines = [&](PaddedBlock& firstFrames, const PaddedBlock& secondFrames) {
     transformBlock(firstFrames, [&](Float4 firstValue, int frame) {
       const Float4 secondValue = loadVector(&secondFrames[frame]) * secondGain.getVector(frame);
       return firstValue * firstGain.getVector(frame) +
@@ -55,7 +55,7 @@ void PhaseDistortionVoice::renderBlock(const VoiceContext& context, VoiceOutput&
   };
   combineLines(first.even, second.even);
   combineLines(first.odd, second.odd);
-  oversampler_.downsampleBlock(first, output.signal.left);
+  downsampler_.downsampleBlock(first, output.signal.left.data());
   dcBlocker_.processBlock(output.signal.left, settings_.sampleRate);
 
   output.isFinished = hasLineEnded(lines_[0], context) && hasLineEnded(lines_[1], context);

@@ -59,7 +59,7 @@ class PhaseDistortionVoice final : public Voice {
   StageEnvelope pitchEnvelope_;
   Lfo vibrato_;
   RandomGenerator random_;
-  Oversampler oversampler_;
+  Downsampler downsampler_;
   DcBlocker dcBlocker_;
 };
 

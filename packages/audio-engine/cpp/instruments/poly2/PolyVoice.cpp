@@ -141,18 +141,16 @@ void PolyVoice::mixSources(const BlockPair& mids, const BlockPair& sides,
 
 // The product has twice the bandwidth of its factors, so it is taken at twice the sample rate.
 void PolyVoice::addRingModulation(const BlockPair& inputs, RampSegment level, MonoBlock& output) {
+  constexpr RampSegment kUnityGain{1, 0};
+  const UpsampledBlock first(inputs[0], kUnityGain, state_.ringInputHistories[0]);
+  const UpsampledBlock second(inputs[1], kUnityGain, state_.ringInputHistories[1]);
   OversampledBlock product;
-  OversampledBlock factor;
-  state_.ringOversamplers[0].upsampleBlock(inputs[0], product);
-  state_.ringOversamplers[1].upsampleBlock(inputs[1], factor);
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    storeVector(&product.even[frame],
-                loadVector(&product.even[frame]) * loadVector(&factor.even[frame]));
-    storeVector(&product.odd[frame],
-                loadVector(&product.odd[frame]) * loadVector(&factor.odd[frame]));
+    storeVector(&product.even[frame], first.readEven(frame) * second.readEven(frame));
+    storeVector(&product.odd[frame], first.readOdd(frame) * second.readOdd(frame));
   }
   MonoBlock ring;
-  state_.ringOversamplers[0].downsampleBlock(product, ring);
+  state_.ringDownsampler.downsampleBlock(product, ring.data());
   addScaledBlock(output, ring, level);
 }
 

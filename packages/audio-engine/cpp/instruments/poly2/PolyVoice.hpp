@@ -49,7 +49,8 @@ class PolyVoice final : public Voice {
     BlockRamp ringLevel;
     BlockRamp noiseLevel;
     BlockRamp width;
-    std::array<Oversampler, 2> ringOversamplers;
+    std::array<UpsampledBlock::History, 2> ringInputHistories;
+    Downsampler ringDownsampler;
     std::array<DcBlocker, 2> dcBlockers;
   };
   using BlockPair = std::array<MonoBlock, 2>;
