@@ -1,7 +1,7 @@
 #pragma once
 
+#include <cstddef>
 #include <cstdint>
-#include <vector>
 
 #include "dsp/Simd.hpp"
 
@@ -17,16 +17,18 @@ constexpr int getBytesPerSample(WavEncoding encoding) {
 // Interleaves and encodes frames. Integer encodings clip, and a non-finite sample becomes 0.
 class SampleEncoder {
  public:
+  // The last store covers whole vectors, so it can pass the last frame by this much.
+  static constexpr size_t kOverrunBytes = 2 * sizeof(Int4);
+
   SampleEncoder(WavEncoding encoding, int channelCount);
 
   int getFrameBytes() const { return channelCount_ * getBytesPerSample(encoding_); }
-  // right is ignored for mono.
-  void appendFrames(const float* left, const float* right, int frameCount,
-                    std::vector<uint8_t>& bytes);
+  // right is ignored for mono. output has room for the frames and kOverrunBytes.
+  void encodeFrames(const float* left, const float* right, int frameCount, uint8_t* output);
 
  private:
   template <WavEncoding kEncoding>
-  void encodeFrames(const float* left, const float* right, int frameCount, uint8_t* output);
+  void encodeFramesAs(const float* left, const float* right, int frameCount, uint8_t* output);
 
   WavEncoding encoding_;
   int channelCount_;

@@ -1,5 +1,6 @@
 #include "files/WavWriter.hpp"
 
+#include <algorithm>
 #include <cerrno>
 #include <filesystem>
 #include <string_view>
@@ -48,11 +49,12 @@ WavWriter::WavWriter(const std::string& path, int sampleRate, int channelCount,
     : path_(path),
       writeBytes_(writeBytes),
       encoder_(encoding, channelCount),
-      pendingBytes_(createHeader(sampleRate, channelCount, encoding)) {
+      buffer_(createHeader(sampleRate, channelCount, encoding)),
+      pendingByteCount_(std::ssize(buffer_)) {
   std::error_code directoryError;
   std::filesystem::create_directories(std::filesystem::path(path).parent_path(), directoryError);
   stream_.open(path, std::ios::binary | std::ios::trunc);
-  writePendingBytes(std::ssize(pendingBytes_));
+  writePendingBytes(pendingByteCount_);
   if (stream_) return;
 
   const int errorNumber = directoryError ? directoryError.value() : errno;
@@ -67,18 +69,22 @@ WavWriter::~WavWriter() {
 }
 
 bool WavWriter::writeFrames(const float* left, const float* right, int frameCount) {
-  dataBytes_ += int64_t{frameCount} * encoder_.getFrameBytes();
+  const int64_t byteCount = int64_t{frameCount} * encoder_.getFrameBytes();
+  dataBytes_ += byteCount;
   if (!stream_ || dataBytes_ > kMaxWavDataBytes) return false;
 
-  encoder_.appendFrames(left, right, frameCount, pendingBytes_);
+  const size_t requiredSize = pendingByteCount_ + byteCount + SampleEncoder::kOverrunBytes;
+  if (buffer_.size() < requiredSize) buffer_.resize(requiredSize);
+  encoder_.encodeFrames(left, right, frameCount, &buffer_[pendingByteCount_]);
+  pendingByteCount_ += byteCount;
   // Writes that end on a multiple of writeBytes_ give the kernel whole pages.
-  const int64_t alignedEnd = (fileBytes_ + std::ssize(pendingBytes_)) / writeBytes_ * writeBytes_;
+  const int64_t alignedEnd = (fileBytes_ + pendingByteCount_) / writeBytes_ * writeBytes_;
   if (alignedEnd > fileBytes_) writePendingBytes(alignedEnd - fileBytes_);
   return stream_.good();
 }
 
 int64_t WavWriter::finishFile() {
-  writePendingBytes(std::ssize(pendingBytes_));
+  writePendingBytes(pendingByteCount_);
   stream_.close();
   try {
     return repairWavFile(path_).frameCount;
@@ -88,8 +94,9 @@ int64_t WavWriter::finishFile() {
 }
 
 void WavWriter::writePendingBytes(int64_t byteCount) {
-  stream_.write(reinterpret_cast<const char*>(pendingBytes_.data()), byteCount).flush();
-  pendingBytes_.erase(pendingBytes_.begin(), pendingBytes_.begin() + byteCount);
+  stream_.write(reinterpret_cast<const char*>(buffer_.data()), byteCount).flush();
+  std::shift_left(buffer_.begin(), buffer_.begin() + pendingByteCount_, byteCount);
+  pendingByteCount_ -= byteCount;
   fileBytes_ += byteCount;
 }
 

@@ -32,7 +32,8 @@ class WavWriter {
   int writeBytes_;
   SampleEncoder encoder_;
   std::ofstream stream_;
-  std::vector<uint8_t> pendingBytes_;
+  std::vector<uint8_t> buffer_;  // Never shrinks, since growing it again would clear the bytes.
+  int64_t pendingByteCount_;
   int64_t fileBytes_ = 0;
   int64_t dataBytes_ = 0;
 };
