@@ -66,6 +66,7 @@ function FullToast({ text1, text2, props, isVisible, hide }: ToastProps) {
         iconSize={sizes.iconSmall}
         label="Dismiss message"
         color={colors.foregroundMuted}
+        isDisabled={!isVisible}
         onPress={hide}
       />
     </View>
