@@ -36,6 +36,7 @@ export * from './foundation/icon';
 export * from './foundation/pressable-base';
 export * from './foundation/timing';
 export * from './foundation/use-app-fonts';
+export * from './foundation/use-bounded-deferred-value';
 export * from './foundation/use-dense-text-scale';
 export * from './foundation/use-measured-size';
 export { findWidestGapPoint, insertPoint, movePoint } from './graphs/breakpoint-edits';

@@ -8,7 +8,7 @@ import { PlaybackProvider } from '@/features/playback/provider';
 import { editProject } from '@/features/project/edit-project';
 import { projectOpened } from '@/features/project/project-slice';
 import { ServicesContext } from '@/services/ServicesContext';
-import { createSection } from '@polyrow/project';
+import { createSection, deletePattern } from '@polyrow/project';
 import { UiProvider } from '@polyrow/ui';
 
 import {
@@ -54,6 +54,19 @@ test('a song of 200 sections mounts about a screen of them', async () => {
   const rowCount = screen.getAllByLabelText(/^Section \d+:/).length;
   expect(rowCount).toBeGreaterThan(12);
   expect(rowCount).toBeLessThan(24);
+});
+
+test("a section's row leaves with its deleted pattern", async () => {
+  const { app } = await renderSong(2);
+  await act(async () => {
+    app.dispatch(
+      editProject('Delete pattern', (project) => {
+        project.patterns.push({ ...project.patterns[0], id: 'other' });
+        deletePattern(project, PATTERN_ID);
+      }),
+    );
+  });
+  expect(screen.getByText('No sections yet')).toBeOnTheScreen();
 });
 
 test('an edit that Song does not show renders nothing', async () => {

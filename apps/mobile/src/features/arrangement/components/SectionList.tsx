@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { useAppSelector } from '@/store/hooks';
-import { moveSection } from '@polyrow/project';
+import { moveSection, type Section } from '@polyrow/project';
 import { sizes } from '@polyrow/theme';
-import { EmptyView, ReorderableList, type ListScroll } from '@polyrow/ui';
+import { EmptyView, ReorderableList, useBoundedDeferredValue, type ListScroll } from '@polyrow/ui';
 
 import { selectArrangement } from '../selectors';
 import { SectionRow } from './SectionRow';
@@ -18,13 +18,20 @@ interface SectionListProps {
   onAddSection: () => void;
 }
 
+/** An insertion renumbers every later row, and is deferred. A dropped row must not jump back. */
+function useShownSections(arrangement: Section[]): Section[] {
+  const deferredArrangement = useBoundedDeferredValue(arrangement);
+  return deferredArrangement.length === arrangement.length ? arrangement : deferredArrangement;
+}
+
 export function SectionList({ scroll, onAddSection }: SectionListProps) {
   const { applyEdit } = useProjectEditor();
   const arrangement = useAppSelector(selectArrangement);
+  const sections = useShownSections(arrangement);
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedSection = arrangement.find(({ id }) => id === editedId);
 
-  if (arrangement.length === 0) {
+  if (sections.length === 0) {
     return (
       <EmptyView
         icon="layers-outline"
@@ -37,7 +44,7 @@ export function SectionList({ scroll, onAddSection }: SectionListProps) {
   return (
     <>
       <ReorderableList
-        items={arrangement}
+        items={sections}
         getKey={({ id }) => id}
         getLabel={({ name }) => name}
         gap={6}

@@ -10,7 +10,7 @@ import {
 } from '@/features/playback/selectors';
 import { selectPatterns } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { formatCount, getById, type Section } from '@polyrow/project';
+import { formatCount, type Section } from '@polyrow/project';
 import {
   breakpoints,
   colors,
@@ -49,7 +49,9 @@ function getStateText(isPlaying: boolean, isQueued: boolean): string | undefined
 }
 
 export function SectionRow({ section, sectionIndex, dragHandle, onEdit }: SectionRowProps) {
-  const pattern = useAppSelector((state) => getById(selectPatterns(state), section.patternId));
+  const pattern = useAppSelector((state) =>
+    selectPatterns(state).find(({ id }) => id === section.patternId),
+  );
   const isCondensed = useIsCondensed();
   const isPlaying = useAppSelector(
     (state) => selectIsPlaying(state) && selectPlayingSectionId(state) === section.id,
@@ -58,6 +60,8 @@ export function SectionRow({ section, sectionIndex, dragHandle, onEdit }: Sectio
     const cue = selectPendingCue(state);
     return cue?.kind === 'section' && cue.sectionId === section.id ? cue.boundary : null;
   });
+  // The list shows a section for a moment after it has been deleted with its pattern.
+  if (pattern === undefined) return null;
 
   return (
     <Card style={[isPlaying && styles.playingCard, pendingBoundary !== null && styles.queuedCard]}>

@@ -29,6 +29,15 @@ interface SoundBrowserProps {
   onFilterChange: (filter: SoundFilter) => void;
 }
 
+/** A component of its own, so that a tab switch does not render the sounds. */
+function HiddenEffect({ onHidden }: { onHidden: () => void }) {
+  const isVisible = useIsScreenVisible();
+  useEffect(() => {
+    if (!isVisible) onHidden();
+  }, [isVisible, onHidden]);
+  return null;
+}
+
 export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserProps) {
   const sounds = useAppSelector(selectAllSounds);
   const uses = useAppSelector(selectSoundUses, dequal);
@@ -36,7 +45,6 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const layoutClass = useLayoutClass();
   const isShort = layoutClass === 'short';
   const isInline = layoutClass !== 'compact';
-  const isVisible = useIsScreenVisible();
   const preview = useSoundPreview();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -46,9 +54,6 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
   const query = { searchText: searchText ?? '', filter, order };
 
   const hasSelection = selectedSound !== undefined;
-  useEffect(() => {
-    if (!isVisible) pauseSound();
-  }, [isVisible, pauseSound]);
   useEffect(() => {
     if (!hasSelection) pauseSound();
   }, [hasSelection, pauseSound]);
@@ -123,6 +128,7 @@ export function SoundBrowser({ sources, filter, onFilterChange }: SoundBrowserPr
           <SoundMenu sound={selectedSound} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
         </>
       )}
+      <HiddenEffect onHidden={pauseSound} />
     </ScreenLayout>
   );
 }

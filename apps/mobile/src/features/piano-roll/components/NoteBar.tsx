@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+import { memo } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
 import { formatNote, LIMITS } from '@polyrow/project';
@@ -20,8 +22,8 @@ interface NoteBarProps {
   hasLabel: boolean;
 }
 
-/** A quieter note is dimmer. */
-export function NoteBar({ geometry, note, color, hasLabel }: NoteBarProps) {
+/** A quieter note is dimmer. Memoized by value, because every edit creates all notes anew. */
+export const NoteBar = memo(function NoteBar({ geometry, note, color, hasLabel }: NoteBarProps) {
   const { x, y, width: cellWidth, height } = getNoteRectangle(geometry, note);
   const width = Math.max(MIN_BAR_WIDTH, cellWidth - 2);
   const isSelected = note.state === 'selected';
@@ -63,4 +65,4 @@ export function NoteBar({ geometry, note, color, hasLabel }: NoteBarProps) {
       )}
     </G>
   );
-}
+}, dequal);

@@ -1,10 +1,9 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
 import { formatCount, formatNote } from '@polyrow/project';
-import { getActionProps } from '@polyrow/ui';
+import { getActionProps, useBoundedDeferredValue } from '@polyrow/ui';
 
 import { getNoteRectangle, type RollGeometry, type RollNote } from '../geometry';
 import * as commands from '../note-commands';
@@ -50,8 +49,8 @@ function describeNote(name: string, { row, lengthRows, velocity }: RollNote): st
 export function NoteTargets({ geometry }: { geometry: RollGeometry }) {
   const dispatch = useAppDispatch();
   // Deferred, because these cover the whole track and not only the drawn area.
-  const notes = useDeferredValue(useAppSelector(selectRollNotes));
-  const selectedNotes = useDeferredValue(useAppSelector(selectSelectedNotes));
+  const notes = useBoundedDeferredValue(useAppSelector(selectRollNotes));
+  const selectedNotes = useBoundedDeferredValue(useAppSelector(selectSelectedNotes));
   const padNames = useAppSelector(selectPadNames);
 
   return notes.map((note, index) => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Circle, G, Line, Rect } from 'react-native-svg';
@@ -35,7 +36,9 @@ interface VelocityStemProps {
   isActive: boolean;
 }
 
-function VelocityStem({ note, geometry, height, color, isActive }: VelocityStemProps) {
+// Memoized for the same reason as NoteBar.
+const VelocityStem = memo(function VelocityStem(props: VelocityStemProps) {
+  const { note, geometry, height, color, isActive } = props;
   const { rowWidth, textScale } = geometry;
   const x = note.row * rowWidth + Math.min(STEM_INSET, rowWidth / 2);
   const right = Math.max(x, (note.row + note.lengthRows) * rowWidth - 1);
@@ -60,7 +63,7 @@ function VelocityStem({ note, geometry, height, color, isActive }: VelocityStemP
       )}
     </G>
   );
-}
+}, dequal);
 
 interface VelocityLaneProps {
   geometry: RollGeometry;

@@ -5,7 +5,7 @@ import { colors } from '@polyrow/theme';
 import { LetterToggle } from '@polyrow/ui';
 
 interface MuteSoloTogglesProps {
-  track: Track;
+  track: Pick<Track, 'id' | 'name' | 'muted' | 'solo'>;
 }
 
 /** Two siblings, which the parent lays out as a row or as a column. */

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -7,7 +7,7 @@ import { AddTrackSheet } from '@/features/tracks/components/AddTrackSheet';
 import { useAppSelector } from '@/store/hooks';
 import { clampValue, LIMITS } from '@polyrow/project';
 import { sizes, spacing } from '@polyrow/theme';
-import { TileButton, useMeasuredSize } from '@polyrow/ui';
+import { TileButton, useBoundedDeferredValue, useMeasuredSize } from '@polyrow/ui';
 
 import { ChannelStrip, STRIP_WIDTHS, type StripDetail } from './ChannelStrip';
 
@@ -68,7 +68,7 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
     rowWidth,
   );
   // Deferred, because the first solo dims every other strip.
-  const hasSolo = useDeferredValue(tracks.some((track) => track.solo));
+  const hasSolo = useBoundedDeferredValue(tracks.some((track) => track.solo));
 
   const strips = tracks.map((track, trackIndex) => (
     <ChannelStrip

@@ -1,6 +1,4 @@
-import { useDeferredValue } from 'react';
-
-import { selectInstruments } from '@/features/project/selectors';
+import { selectInstruments, selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
 import {
@@ -9,12 +7,14 @@ import {
   getTrackLengthRows,
   listNoteSpans,
   type Step,
-  type Track,
 } from '@polyrow/project';
+import { useBoundedDeferredValue } from '@polyrow/ui';
 
 import { getFirstShownCommandIndex, listRows } from '../../grid-layout';
 import type { ColumnLayout, RowWindow } from '../../grid-layout';
+import { useBatchedValue } from '../../hooks/useBatchedValue';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
+import type { GridTrack } from '../../hooks/useGridTracks';
 import { isPlayedFromPads } from '../../pads';
 import { selectCursor, selectValueFormat } from '../../selectors';
 import { getGridTrackColor } from '../../track-color';
@@ -25,23 +25,29 @@ import { TrackEndRegion } from './TrackEndRegion';
 const EMPTY_CELL_PROPS = { instrumentIndex: -1, unusableCodes: '' };
 
 export interface TrackCellsProps {
-  track: Track;
+  track: GridTrack;
   trackIndex: number;
   layout: ColumnLayout;
   rowWindow: RowWindow;
   isSelected: boolean;
+  isInFirstBatch: boolean;
 }
 
-export function TrackCells({ track, trackIndex, layout, rowWindow, isSelected }: TrackCellsProps) {
+export function TrackCells(props: TrackCellsProps) {
+  const { track, trackIndex, layout, rowWindow, isSelected, isInFirstBatch } = props;
   const metrics = useGridMetrics();
   // Deferred, so that an edit of a whole pattern or a change of pattern blocks no key press.
-  const steps = useDeferredValue(
+  const steps = useBatchedValue(
     useAppSelector((state) => getSteps(selectCurrentPattern(state), track.id)),
+    isInFirstBatch,
   );
-  const lengthRows = useDeferredValue(
+  const lengthRows = useBoundedDeferredValue(
     useAppSelector((state) => getTrackLengthRows(selectCurrentPattern(state), track)),
   );
-  const instruments = useDeferredValue(useAppSelector(selectInstruments));
+  const instruments = useBoundedDeferredValue(useAppSelector(selectInstruments));
+  const macros =
+    useBoundedDeferredValue(useAppSelector((state) => selectTracks(state)[trackIndex]?.macros)) ??
+    [];
   const valueFormat = useAppSelector(selectValueFormat);
   // Null unless the cursor's row has scrolled its commands, so that other moves render nothing.
   const scrolledCursor = useAppSelector((state) =>
@@ -60,7 +66,7 @@ export function TrackCells({ track, trackIndex, layout, rowWindow, isSelected }:
     if (step === undefined) return EMPTY_CELL_PROPS;
     const instrumentId = step.instrumentId ?? track.instrumentId;
     const instrumentIndex = instruments.findIndex(({ id }) => id === instrumentId);
-    const context = { instrument: instruments[instrumentIndex] ?? null, macros: track.macros };
+    const context = { instrument: instruments[instrumentIndex] ?? null, macros };
     const unusableCommands = step.cmds.filter(
       ({ code }) => findCommandProblem(code, context) !== null,
     );

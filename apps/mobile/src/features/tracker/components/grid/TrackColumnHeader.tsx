@@ -6,19 +6,20 @@ import { selectProject } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { MuteSoloToggles } from '@/features/tracks/components/MuteSoloToggles';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { findInstrument, getTrackLengthRows, type Track } from '@polyrow/project';
+import { findInstrument, getTrackLengthRows } from '@polyrow/project';
 import { colors, spacing, withOpacity } from '@polyrow/theme';
 import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { placeCursor } from '../../commands/cursor-commands';
 import type { ColumnLayout } from '../../grid-layout';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
+import type { GridTrack } from '../../hooks/useGridTracks';
 import { selectCurrentTrackIndex } from '../../selectors';
 import { getGridTrackColor } from '../../track-color';
 import { TrackLevelBar } from './TrackLevelBar';
 
 interface TrackColumnHeaderProps {
-  track: Track;
+  track: GridTrack;
   trackIndex: number;
   layout: ColumnLayout;
   onOpenSettings: () => void;

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { scrollTo, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { selectTracks } from '@/features/project/selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
 import { AppText, Icon, PressableBase } from '@polyrow/ui';
@@ -12,6 +11,7 @@ import { requestNewTrack } from '../../commands/track-commands';
 import { getColumnsWidth, type ColumnLayout } from '../../grid-layout';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
+import { useGridTracks } from '../../hooks/useGridTracks';
 import { TrackColumnHeader } from './TrackColumnHeader';
 import { TrackListButton } from './TrackListButton';
 
@@ -32,7 +32,7 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
   const { offsetX, horizontalRef } = props.scroll;
   const { trackHeaderHeight, trackWidthWide } = useGridMetrics();
   const dispatch = useAppDispatch();
-  const tracks = useAppSelector(selectTracks);
+  const tracks = useGridTracks();
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
   const swipeStartX = useSharedValue(0);
   const swipe = Gesture.Pan()

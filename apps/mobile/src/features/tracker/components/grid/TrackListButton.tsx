@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
-import type { Track } from '@polyrow/project';
 import { colors, sizes, spacing } from '@polyrow/theme';
 import { PressableBase } from '@polyrow/ui';
 
 import { useGridMetrics } from '../../hooks/useGridMetrics';
+import type { GridTrack } from '../../hooks/useGridTracks';
 import { getGridTrackColor } from '../../track-color';
 import { sheetOpened } from '../../tracker-slice';
 
 const MIN_DOT_COUNT = 8;
 
 interface TrackListButtonProps {
-  tracks: Track[];
+  tracks: GridTrack[];
   isTrackInView: (trackIndex: number) => boolean;
 }
 

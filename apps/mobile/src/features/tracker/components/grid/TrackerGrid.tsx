@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { colors, gridSizes } from '@polyrow/theme';
@@ -12,6 +11,7 @@ import { getColumnsWidth, layOutColumns } from '../../grid-layout';
 import { useGridGesture } from '../../hooks/useGridGesture';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { ROW_CHUNK_SIZE, useGridScroll } from '../../hooks/useGridScroll';
+import { useGridTracks } from '../../hooks/useGridTracks';
 import { selectCurrentTrackIndex, selectGridRowCount } from '../../selectors';
 import { BeatStripes } from './BeatStripes';
 import { CursorControl } from './CursorControl';
@@ -23,6 +23,8 @@ import { TrackHeaderRow } from './TrackHeaderRow';
 
 const OVERSCAN_WIDTH = 2 * gridSizes.trackWidth;
 const OVERSCAN_ROWS = 1.5 * ROW_CHUNK_SIZE;
+/** As many columns as a phone shows. The others draw changed steps one commit later. */
+const FIRST_BATCH_COLUMN_COUNT = 4;
 // Until its first layout, the grid renders a phone's worth of cells.
 const UNMEASURED_VIEWPORT = { width: 360, height: 16 * gridSizes.rowHeight };
 
@@ -36,7 +38,7 @@ interface TrackerGridProps {
 export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
   const metrics = useGridMetrics();
   const { rowHeight, gutterWidth, trackWidth, trackHeaderHeight } = metrics;
-  const tracks = useAppSelector(selectTracks);
+  const tracks = useGridTracks();
   const selectedIndex = useAppSelector(selectCurrentTrackIndex);
   const rowCount = useAppSelector(selectGridRowCount);
   const rowsPerBeat = useAppSelector((state) => selectCurrentPattern(state).rowsPerBeat);
@@ -60,6 +62,9 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
     const { left = 0, width: columnWidth = 0 } = columns[index] ?? {};
     return left + columnWidth > coarseX - margin && left < coarseX + width + margin;
   };
+  const firstBatchIndexes = [...tracks.keys()]
+    .filter((index) => isInView(index, 0))
+    .slice(0, FIRST_BATCH_COLUMN_COUNT);
 
   return (
     <View testID="tracker-grid" style={styles.grid} onLayout={onLayout}>
@@ -99,6 +104,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
                     layout={layout}
                     rowWindow={rowWindow}
                     isSelected={index === selectedIndex}
+                    isInFirstBatch={index === selectedIndex || firstBatchIndexes.includes(index)}
                   />
                 );
               })}

@@ -11,7 +11,7 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { formatNote, LIMITS } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { AppText, LabelButton, useMeasuredSize } from '@polyrow/ui';
+import { AppText, DeferredRender, LabelButton, useMeasuredSize } from '@polyrow/ui';
 
 import { clearCursorStep, moveToFreeCommandSlot } from '../../commands/field-commands';
 import { selectCursor, selectCursorStep } from '../../selectors';
@@ -83,27 +83,29 @@ export function StepInspector({ style }: StepInspectorProps) {
           </AppText>
         )}
         {hasFieldEditor && <NoteFieldEditor field={field} />}
-        {commands.map((command, index) => (
-          <View
-            key={index}
-            onLayout={({ nativeEvent }) => storeCardLayout(index, nativeEvent.layout)}
-          >
-            <CommandCard command={command} commandIndex={index} />
-          </View>
-        ))}
-        {commands.length === 0 && !hasFieldEditor && (
-          <View style={styles.prompt}>
-            <AppText
-              variant="detail"
-              tone="subtle"
-              isDense
-              numberOfLines={3}
-              style={styles.promptText}
+        <DeferredRender>
+          {commands.map((command, index) => (
+            <View
+              key={index}
+              onLayout={({ nativeEvent }) => storeCardLayout(index, nativeEvent.layout)}
             >
-              Commands change how a step plays: retrigger, chance, glide and more.
-            </AppText>
-          </View>
-        )}
+              <CommandCard command={command} commandIndex={index} />
+            </View>
+          ))}
+          {commands.length === 0 && !hasFieldEditor && (
+            <View style={styles.prompt}>
+              <AppText
+                variant="detail"
+                tone="subtle"
+                isDense
+                numberOfLines={3}
+                style={styles.promptText}
+              >
+                Commands change how a step plays: retrigger, chance, glide and more.
+              </AppText>
+            </View>
+          )}
+        </DeferredRender>
       </ScrollView>
       <View style={styles.footer}>
         <LabelButton

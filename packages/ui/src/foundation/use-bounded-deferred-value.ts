@@ -1,0 +1,22 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+
+const DEFERRAL_TIMEOUT_MS = 100;
+
+/**
+ * Like useDeferredValue, for at most DEFERRAL_TIMEOUT_MS. Every urgent update restarts a deferred
+ * render, so a held key or a drag could otherwise keep the previous value on screen for seconds.
+ */
+export function useBoundedDeferredValue<Value>(value: Value): Value {
+  const deferredValue = useDeferredValue(value);
+  const [isOverdue, setIsOverdue] = useState(false);
+  const isPending = deferredValue !== value;
+  useEffect(() => {
+    if (!isPending) return;
+    const timer = setTimeout(() => setIsOverdue(true), DEFERRAL_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsOverdue(false);
+    };
+  }, [isPending]);
+  return isOverdue ? value : deferredValue;
+}
