@@ -1,3 +1,5 @@
+import { getSnapshot } from './draft-snapshot';
+
 export function moveListItem<Item>(items: Item[], fromIndex: number, toIndex: number): void {
   items.splice(toIndex, 0, ...items.splice(fromIndex, 1));
 }
@@ -8,7 +10,13 @@ export function getIndexById(items: readonly { id: string }[], id: string): numb
   return index;
 }
 
-/** A deep copy of project data, also of a draft. */
+/** A deep, mutable copy of project data, also of a draft. */
 export function cloneData<Data>(data: Data): Data {
-  return JSON.parse(JSON.stringify(data));
+  return JSON.parse(JSON.stringify(getSnapshot(data)));
+}
+
+/** Like cloneData, for a copy that the edit leaves unchanged: frozen data is shared instead. */
+export function shareData<Data>(data: Data): Data {
+  const snapshot = getSnapshot(data);
+  return Object.isFrozen(snapshot) ? snapshot : cloneData(snapshot);
 }

@@ -1,4 +1,6 @@
 import { getSteps, getTrackLengthRows, type Project } from '../../model';
+import { getSnapshot } from '../draft-snapshot';
+import { getEditablePattern } from '../steps/step-access';
 
 /** A step at or past its track's length. */
 export interface HiddenStep {
@@ -19,12 +21,13 @@ export function listHiddenSteps(project: Project): HiddenStep[] {
 }
 
 export function discardHiddenSteps(project: Project): void {
-  for (const pattern of project.patterns) {
-    for (const track of project.tracks) {
-      const lengthRows = getTrackLengthRows(pattern, track);
-      const steps = pattern.cells[track.id] ?? [];
-      const firstHiddenIndex = steps.findIndex((step) => step.row >= lengthRows);
-      if (firstHiddenIndex >= 0) steps.splice(firstHiddenIndex);
+  const { patterns, tracks } = getSnapshot(project);
+  for (const pattern of patterns) {
+    for (const track of tracks) {
+      const steps = getSteps(pattern, track.id);
+      const shownSteps = steps.filter((step) => step.row < getTrackLengthRows(pattern, track));
+      if (shownSteps.length < steps.length)
+        getEditablePattern(project, pattern.id).cells[track.id] = shownSteps;
     }
   }
 }

@@ -9,6 +9,7 @@ import {
   type Zone,
 } from '../../model';
 import { clampValue } from '../../parameters';
+import { transformSongSteps } from '../steps/song-steps';
 
 /** The end is exclusive. */
 export interface FrameRange {
@@ -50,19 +51,25 @@ export function isLoopEnabled(loop: SampleLoop): boolean {
   return loop.end > loop.start;
 }
 
-/** Every step that the instrument plays, in every pattern. */
-export function listInstrumentSteps(project: Project, instrumentId: string): Step[] {
-  return project.patterns.flatMap((pattern) =>
-    project.tracks.flatMap((track) =>
-      (pattern.cells[track.id] ?? []).filter(
-        (step) => (step.instrumentId ?? track.instrumentId) === instrumentId,
-      ),
-    ),
+/** Rewrites every step that the instrument plays, in every pattern. */
+export function transformInstrumentSteps(
+  project: Project,
+  instrumentId: string,
+  transform: (step: Step) => Step,
+): void {
+  const instrumentIdsByTrackId = new Map(
+    project.tracks.map((track) => [track.id, track.instrumentId]),
+  );
+  transformSongSteps(project, (step, trackId) =>
+    (step.instrumentId ?? instrumentIdsByTrackId.get(trackId)) === instrumentId
+      ? transform(step)
+      : step,
   );
 }
 
-/** Leaves a step whose notes do not change untouched, which keeps the undo step small. */
-export function remapStepNotes(step: Step, mapNote: (note: number) => number): void {
+/** Returns step itself when no note changes. */
+export function remapStepNotes(step: Step, mapNote: (note: number) => number): Step {
   const notes = step.notes.map((note) => clampValue(mapNote(note), 0, LIMITS.maxNote));
-  if (notes.some((note, index) => note !== step.notes[index])) step.notes = [...new Set(notes)];
+  const isChanged = notes.some((note, index) => note !== step.notes[index]);
+  return isChanged ? { ...step, notes: [...new Set(notes)] } : step;
 }

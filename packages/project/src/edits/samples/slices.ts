@@ -1,11 +1,19 @@
-import { LIMITS, type Project, type Sample, type SamplerState, type Step } from '../../model';
+import {
+  LIMITS,
+  type FxCmd,
+  type Project,
+  type Sample,
+  type SamplerState,
+  type Step,
+} from '../../model';
 import { clampValue } from '../../parameters';
 import { EditRefusedError } from '../edit-refused-error';
+import { remapCommandValues } from '../steps/song-steps';
 import {
   getZoneRange,
-  listInstrumentSteps,
   remapStepNotes,
   resolveZone,
+  transformInstrumentSteps,
   type FrameRange,
 } from './sampler-access';
 
@@ -54,21 +62,20 @@ interface Renumbering {
   newFirstNote: number;
 }
 
-function renumberCommands(step: Step, { newIndexes, newCount }: Renumbering): void {
-  for (const command of step.cmds) {
-    if (command.code === 'SLIC') {
-      const newIndex = newIndexes[Math.min(command.value, newIndexes.length - 1)] ?? 0;
-      if (Math.min(command.value, newCount - 1) !== newIndex) command.value = newIndex;
-    } else if (command.code === 'RSLC' && command.value > 0) {
-      // The value counts the slices to pick from, so it follows the first excluded slice.
-      command.value = Math.max(1, newIndexes[command.value] ?? Math.max(command.value, newCount));
-    }
+function renumberCommand({ code, value }: FxCmd, { newIndexes, newCount }: Renumbering): number {
+  if (code === 'SLIC') {
+    const newIndex = newIndexes[Math.min(value, newIndexes.length - 1)] ?? 0;
+    return Math.min(value, newCount - 1) === newIndex ? value : newIndex;
   }
+  // The value counts the slices to pick from, so it follows the first excluded slice.
+  if (code === 'RSLC' && value > 0)
+    return Math.max(1, newIndexes[value] ?? Math.max(value, newCount));
+  return value;
 }
 
-function renumberNotes(step: Step, renumbering: Renumbering): void {
+function renumberNotes(step: Step, renumbering: Renumbering): Step {
   const { newIndexes, newCount, oldFirstNote, newFirstNote } = renumbering;
-  remapStepNotes(step, (note) => {
+  return remapStepNotes(step, (note) => {
     const index = note - oldFirstNote;
     // A note outside the slices stays outside them.
     const outsideIndex = index < 0 ? index : index + newCount - newIndexes.length;
@@ -104,10 +111,12 @@ export function setSlices(project: Project, instrumentId: string, frames: readon
       oldFirstNote,
       newFirstNote: zone.note,
     };
-    for (const step of listInstrumentSteps(project, instrumentId)) {
-      renumberCommands(step, renumbering);
-      if (werePlayedByNotes) renumberNotes(step, renumbering);
-    }
+    transformInstrumentSteps(project, instrumentId, (step) => {
+      const renumbered = remapCommandValues(step, (command) =>
+        renumberCommand(command, renumbering),
+      );
+      return werePlayedByNotes ? renumberNotes(renumbered, renumbering) : renumbered;
+    });
   }
   state.slices = slices;
 }

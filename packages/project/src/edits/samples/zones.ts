@@ -6,9 +6,9 @@ import {
   getSamplerState,
   getZoneLoop,
   getZoneRange,
-  listInstrumentSteps,
   remapStepNotes,
   resolveZone,
+  transformInstrumentSteps,
   type ZoneAddress,
 } from './sampler-access';
 
@@ -51,7 +51,7 @@ export function normalizeZone(project: Project, address: ZoneAddress, peak: numb
 }
 
 function remapNotes(project: Project, instrumentId: string, mapNote: (note: number) => number) {
-  for (const step of listInstrumentSteps(project, instrumentId)) remapStepNotes(step, mapNote);
+  transformInstrumentSteps(project, instrumentId, (step) => remapStepNotes(step, mapNote));
 }
 
 /**

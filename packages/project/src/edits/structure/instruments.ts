@@ -1,5 +1,6 @@
 import { createUniqueName, getById, type Project } from '../../model';
 import { removeDanglingTargets } from '../automation/targets';
+import { getSnapshot } from '../draft-snapshot';
 import { EditRefusedError } from '../edit-refused-error';
 import { cloneData, getIndexById } from '../list-edits';
 import { releaseSamples } from '../samples/project-samples';
@@ -41,7 +42,7 @@ function describeInstrumentUse(project: Project, instrumentId: string): string |
 
 /** Samples that only this instrument played leave the project with it. */
 export function deleteInstrument(project: Project, instrumentId: string): void {
-  const use = describeInstrumentUse(project, instrumentId);
+  const use = describeInstrumentUse(getSnapshot(project), instrumentId);
   if (use !== null) throw new EditRefusedError(`This instrument plays in ${use}.`);
   const [instrument] = project.instruments.splice(
     getIndexById(project.instruments, instrumentId),

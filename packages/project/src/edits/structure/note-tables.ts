@@ -1,6 +1,7 @@
-import { createUniqueName, getById, LIMITS, type Project } from '../../model';
+import { createUniqueName, getById, LIMITS, type FxCmd, type Project } from '../../model';
 import { EditRefusedError } from '../edit-refused-error';
 import { cloneData, getIndexById } from '../list-edits';
+import { remapCommandValues, transformSongSteps } from '../steps/song-steps';
 import type { NoteTableTemplate } from './built-in-tables';
 
 export function addNoteTable(project: Project, tableId: string, template: NoteTableTemplate): void {
@@ -29,9 +30,9 @@ export function deleteNoteTable(project: Project, tableId: string): void {
   const tableIndex = getIndexById(project.noteTables, tableId);
   const tableNumber = tableIndex + 1;
   project.noteTables.splice(tableIndex, 1);
-  const steps = project.patterns.flatMap((pattern) => Object.values(pattern.cells).flat());
-  for (const command of steps.flatMap((step) => step.cmds)) {
-    if (command.code !== 'NTBL' || command.value < tableNumber) continue;
-    command.value = command.value === tableNumber ? 0 : command.value - 1;
+  function renumberCommand({ code, value }: FxCmd): number {
+    if (code !== 'NTBL' || value < tableNumber) return value;
+    return value === tableNumber ? 0 : value - 1;
   }
+  transformSongSteps(project, (step) => remapCommandValues(step, renumberCommand));
 }
