@@ -1,15 +1,13 @@
-import { dequal } from 'dequal/lite';
-import { applyPatches, enablePatches, produceWithPatches } from 'immer';
+import { produce } from 'immer';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
 import { EditRefusedError, type Project } from '@polyrow/project';
 
+import { createPatches } from './create-patches';
 import { editRedone, editUndone, projectEdited, type EditLocation } from './project-slice';
 import { selectProject } from './selectors';
-
-enablePatches();
 
 export interface EditOptions {
   /** Consecutive edits with one gestureId are one undo step. */
@@ -31,11 +29,11 @@ export function editProject(
     const state = getState();
     const previous = selectProject(state);
     try {
-      const [project, patches, inversePatches] = produceWithPatches(previous, (draft) => {
+      const project = produce(previous, (draft) => {
         applyEdit(draft);
       });
-      // Unchanged branches are the same objects, so this compares only what the edit wrote.
-      if (dequal(previous, project)) return true;
+      const patches = createPatches(previous, project);
+      if (patches.length === 0) return true;
       const location = {
         trackId: selectCurrentTrack(state).id,
         patternId: selectCurrentPattern(state).id,
@@ -46,8 +44,8 @@ export function editProject(
         label,
         gestureId: options.gestureId ?? null,
         location,
-        patches,
-        inversePatches,
+        projectBefore: previous,
+        projectAfter: project,
       };
       dispatch(projectEdited({ project, patches, entry }));
       return true;
@@ -64,8 +62,8 @@ export function undoEdit(): AppThunk {
     const { undoStack } = getState().project;
     const entry = undoStack[undoStack.length - 1];
     if (entry === undefined) return;
-    const project = applyPatches(selectProject(getState()), entry.inversePatches);
-    dispatch(editUndone({ project, patches: entry.inversePatches, entry }));
+    const patches = createPatches(entry.projectAfter, entry.projectBefore);
+    dispatch(editUndone({ project: entry.projectBefore, patches, entry }));
     dispatch(noticeRaised({ tone: 'info', title: `Undo: ${entry.label}` }));
   };
 }
@@ -75,8 +73,8 @@ export function redoEdit(): AppThunk {
     const { redoStack } = getState().project;
     const entry = redoStack[redoStack.length - 1];
     if (entry === undefined) return;
-    const project = applyPatches(selectProject(getState()), entry.patches);
-    dispatch(editRedone({ project, patches: entry.patches, entry }));
+    const patches = createPatches(entry.projectBefore, entry.projectAfter);
+    dispatch(editRedone({ project: entry.projectAfter, patches, entry }));
     dispatch(noticeRaised({ tone: 'info', title: `Redo: ${entry.label}` }));
   };
 }

@@ -18,8 +18,9 @@ export interface HistoryEntry {
   label: string;
   gestureId: string | null;
   location: EditLocation;
-  patches: Patch[];
-  inversePatches: Patch[];
+  /** Both versions share all that the edit left unchanged. */
+  projectBefore: Project;
+  projectAfter: Project;
 }
 
 export interface ProjectState {
@@ -56,12 +57,7 @@ function appendEntry(undoStack: HistoryEntry[], entry: HistoryEntry): HistoryEnt
   if (entry.gestureId === null || previous?.gestureId !== entry.gestureId) {
     return [...undoStack.slice(1 - UNDO_STEP_LIMIT), entry];
   }
-  const merged = {
-    ...previous,
-    patches: [...previous.patches, ...entry.patches],
-    inversePatches: [...entry.inversePatches, ...previous.inversePatches],
-  };
-  return [...undoStack.slice(0, -1), merged];
+  return [...undoStack.slice(0, -1), { ...previous, projectAfter: entry.projectAfter }];
 }
 
 // A plain reducer: createSlice would draft the history and walk every entry on each edit.

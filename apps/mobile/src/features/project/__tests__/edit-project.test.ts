@@ -54,6 +54,14 @@ test('redo restores the last value of a gesture', () => {
   expect(getBpm()).toBe(140);
 });
 
+test('undo restores the same objects, so that nothing unchanged is compiled again', () => {
+  const { store, editBpm } = openProject();
+  const project = selectProject(store.getState());
+  editBpm(130);
+  store.dispatch(undoEdit());
+  expect(selectProject(store.getState())).toBe(project);
+});
+
 test('a new edit drops the redo steps', () => {
   const { store, editBpm } = openProject();
   editBpm(130);

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal/lite';
 import { memo } from 'react';
 import { Text, View, type StyleProp, type TextStyle } from 'react-native';
 
@@ -57,7 +56,6 @@ function FieldText({ style, children }: { style: StyleProp<TextStyle>; children:
 }
 
 // Memoized by hand: the column creates every cell anew, and an edit must render only its own rows.
-// Compared by value, because an undo replaces a track's steps with copies.
 export const StepCell = memo(function StepCell(props: StepCellProps) {
   const { row, step, trackName, trackIndex, color, isMuted, instrumentIndex } = props;
   const { commandSlotCount, valueFormat } = props;
@@ -137,4 +135,4 @@ export const StepCell = memo(function StepCell(props: StepCellProps) {
       )}
     </View>
   );
-}, dequal);
+});
