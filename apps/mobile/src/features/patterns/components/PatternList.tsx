@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { selectPatterns } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -6,6 +6,34 @@ import { formatCount, formatListNumber } from '@polyrow/project';
 import { AppText, LabelButton, ListCard, ListItem, SearchField } from '@polyrow/ui';
 
 const PAGE_SIZE = 24;
+
+interface PatternRowProps {
+  patternId: string;
+  name: string;
+  number: string;
+  rowCount: number | undefined;
+  isSelected: boolean;
+  onSelect: (patternId: string) => void;
+}
+
+// Memoized by hand: an edit of one pattern must not render the rows of the others.
+const PatternRow = memo(function PatternRow(props: PatternRowProps) {
+  const { patternId, name, number, rowCount, isSelected, onSelect } = props;
+  return (
+    <ListItem
+      title={name}
+      accessibilityLabel={`${number} ${name}`}
+      leading={
+        <AppText variant="transport" tone="subtle" isDense>
+          {number}
+        </AppText>
+      }
+      valueText={rowCount === undefined ? undefined : formatCount(rowCount, 'row')}
+      isChecked={isSelected}
+      onPress={() => onSelect(patternId)}
+    />
+  );
+});
 
 interface PatternListProps {
   selectedPatternId: string | null;
@@ -41,18 +69,14 @@ export function PatternList({
       ) : (
         <ListCard>
           {matches.slice(0, visibleCount).map(({ pattern, number }) => (
-            <ListItem
+            <PatternRow
               key={pattern.id}
-              title={pattern.name}
-              accessibilityLabel={`${number} ${pattern.name}`}
-              leading={
-                <AppText variant="transport" tone="subtle" isDense>
-                  {number}
-                </AppText>
-              }
-              valueText={hasRowCounts ? formatCount(pattern.rows, 'row') : undefined}
-              isChecked={pattern.id === selectedPatternId}
-              onPress={() => onSelect(pattern.id)}
+              patternId={pattern.id}
+              name={pattern.name}
+              number={number}
+              rowCount={hasRowCounts ? pattern.rows : undefined}
+              isSelected={pattern.id === selectedPatternId}
+              onSelect={onSelect}
             />
           ))}
         </ListCard>

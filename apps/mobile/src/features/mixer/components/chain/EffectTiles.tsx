@@ -33,7 +33,7 @@ export function EffectTiles({ channel, onOpen, selectedSlotId }: EffectTilesProp
   const selectedIndex = slots.findIndex(({ id }) => id === selectedSlotId);
 
   useEffect(() => {
-    if (selectedIndex < 0) return;
+    if (selectedIndex < 0 || tileWidth <= 0) return;
     scrollRef.current?.scrollTo({
       x: Math.max(0, (selectedIndex - 1.5) * (tileWidth + GAP)),
       animated: !isMotionReduced,
