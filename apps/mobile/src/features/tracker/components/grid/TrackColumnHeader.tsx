@@ -8,7 +8,7 @@ import { MuteSoloToggles } from '@/features/tracks/components/MuteSoloToggles';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { findInstrument, getTrackLengthRows } from '@polyrow/project';
 import { colors, spacing, withOpacity } from '@polyrow/theme';
-import { AppText, Icon, PressableBase } from '@polyrow/ui';
+import { AppText, Icon, PressableBase, useBoundedDeferredValue } from '@polyrow/ui';
 
 import { placeCursor } from '../../commands/cursor-commands';
 import type { ColumnLayout } from '../../grid-layout';
@@ -29,8 +29,9 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
   const { track, trackIndex, layout, onOpenSettings } = props;
   const dispatch = useAppDispatch();
   const isSelected = useAppSelector((state) => selectCurrentTrackIndex(state) === trackIndex);
-  const lengthRows = useAppSelector((state) =>
-    getTrackLengthRows(selectCurrentPattern(state), track),
+  // Deferred, because a new pattern length changes every header.
+  const lengthRows = useBoundedDeferredValue(
+    useAppSelector((state) => getTrackLengthRows(selectCurrentPattern(state), track)),
   );
   const instrumentName = useAppSelector(
     (state) => findInstrument(selectProject(state), track.instrumentId)?.name,
