@@ -14,7 +14,7 @@ interface RecorderContextValue extends RecorderState {
   peaks: SharedValue<readonly number[]>;
   levelHistory: LevelHistory;
   isScreenVisible: boolean;
-  setIsScreenVisible: (isFocused: boolean) => void;
+  setIsScreenVisible: (isVisible: boolean) => void;
 }
 
 const RecorderContext = createContext<RecorderContextValue | null>(null);
