@@ -56,7 +56,7 @@ function SceneProviders({ selectIsShown, children }: SceneProps) {
   const [sceneStore] = useState(() => createSceneStore(store, selectIsShown));
   const [visibility] = useState((): SceneVisibility => ({
     isVisible: () => (outerScene?.isVisible() ?? true) && selectIsShown(store.getState()),
-    // Inside another scene, store falls silent just when that scene is hidden.
+    // An outer scene's store does not notify when that scene is hidden.
     subscribe: (outerScene ?? store).subscribe,
   }));
   return (

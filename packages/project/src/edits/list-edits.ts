@@ -16,7 +16,7 @@ export function cloneData<Data>(data: Data): Data {
 }
 
 /** Like cloneData, for a copy that the edit leaves unchanged: frozen data is shared instead. */
-export function shareData<Data>(data: Data): Data {
+export function shareOrCloneData<Data>(data: Data): Data {
   const snapshot = getSnapshot(data);
   return Object.isFrozen(snapshot) ? snapshot : cloneData(snapshot);
 }

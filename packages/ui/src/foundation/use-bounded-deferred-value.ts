@@ -8,15 +8,15 @@ const DEFERRAL_TIMEOUT_MS = 100;
  */
 export function useBoundedDeferredValue<Value>(value: Value, initialValue?: Value): Value {
   const deferredValue = useDeferredValue(value, initialValue);
-  const [isOverdue, setIsOverdue] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   const isPending = deferredValue !== value;
   useEffect(() => {
     if (!isPending) return;
-    const timer = setTimeout(() => setIsOverdue(true), DEFERRAL_TIMEOUT_MS);
+    const timer = setTimeout(() => setHasTimedOut(true), DEFERRAL_TIMEOUT_MS);
     return () => {
       clearTimeout(timer);
-      setIsOverdue(false);
+      setHasTimedOut(false);
     };
   }, [isPending]);
-  return isOverdue ? value : deferredValue;
+  return hasTimedOut ? value : deferredValue;
 }

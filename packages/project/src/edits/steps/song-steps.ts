@@ -2,7 +2,7 @@ import type { FxCmd, Project, Step } from '../../model';
 import { getSnapshot } from '../draft-snapshot';
 import { getEditablePattern } from './step-access';
 
-/** Changes step in place, as an edit does, unless it is frozen: a draft would be ten times slower. */
+/** A mutable step changes in place. A frozen one is replaced, which is faster than drafting it. */
 function writeStep(step: Step, nextStep: Step): Step {
   return Object.isFrozen(step) ? nextStep : Object.assign(step, nextStep);
 }

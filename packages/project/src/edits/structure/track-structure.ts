@@ -9,7 +9,7 @@ import {
 } from '../../model';
 import { clampValue, getEffectParameterPath } from '../../parameters';
 import { EditRefusedError } from '../edit-refused-error';
-import { cloneData, getIndexById, moveListItem, shareData } from '../list-edits';
+import { cloneData, getIndexById, moveListItem, shareOrCloneData } from '../list-edits';
 import { addTrack } from '../tracks';
 
 export function renameTrack(project: Project, trackId: string, name: string): void {
@@ -106,7 +106,7 @@ export function duplicateTrack(
 
   for (const pattern of project.patterns) {
     for (const record of listTrackRecords(pattern)) {
-      if (sourceId in record) record[copyId] = shareData(record[sourceId]);
+      if (sourceId in record) record[copyId] = shareOrCloneData(record[sourceId]);
     }
     const pointsByPath = pattern.automationPoints[copyId];
     if (pointsByPath === undefined) continue;

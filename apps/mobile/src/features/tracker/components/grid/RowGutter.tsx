@@ -41,7 +41,7 @@ const RowNumber = memo(function RowNumber({ row, isBeat, metrics }: RowNumberPro
   );
 });
 
-/** A window onto a dark copy of the numbers, so that its text needs no render. */
+/** Clips a dark copy of all row numbers, so that a new row needs no render. */
 function NumberedPlayhead({ rowCount }: { rowCount: number }) {
   const metrics = useGridMetrics();
   const playheadRow = usePlayheadRow(useAppSelector(selectCurrentTrackIndex));

@@ -1,18 +1,13 @@
 import { selectInstruments, selectTracks } from '@/features/project/selectors';
 import { selectCurrentPattern } from '@/features/selection/selectors';
 import { useAppSelector } from '@/store/hooks';
-import {
-  findCommandProblem,
-  getSteps,
-  getTrackLengthRows,
-  listNoteSpans,
-  type Step,
-} from '@polyrow/project';
+import { findCommandProblem, getSteps, listNoteSpans, type Step } from '@polyrow/project';
 import { useBoundedDeferredValue } from '@polyrow/ui';
 
 import { getFirstShownCommandIndex, listRows } from '../../grid-layout';
 import type { ColumnLayout, RowWindow } from '../../grid-layout';
 import { useBatchedValue } from '../../hooks/useBatchedValue';
+import { useDeferredTrackLength } from '../../hooks/useDeferredTrackLength';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridTrack } from '../../hooks/useGridTracks';
 import { isPlayedFromPads } from '../../pads';
@@ -41,9 +36,7 @@ export function TrackCells(props: TrackCellsProps) {
     useAppSelector((state) => getSteps(selectCurrentPattern(state), track.id)),
     isInFirstBatch,
   );
-  const lengthRows = useBoundedDeferredValue(
-    useAppSelector((state) => getTrackLengthRows(selectCurrentPattern(state), track)),
-  );
+  const lengthRows = useDeferredTrackLength(track);
   const instruments = useBoundedDeferredValue(useAppSelector(selectInstruments));
   const macros =
     useBoundedDeferredValue(useAppSelector((state) => selectTracks(state)[trackIndex]?.macros)) ??

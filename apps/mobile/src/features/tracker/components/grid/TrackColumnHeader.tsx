@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { selectProject } from '@/features/project/selectors';
-import { selectCurrentPattern } from '@/features/selection/selectors';
 import { MuteSoloToggles } from '@/features/tracks/components/MuteSoloToggles';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { findInstrument, getTrackLengthRows } from '@polyrow/project';
+import { findInstrument } from '@polyrow/project';
 import { colors, spacing, withOpacity } from '@polyrow/theme';
-import { AppText, Icon, PressableBase, useBoundedDeferredValue } from '@polyrow/ui';
+import { AppText, Icon, PressableBase } from '@polyrow/ui';
 
 import { placeCursor } from '../../commands/cursor-commands';
 import type { ColumnLayout } from '../../grid-layout';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { useDeferredTrackLength } from '../../hooks/useDeferredTrackLength';
 import type { GridTrack } from '../../hooks/useGridTracks';
 import { selectCurrentTrackIndex } from '../../selectors';
 import { getGridTrackColor } from '../../track-color';
@@ -29,10 +29,7 @@ export function TrackColumnHeader(props: TrackColumnHeaderProps) {
   const { track, trackIndex, layout, onOpenSettings } = props;
   const dispatch = useAppDispatch();
   const isSelected = useAppSelector((state) => selectCurrentTrackIndex(state) === trackIndex);
-  // Deferred, because a new pattern length changes every header.
-  const lengthRows = useBoundedDeferredValue(
-    useAppSelector((state) => getTrackLengthRows(selectCurrentPattern(state), track)),
-  );
+  const lengthRows = useDeferredTrackLength(track);
   const instrumentName = useAppSelector(
     (state) => findInstrument(selectProject(state), track.instrumentId)?.name,
   );

@@ -11,7 +11,7 @@ import { requestNewTrack } from '../../commands/track-commands';
 import { getColumnsWidth, type ColumnLayout } from '../../grid-layout';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
-import { useGridTracks } from '../../hooks/useGridTracks';
+import type { GridTrack } from '../../hooks/useGridTracks';
 import { TrackColumnHeader } from './TrackColumnHeader';
 import { TrackListButton } from './TrackListButton';
 
@@ -19,6 +19,7 @@ const SWIPE_DISTANCE = 10;
 const LABELLED_BUTTON_WIDTH = 96;
 
 interface TrackHeaderRowProps {
+  tracks: GridTrack[];
   columns: ColumnLayout[];
   contentWidth: number;
   scroll: GridScroll;
@@ -28,11 +29,10 @@ interface TrackHeaderRowProps {
 
 /** Follows the grid's horizontal scroll, and scrolls it when swiped. */
 export function TrackHeaderRow(props: TrackHeaderRowProps) {
-  const { columns, contentWidth, isTrackInView, onOpenTrackSettings } = props;
+  const { tracks, columns, contentWidth, isTrackInView, onOpenTrackSettings } = props;
   const { offsetX, horizontalRef } = props.scroll;
   const { trackHeaderHeight, trackWidthWide } = useGridMetrics();
   const dispatch = useAppDispatch();
-  const tracks = useGridTracks();
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
   const swipeStartX = useSharedValue(0);
   const swipe = Gesture.Pan()

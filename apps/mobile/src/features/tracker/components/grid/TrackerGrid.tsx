@@ -69,6 +69,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
   return (
     <View testID="tracker-grid" style={styles.grid} onLayout={onLayout}>
       <TrackHeaderRow
+        tracks={tracks}
         columns={columns}
         contentWidth={contentWidth}
         scroll={scroll}
