@@ -61,26 +61,40 @@ const COMMAND_ENCODINGS: Record<CommandCode, CommandEncoding> = {
   ...MACRO_ENCODINGS,
 };
 
-function packStep(step: Step, fields: number[], instrumentIds: string[]): void {
-  fields.push(STEP_FIELDS.row, step.row, STEP_FIELDS.velocity, step.velocity / LIMITS.maxVelocity);
-  for (const note of step.notes) fields.push(STEP_FIELDS.note, note);
-  if (step.noteOff) fields.push(STEP_FIELDS.noteOff, 1);
-  if (step.durationRows !== null) fields.push(STEP_FIELDS.durationRows, step.durationRows);
+/** Row, velocity, note off, duration and instrument. */
+const SINGLE_FIELD_COUNT = 5;
+const MAX_STEP_FIELD_COUNT = SINGLE_FIELD_COUNT + LIMITS.chordNoteCount + LIMITS.commandCount;
+
+// Reused for every clip: on Hermes, pushing to an array takes three times as long.
+const buffer = new Float32Array(2 * MAX_STEP_FIELD_COUNT * LIMITS.rowCount);
+let bufferLength = 0;
+
+function writeField(field: number, value: number): void {
+  buffer[bufferLength++] = field;
+  buffer[bufferLength++] = value;
+}
+
+function writeStep(step: Step, instrumentIds: string[]): void {
+  writeField(STEP_FIELDS.row, step.row);
+  writeField(STEP_FIELDS.velocity, step.velocity / LIMITS.maxVelocity);
+  for (const note of step.notes) writeField(STEP_FIELDS.note, note);
+  if (step.noteOff) writeField(STEP_FIELDS.noteOff, 1);
+  if (step.durationRows !== null) writeField(STEP_FIELDS.durationRows, step.durationRows);
   if (step.instrumentId !== null) {
     if (!instrumentIds.includes(step.instrumentId)) instrumentIds.push(step.instrumentId);
-    fields.push(STEP_FIELDS.instrumentIndex, instrumentIds.indexOf(step.instrumentId));
+    writeField(STEP_FIELDS.instrumentIndex, instrumentIds.indexOf(step.instrumentId));
   }
   // The engine assigns fields in order, so the later of two equal codes wins.
   for (const { code, value } of step.cmds) {
     const [field, convertValue] = COMMAND_ENCODINGS[code];
-    fields.push(field, convertValue(value));
+    writeField(field, convertValue(value));
   }
 }
 
 /** Packs the rows whose step is not the same object in both lists, which are sorted by row. */
 export function packStepChanges(previousSteps: readonly Step[], steps: readonly Step[]) {
-  const fields: number[] = [];
   const instrumentIds: string[] = [];
+  bufferLength = 0;
   let previousIndex = 0;
   let index = 0;
   while (previousIndex < previousSteps.length || index < steps.length) {
@@ -90,13 +104,13 @@ export function packStepChanges(previousSteps: readonly Step[], steps: readonly 
       previousIndex++;
       index++;
     } else if (step !== undefined && (previous === undefined || step.row <= previous.row)) {
-      packStep(step, fields, instrumentIds);
+      writeStep(step, instrumentIds);
       if (step.row === previous?.row) previousIndex++;
       index++;
     } else if (previous !== undefined) {
-      fields.push(STEP_FIELDS.clearedRow, previous.row);
+      writeField(STEP_FIELDS.clearedRow, previous.row);
       previousIndex++;
     }
   }
-  return { steps: new Float32Array(fields), instrumentIds };
+  return { steps: buffer.slice(0, bufferLength), instrumentIds };
 }

@@ -1,4 +1,3 @@
-import type { ProjectChange } from '@/features/project/project-slice';
 import type { AppDispatch } from '@/store/types';
 import { getErrorMessage, isServiceError, type FileStorage } from '@polyrow/contracts';
 import type { Project } from '@polyrow/project';
@@ -28,8 +27,8 @@ export class AutosaveSession {
     this.writer = new ProjectWriter(fileStorage, openedProject);
   }
 
-  recordChange(change: ProjectChange): void {
-    this.writer.recordChange(change).catch((error) => this.reportFailure(error));
+  recordChange(project: Project): void {
+    this.writer.recordChange(project).catch((error) => this.reportFailure(error));
     this.scheduleSave(AUTOSAVE_DELAY_MS);
   }
 

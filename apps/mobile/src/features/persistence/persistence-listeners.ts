@@ -29,7 +29,7 @@ export function startPersistenceListeners(startListening: AppStartListening): vo
 
   startListening({
     predicate: isProjectChange,
-    effect: (action) => session?.recordChange(action.payload),
+    effect: (action) => session?.recordChange(action.payload.project),
   });
 
   startListening({

@@ -1,4 +1,5 @@
 import { editProject } from '@/features/project/edit-project';
+import { commitPendingEdit } from '@/features/project/pending-edit';
 import { selectProject } from '@/features/project/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 import { discardHiddenSteps, listHiddenSteps, type HiddenStep } from '@polyrow/project';
@@ -24,6 +25,7 @@ function needsHiddenStepsPrompt(state: RootState, intent: SaveIntent): boolean {
 
 function requestIntent(intent: SaveIntent): AppThunk {
   return (dispatch, getState) => {
+    commitPendingEdit();
     if (needsHiddenStepsPrompt(getState(), intent)) {
       dispatch(savePromptChanged({ kind: 'hiddenSteps', intent }));
     } else {

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { produce } from 'immer';
 
 import { noticeRaised } from '@/features/notices/notice-actions';
@@ -5,7 +6,7 @@ import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/s
 import type { AppThunk } from '@/store/types';
 import { EditRefusedError, type Project } from '@polyrow/project';
 
-import { createPatches } from './create-patches';
+import { commitPendingEdit } from './pending-edit';
 import { editRedone, editUndone, projectEdited, type EditLocation } from './project-slice';
 import { selectProject } from './selectors';
 
@@ -26,14 +27,14 @@ export function editProject(
   options: EditOptions = {},
 ): AppThunk<boolean> {
   return (dispatch, getState) => {
+    commitPendingEdit();
     const state = getState();
     const previous = selectProject(state);
     try {
       const project = produce(previous, (draft) => {
         applyEdit(draft);
       });
-      const patches = createPatches(previous, project);
-      if (patches.length === 0) return true;
+      if (dequal(previous, project)) return true;
       const location = {
         trackId: selectCurrentTrack(state).id,
         patternId: selectCurrentPattern(state).id,
@@ -47,7 +48,7 @@ export function editProject(
         projectBefore: previous,
         projectAfter: project,
       };
-      dispatch(projectEdited({ project, patches, entry }));
+      dispatch(projectEdited({ project, entry }));
       return true;
     } catch (error) {
       if (!(error instanceof EditRefusedError)) throw error;
@@ -59,22 +60,22 @@ export function editProject(
 
 export function undoEdit(): AppThunk {
   return (dispatch, getState) => {
+    commitPendingEdit();
     const { undoStack } = getState().project;
     const entry = undoStack[undoStack.length - 1];
     if (entry === undefined) return;
-    const patches = createPatches(entry.projectAfter, entry.projectBefore);
-    dispatch(editUndone({ project: entry.projectBefore, patches, entry }));
+    dispatch(editUndone({ project: entry.projectBefore, entry }));
     dispatch(noticeRaised({ tone: 'info', title: `Undo: ${entry.label}` }));
   };
 }
 
 export function redoEdit(): AppThunk {
   return (dispatch, getState) => {
+    commitPendingEdit();
     const { redoStack } = getState().project;
     const entry = redoStack[redoStack.length - 1];
     if (entry === undefined) return;
-    const patches = createPatches(entry.projectBefore, entry.projectAfter);
-    dispatch(editRedone({ project: entry.projectAfter, patches, entry }));
+    dispatch(editRedone({ project: entry.projectAfter, entry }));
     dispatch(noticeRaised({ tone: 'info', title: `Redo: ${entry.label}` }));
   };
 }

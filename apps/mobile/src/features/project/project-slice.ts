@@ -1,5 +1,4 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Patch } from 'immer';
 
 import type { Project } from '@polyrow/project';
 
@@ -31,13 +30,10 @@ export interface ProjectState {
   redoStack: HistoryEntry[];
 }
 
-/** project is the result of applying patches to the previous project. */
-export interface ProjectChange {
+interface HistoryChange {
   project: Project;
-  patches: Patch[];
+  entry: HistoryEntry;
 }
-
-type HistoryChange = ProjectChange & { entry: HistoryEntry };
 
 export const projectOpened = createAction<Project>('project/opened');
 export const projectClosed = createAction('project/closed');

@@ -1,5 +1,6 @@
 import { runOperation } from '@/features/library/run-operation';
 import { noticeRaised, reportFailure, type Notice } from '@/features/notices/notice-actions';
+import { editAllPatterns } from '@/features/project/edit-all-patterns';
 import { editProject } from '@/features/project/edit-project';
 import { getSamplePath } from '@/features/project/project-paths';
 import { selectProject } from '@/features/project/selectors';
@@ -25,7 +26,6 @@ import {
 const MIN_PROGRESS_SECONDS = 60;
 
 interface ZoneAnalysis<Result> {
-  label: string;
   /** Set when analyzeFile reports progress and can be cancelled. */
   progressTitle?: string;
   analyzeFile: (
@@ -34,7 +34,7 @@ interface ZoneAnalysis<Result> {
     trim: FrameRange,
     options?: OperationOptions,
   ) => Promise<Result>;
-  applyEdit: (project: Project, result: Result) => void;
+  createEdit: (result: Result) => AppThunk<boolean | Promise<boolean>>;
   describeResult?: (result: Result) => Notice;
 }
 
@@ -48,7 +48,7 @@ function findZoneSampleId(project: Project | null, address: ZoneAddress): string
 /** Drops the result when the zone has lost its sample meanwhile, for example to an undo. */
 function analyzeZone<Result>(
   address: ZoneAddress,
-  { label, progressTitle, analyzeFile, applyEdit, describeResult }: ZoneAnalysis<Result>,
+  { progressTitle, analyzeFile, createEdit, describeResult }: ZoneAnalysis<Result>,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { sampleTools }) => {
     const project = selectProject(getState());
@@ -71,7 +71,7 @@ function analyzeZone<Result>(
           : await runAnalysis();
       if (result === null) return false;
       if (findZoneSampleId(getState().project.current, address) !== sample.id) return false;
-      const isApplied = dispatch(editProject(label, (draft) => applyEdit(draft, result)));
+      const isApplied = await dispatch(createEdit(result));
       if (isApplied && describeResult) dispatch(noticeRaised(describeResult(result)));
       return isApplied;
     } catch (error) {
@@ -105,7 +105,6 @@ export function sliceByTransients(
   return analyzeZone(
     { instrumentId, zoneIndex: 0 },
     {
-      label: 'Slice by transient',
       progressTitle: 'Finding hits',
       analyzeFile: (sampleTools, path, { startFrame, endFrame }, options) =>
         sampleTools.detectTransients(
@@ -116,7 +115,10 @@ export function sliceByTransients(
           endFrame,
           options,
         ),
-      applyEdit: (project, frames) => sliceAtTransients(project, instrumentId, frames),
+      createEdit: (frames) =>
+        editAllPatterns('Slice by transient', (project) =>
+          sliceAtTransients(project, instrumentId, frames),
+        ),
       describeResult: ({ length }) => describeHitCount(length),
     },
   );
@@ -124,11 +126,12 @@ export function sliceByTransients(
 
 export function normalizeSample(address: ZoneAddress): AppThunk<Promise<boolean>> {
   return analyzeZone(address, {
-    label: 'Normalize',
     analyzeFile: (sampleTools, path, { startFrame, endFrame }) =>
       sampleTools.readPeaks(path, startFrame, endFrame, 1),
-    applyEdit: (project, [minimum = 0, maximum = 0]) =>
-      normalizeZone(project, address, Math.max(-minimum, maximum)),
+    createEdit: ([minimum = 0, maximum = 0]) =>
+      editProject('Normalize', (project) =>
+        normalizeZone(project, address, Math.max(-minimum, maximum)),
+      ),
   });
 }
 

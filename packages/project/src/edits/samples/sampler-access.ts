@@ -70,6 +70,6 @@ export function transformInstrumentSteps(
 /** Returns step itself when no note changes. */
 export function remapStepNotes(step: Step, mapNote: (note: number) => number): Step {
   const notes = step.notes.map((note) => clampValue(mapNote(note), 0, LIMITS.maxNote));
-  const isChanged = notes.some((note, index) => note !== step.notes[index]);
-  return isChanged ? { ...step, notes: [...new Set(notes)] } : step;
+  if (notes.every((note, index) => note === step.notes[index])) return step;
+  return { ...step, notes: notes.length > 1 ? [...new Set(notes)] : notes };
 }

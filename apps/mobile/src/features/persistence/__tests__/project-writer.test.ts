@@ -1,4 +1,4 @@
-import { freeze, produceWithPatches } from 'immer';
+import { freeze, produce } from 'immer';
 
 import { createPattern, createStep, type Project } from '@polyrow/project';
 
@@ -24,9 +24,8 @@ async function openWriter(song = createSong()) {
   const loadSaved = () => loadProjectDirectory(fileStorage, directory);
 
   function applyEdit(edit: (draft: Project) => unknown) {
-    const [nextProject, patches] = produceWithPatches(project, (draft) => void edit(draft));
-    project = nextProject;
-    return writer.recordChange({ project, patches });
+    project = produce(project, (draft) => void edit(draft));
+    return writer.recordChange(project);
   }
 
   return {
@@ -99,6 +98,19 @@ test('edits are recovered when the clock is behind the saved version', async () 
   const { setBpm, recover } = await openWriter(song);
   await setBpm(130);
   expect((await recover()).project.bpm).toBe(130);
+});
+
+test('edits that rewrite all patterns in time slices are recovered in their order', async () => {
+  const song = createSong();
+  song.patterns.push(...['b', 'c'].map((id) => createPattern({ id, name: id })));
+  const { applyEdit, recover } = await openWriter(song);
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+  await Promise.all([
+    applyEdit((draft) => draft.patterns.forEach((pattern) => (pattern.rows = 7))),
+    applyEdit((draft) => (draft.patterns[2].rows = 9)),
+  ]);
+  expect((await recover()).project.patterns.map(({ rows }) => rows)).toEqual([7, 7, 9]);
 });
 
 describe('an edit made while a save is running', () => {

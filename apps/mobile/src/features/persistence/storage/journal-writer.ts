@@ -1,17 +1,19 @@
 import type { FileStorage } from '@polyrow/contracts';
 
-import {
-  appendJournalEntries,
-  deleteRecoveryFiles,
-  writeRecoveryRecord,
-  type JournalEntry,
-} from './recovery-files';
+import { appendJournalEntries, deleteRecoveryFiles, writeRecoveryRecord } from './recovery-files';
+import { serializeChange, type VersionChange } from './serialize-change';
 import { createTaskQueue } from './task-queue';
+
+interface UnwrittenEntry {
+  versionMs: number;
+  text: Promise<string>;
+}
 
 /** Writes one project's journal and recovery record. It has its own queue, so no save delays it. */
 export class JournalWriter {
   private readonly enqueueTask = createTaskQueue();
-  private unwrittenEntries: JournalEntry[] = [];
+  private readonly enqueueSerialization = createTaskQueue();
+  private unwrittenEntries: UnwrittenEntry[] = [];
   private latestVersionMs = -Infinity;
   private isRecordDirty = false;
 
@@ -21,9 +23,11 @@ export class JournalWriter {
   ) {}
 
   /** After a rejection the entry stays in memory and is written with the next one or before a save. */
-  appendEntry(entry: JournalEntry): Promise<void> {
-    this.unwrittenEntries.push(entry);
-    this.latestVersionMs = entry.versionMs;
+  appendChange(change: VersionChange): Promise<void> {
+    const { versionMs } = change;
+    const text = this.enqueueSerialization(() => serializeChange(change));
+    this.unwrittenEntries.push({ versionMs, text });
+    this.latestVersionMs = versionMs;
     return this.enqueueTask(() => this.writeEntries());
   }
 
@@ -50,7 +54,8 @@ export class JournalWriter {
     if (this.unwrittenEntries.length === 0) return;
     if (!this.isRecordDirty) await this.writeDirtyRecord();
     const lastVersionMs = this.latestVersionMs;
-    await appendJournalEntries(this.fileStorage, this.projectId, this.unwrittenEntries);
+    const entryTexts = await Promise.all(this.unwrittenEntries.map(({ text }) => text));
+    await appendJournalEntries(this.fileStorage, this.projectId, entryTexts);
     this.dropEntriesThrough(lastVersionMs);
   }
 

@@ -1,6 +1,6 @@
-import { createProgressTracker } from '@/features/archive/zip/progress-tracker';
 import { freezeDeep } from '@/features/project/freeze-deep';
 import { PROJECT_FILE_NAME } from '@/features/project/project-paths';
+import { createTimeSlicer } from '@/features/project/time-slicer';
 import { getErrorMessage, type FileStorage } from '@polyrow/contracts';
 import { InvalidProjectError, parseProjectIncrementally, type Project } from '@polyrow/project';
 
@@ -30,10 +30,10 @@ function parseJson(text: string): unknown {
  */
 async function readProjectFile(fileStorage: FileStorage, path: string): Promise<Project> {
   const text = await fileStorage.readText(path);
-  const advanceProgress = createProgressTracker(0, {});
+  const yieldIfDue = createTimeSlicer();
   const parser = parseProjectIncrementally(parseJson(text));
   for (;;) {
-    await advanceProgress(0);
+    await yieldIfDue();
     const { done, value } = parser.next();
     if (done) return value;
     freezeDeep(value);
@@ -84,12 +84,12 @@ async function keepFlushedVersion(fileStorage: FileStorage, directory: string): 
 
 /** Yields to the JavaScript thread between chunks, so that saving a long song delays no edit. */
 export async function writeProjectFile(fileStorage: FileStorage, path: string, project: Project) {
-  const advanceProgress = createProgressTracker(0, {});
+  const yieldIfDue = createTimeSlicer();
   let isFirstChunk = true;
   for (const chunk of generateProjectChunks(project)) {
     await (isFirstChunk ? fileStorage.writeText(path, chunk) : fileStorage.appendText(path, chunk));
     isFirstChunk = false;
-    await advanceProgress(chunk.length);
+    await yieldIfDue();
   }
 }
 

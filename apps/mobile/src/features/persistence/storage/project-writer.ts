@@ -1,5 +1,4 @@
 import { getProjectDirectory } from '@/features/project/project-paths';
-import type { ProjectChange } from '@/features/project/project-slice';
 import type { FileStorage } from '@polyrow/contracts';
 import type { Project } from '@polyrow/project';
 
@@ -13,6 +12,8 @@ import { createTaskQueue } from './task-queue';
 export class ProjectWriter {
   private readonly enqueueTask = createTaskQueue();
   private readonly journal: JournalWriter;
+  /** As the store holds it. latestProject is its copy with a new version. */
+  private journaledProject: Project;
   private latestProject: Project;
   private lastSavedProject: Project;
 
@@ -21,6 +22,7 @@ export class ProjectWriter {
     openedProject: Project,
   ) {
     this.journal = new JournalWriter(fileStorage, openedProject.id);
+    this.journaledProject = openedProject;
     this.latestProject = openedProject;
     this.lastSavedProject = openedProject;
   }
@@ -34,12 +36,14 @@ export class ProjectWriter {
   }
 
   /** The change is part of the next save even when the journal write rejects. */
-  recordChange({ project, patches }: ProjectChange): Promise<void> {
+  recordChange(project: Project): Promise<void> {
+    const baseProject = this.journaledProject;
     const baseVersionMs = getVersionMs(this.latestProject);
     // Versions must increase, also within one millisecond and when the clock is set back.
     const versionMs = Math.max(Date.now(), baseVersionMs + 1);
+    this.journaledProject = project;
     this.latestProject = copyWithVersion(project, versionMs);
-    return this.journal.appendEntry({ baseVersionMs, versionMs, patches });
+    return this.journal.appendChange({ baseVersionMs, versionMs, baseProject, project });
   }
 
   /** Saves every change recorded before the call. */
@@ -47,7 +51,7 @@ export class ProjectWriter {
     return this.enqueueTask(async () => {
       if (!this.hasUnsavedChanges) return;
       const project = this.latestProject;
-      validateChangedProject(project, this.lastSavedProject);
+      await validateChangedProject(project, this.lastSavedProject);
       await this.journal.recordSaveStart();
       const directory = getProjectDirectory(project.id);
       await replaceProjectFile(this.fileStorage, directory, project);

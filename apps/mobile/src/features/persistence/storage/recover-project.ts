@@ -32,13 +32,21 @@ function replayEntries(savedProject: Project, entries: JournalEntry[]): Project[
   return versions;
 }
 
-function isValidVersion(version: Project, savedProject: Project): boolean {
+async function isValidVersion(version: Project, savedProject: Project): Promise<boolean> {
   try {
-    validateChangedProject(version, savedProject);
+    await validateChangedProject(version, savedProject);
     return version.id === savedProject.id;
   } catch {
     return false;
   }
+}
+
+/** -1 when no version is valid. */
+async function findLastValidIndex(versions: Project[], savedProject: Project): Promise<number> {
+  for (const [index, version] of [...versions.entries()].reverse()) {
+    if (await isValidVersion(version, savedProject)) return index;
+  }
+  return -1;
 }
 
 /** Saves the newest valid version that the journal leads to, then clears the journal. */
@@ -49,7 +57,7 @@ export async function recoverProject(
   const { id } = savedProject;
   const entries = await readUnsavedEntries(fileStorage, id, getVersionMs(savedProject));
   const versions = replayEntries(savedProject, entries);
-  const index = versions.findLastIndex((version) => isValidVersion(version, savedProject));
+  const index = await findLastValidIndex(versions, savedProject);
   const project = versions[index] ?? savedProject;
   await replaceProjectFile(fileStorage, getProjectDirectory(id), project);
   await deleteRecoveryFiles(fileStorage, id);

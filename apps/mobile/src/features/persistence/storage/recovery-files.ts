@@ -61,10 +61,10 @@ export function writeRecoveryRecord(
 export function appendJournalEntries(
   fileStorage: FileStorage,
   projectId: string,
-  entries: JournalEntry[],
+  entryTexts: string[],
 ): Promise<void> {
   // The line break comes first, so that a torn entry cannot run into the next one.
-  const text = entries.map((entry) => `\n${JSON.stringify(entry)}`).join('');
+  const text = entryTexts.map((entryText) => `\n${entryText}`).join('');
   return fileStorage.appendText(getJournalPath(projectId), text);
 }
 

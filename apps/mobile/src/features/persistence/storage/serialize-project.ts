@@ -1,4 +1,5 @@
-import { parseProject, type Pattern, type Project } from '@polyrow/project';
+import { createTimeSlicer } from '@/features/project/time-slicer';
+import { parseProjectIncrementally, type Pattern, type Project } from '@polyrow/project';
 
 const CHUNK_LENGTH = 128 * 1024;
 
@@ -29,10 +30,11 @@ export function serializeProject(project: Project): string {
 }
 
 /**
- * Throws the InvalidProjectError that loading project would, so that such a file is never written.
+ * Rejects with the InvalidProjectError that loading project would, so that such a file is never written.
  * Patterns shared with validProject are skipped, unless an instrument that they may use is gone.
  */
-export function validateChangedProject(project: Project, validProject: Project): void {
+export async function validateChangedProject(project: Project, validProject: Project) {
+  const yieldIfDue = createTimeSlicer();
   const instrumentIds = new Set(project.instruments.map(({ id }) => id));
   const hasAllInstruments = validProject.instruments.every(({ id }) => instrumentIds.has(id));
   const validPatterns = new Set(hasAllInstruments ? validProject.patterns : []);
@@ -41,5 +43,6 @@ export function validateChangedProject(project: Project, validProject: Project):
       ? { ...pattern, cells: {}, automationPoints: {}, ccPoints: {} }
       : pattern,
   );
-  parseProject({ ...project, patterns });
+  const parser = parseProjectIncrementally({ ...project, patterns });
+  while (!parser.next().done) await yieldIfDue();
 }

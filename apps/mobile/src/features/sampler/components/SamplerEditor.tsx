@@ -53,7 +53,7 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
   const layoutClass = useLayoutClass();
   const { height: windowHeight } = useWindowDimensions();
   const samples = useAppSelector((rootState) => selectProject(rootState).samples);
-  const { applyEdit } = useProjectEditor();
+  const { applyEditToAllPatterns } = useProjectEditor();
   const { startAudition, releaseAudition, playheadFrame } = useAudition();
   const isKit = state.zones.length > 1;
   const [chosenPage, setChosenPage] = useState<SamplerPage>(isKit ? 'keyMap' : 'slices');
@@ -106,8 +106,11 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
     releaseAudition();
   }
 
-  function addMarker(frame: number) {
-    if (!applyEdit('Add marker', (project) => insertSlice(project, instrumentId, frame))) return;
+  async function addMarker(frame: number) {
+    const isApplied = await applyEditToAllPatterns('Add marker', (project) =>
+      insertSlice(project, instrumentId, frame),
+    );
+    if (!isApplied) return;
     setChosenSliceIndex(
       state.slices.length === 0 ? 1 : state.slices.filter((start) => start < frame).length,
     );

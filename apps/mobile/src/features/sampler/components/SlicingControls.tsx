@@ -52,7 +52,7 @@ export function SlicingControls(props: SlicingControlsProps) {
   const { view, sliceIndex, selection, loopBeats } = props;
   const { instrumentId, state } = view;
   const dispatch = useAppDispatch();
-  const { applyEdit } = useProjectEditor();
+  const { applyEditToAllPatterns } = useProjectEditor();
   const textScale = useDenseTextScale();
   const [method, setMethod] = useState<(typeof METHODS)[number]['value']>('transient');
   const [sensitivity, setSensitivity] = useState(DEFAULT_SENSITIVITY);
@@ -74,7 +74,7 @@ export function SlicingControls(props: SlicingControlsProps) {
 
   async function sliceAutomatically() {
     if (method === 'grid') {
-      applyEdit('Slice by beat grid', (project) =>
+      await applyEditToAllPatterns('Slice by beat grid', (project) =>
         sliceEvenly(project, instrumentId, countGridSlices(divisionBeats)),
       );
       return;
@@ -86,7 +86,9 @@ export function SlicingControls(props: SlicingControlsProps) {
 
   function splitSelection() {
     const frame = (selection.startFrame + selection.endFrame) / 2;
-    applyEdit('Add marker', (project) => insertSlice(project, instrumentId, frame));
+    void applyEditToAllPatterns('Add marker', (project) =>
+      insertSlice(project, instrumentId, frame),
+    );
   }
 
   const sensitivityText = `${Math.round(sensitivity * 100)}%`;
@@ -162,7 +164,7 @@ export function SlicingControls(props: SlicingControlsProps) {
             variant="secondary"
             isDisabled={state.slices.length === 0}
             onPress={() =>
-              applyEdit('Remove marker', (project) =>
+              void applyEditToAllPatterns('Remove marker', (project) =>
                 removeSlice(project, instrumentId, sliceIndex),
               )
             }

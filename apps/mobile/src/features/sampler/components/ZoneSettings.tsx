@@ -52,7 +52,7 @@ export function ZoneSettings({ view, markerSteppers }: ZoneSettingsProps) {
   const { instrumentId, zoneIndex, state, zone, sample, color } = view;
   const address = { instrumentId, zoneIndex };
   const dispatch = useAppDispatch();
-  const { applyEdit, gestureProps } = useProjectEditor();
+  const { applyEdit, applyEditToAllPatterns, gestureProps } = useProjectEditor();
   const noteLabel = NOTE_LABELS[state.keyMode];
   const semitones = Math.round(zone.tuneCents / 100);
   const fineCents = zone.tuneCents - 100 * semitones;
@@ -97,7 +97,7 @@ export function ZoneSettings({ view, markerSteppers }: ZoneSettingsProps) {
           min={0}
           max={LIMITS.maxNote}
           onChange={(note) =>
-            applyEdit(noteLabel, (project) => setZoneNote(project, address, note))
+            void applyEditToAllPatterns(noteLabel, (project) => setZoneNote(project, address, note))
           }
         />
         <Select

@@ -26,13 +26,20 @@ interface NoteTableEditorSheetProps {
 }
 
 export function NoteTableEditorSheet({ table, onClose }: NoteTableEditorSheetProps) {
-  const { applyEdit, gestureProps } = useProjectEditor();
+  const { applyEdit, applyEditToAllPatterns, gestureProps } = useProjectEditor();
   const changeTable = (fields: Partial<NoteTableTemplate>) =>
     applyEdit('Note table', (project) => updateNoteTable(project, table.id, fields));
   const loopOptions = [
     { value: NO_LOOP, label: 'Hold' },
     ...table.entries.map((_, value) => ({ value, label: `Repeat from ${value + 1}` })),
   ];
+
+  function deleteTable() {
+    onClose();
+    void applyEditToAllPatterns('Delete note table', (project) =>
+      deleteNoteTable(project, table.id),
+    );
+  }
 
   return (
     <ModalSheet isOpen onClose={onClose} title={table.name} detail="Note table">
@@ -73,9 +80,7 @@ export function NoteTableEditorSheet({ table, onClose }: NoteTableEditorSheetPro
       <TableFooter
         name={table.name}
         onRename={(name) => changeTable({ name })}
-        onDelete={() =>
-          applyEdit('Delete note table', (project) => deleteNoteTable(project, table.id))
-        }
+        onDelete={deleteTable}
       />
     </ModalSheet>
   );

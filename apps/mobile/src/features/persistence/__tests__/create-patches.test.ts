@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { applyPatches, enablePatches } from 'immer';
 
-import { createPatches } from '../create-patches';
+import { createPatches } from '../storage/create-patches';
 
 enablePatches();
 

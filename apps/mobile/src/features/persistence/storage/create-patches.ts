@@ -59,11 +59,11 @@ function diffValues(previous: unknown, next: unknown, path: Path, patches: Patch
 }
 
 /**
- * The Immer patches that turn previous into next, which are JSON data; none when they are equal.
- * Shared objects are skipped. Immer's own patches would repeat every pattern after a deleted one.
+ * The Immer patches that turn previous into next, which are JSON data at path; none when they are
+ * equal. Shared objects are skipped. Immer's own patches would repeat every pattern after a deleted one.
  */
-export function createPatches(previous: object, next: object): Patch[] {
+export function createPatches(previous: unknown, next: unknown, path: Path = []): Patch[] {
   const patches: Patch[] = [];
-  diffValues(previous, next, [], patches);
+  diffValues(previous, next, path, patches);
   return patches;
 }

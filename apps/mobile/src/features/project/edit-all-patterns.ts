@@ -1,0 +1,69 @@
+import { produce } from 'immer';
+
+import type { AppThunk } from '@/store/types';
+import type { Pattern, Project } from '@polyrow/project';
+
+import { editProject, type EditOptions } from './edit-project';
+import { commitPendingEdit, getPendingEdit, setPendingEdit } from './pending-edit';
+import { selectProject } from './selectors';
+import { createTimeSlicer } from './time-slicer';
+
+const BATCH_PATTERN_COUNT = 4;
+
+type ApplyEdit = (project: Project) => void;
+
+/** Null when applyEdit throws. The commit then repeats it, and reports the error. */
+function editBatch(project: Project, patterns: Pattern[], applyEdit: ApplyEdit): Pattern[] | null {
+  try {
+    return produce({ ...project, patterns }, (draft) => void applyEdit(draft)).patterns;
+  } catch {
+    return null;
+  }
+}
+
+/** Applies applyEdit without the last patterns, then appends editedTail in their place. */
+function finishEdit(draft: Project, editedTail: Pattern[], applyEdit: ApplyEdit): void {
+  draft.patterns.length -= editedTail.length;
+  applyEdit(draft);
+  draft.patterns.push(...editedTail);
+}
+
+/**
+ * Like editProject, for an edit that rewrites steps in the whole song. It edits the patterns in
+ * batches, in time slices, and commits them as one change. applyEdit runs once per batch, so it
+ * must be deterministic and treat each pattern independently.
+ */
+export function editAllPatterns(
+  label: string,
+  applyEdit: ApplyEdit,
+  options: EditOptions = {},
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const { gestureId } = options;
+    // A held stepper repeats the same edit until it shows the new value.
+    if (gestureId !== undefined && getPendingEdit()?.gestureId === gestureId) return false;
+    commitPendingEdit();
+
+    const project = selectProject(getState());
+    const editedTail: Pattern[] = [];
+    let isApplied = false;
+    function commit() {
+      if (getState().project.current !== project) return;
+      const applyRest = (draft: Project) => finishEdit(draft, editedTail, applyEdit);
+      isApplied = dispatch(editProject(label, applyRest, options));
+    }
+    setPendingEdit({ gestureId, commit });
+
+    const yieldIfDue = createTimeSlicer();
+    for (let end = project.patterns.length; end > BATCH_PATTERN_COUNT; end -= BATCH_PATTERN_COUNT) {
+      const batch = project.patterns.slice(end - BATCH_PATTERN_COUNT, end);
+      const editedBatch = editBatch(project, batch, applyEdit);
+      if (editedBatch === null) break;
+      editedTail.unshift(...editedBatch);
+      await yieldIfDue();
+      if (getPendingEdit()?.commit !== commit) return isApplied;
+    }
+    commitPendingEdit();
+    return isApplied;
+  };
+}
