@@ -16,10 +16,10 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createAppStore } from '@/store/create-store';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import type { Services } from '@polyrow/contracts';
 import { colors } from '@polyrow/theme';
-import { setHapticsEnabled, UiProvider, useAppFonts } from '@polyrow/ui';
+import { reportUrgentUpdate, setHapticsEnabled, UiProvider, useAppFonts } from '@polyrow/ui';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -64,9 +64,11 @@ export function App({ services }: AppProps) {
 }
 
 function AppEffects() {
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const isHapticsEnabled = useAppSelector((state) => state.settings.isHapticsEnabled);
   useNoticeToasts();
+  useEffect(() => store.subscribe(reportUrgentUpdate), [store]);
   useEffect(() => setHapticsEnabled(isHapticsEnabled), [isHapticsEnabled]);
   useEffect(() => {
     const librarySubscription = dispatch(initializeLibrary());

@@ -3,6 +3,8 @@ import { dequal } from 'dequal/lite';
 import { reportFailure } from '@/features/notices/notice-actions';
 import { getSamplesDirectory } from '@/features/project/project-paths';
 import { projectOpened } from '@/features/project/project-slice';
+import { isSongWideChange } from '@/features/project/song-wide-change';
+import { yieldToScheduler } from '@/features/project/time-slicer';
 import type { AppStartListening, AppThunk } from '@/store/types';
 import { createSequencer } from '@polyrow/sequencer';
 
@@ -28,12 +30,16 @@ function startProjectSynchronization(startListening: AppStartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       state.project.current !== previousState.project.current,
-    effect: async (action, { dispatch, getState, extra: { audioEngine } }) => {
+    effect: async (action, { dispatch, getState, getOriginalState, extra: { audioEngine } }) => {
+      const previous = getOriginalState().project.current;
       const project = getState().project.current;
-      if (project === null || projectOpened.match(action)) {
+      if (project === null || previous === null || projectOpened.match(action)) {
         audioEngine.applyUpdate(sequencer.clearProject());
+      } else if (isSongWideChange(previous, project)) {
+        await yieldToScheduler();
       }
-      if (project === null) return;
+      // A change that arrived meanwhile includes this one.
+      if (project === null || project !== getState().project.current) return;
       audioEngine.applyUpdate(sequencer.compileChanges(project, getSamplesDirectory(project.id)));
       await dispatch(reportMissingSamples(project.id));
     },

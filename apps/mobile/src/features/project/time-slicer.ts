@@ -2,17 +2,17 @@ import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
 
 const TIME_SLICE_MS = 8;
 
-/** Await it between units of work. At the end of a time slice it lets input and rendering run. */
-export type YieldIfDue = () => Promise<void>;
+/** Lets input and rendering run. It sets no timer, because Android stops them in the background. */
+export function yieldToScheduler(): Promise<void> {
+  return new Promise((resolve) => unstable_scheduleCallback(unstable_LowPriority, () => resolve()));
+}
 
-/** Yields through React's scheduler, because Android stops timers while the app is in the background. */
-export function createTimeSlicer(): YieldIfDue {
+/** Await the returned function between units of work. It yields at the end of each time slice. */
+export function createTimeSlicer(): () => Promise<void> {
   let sliceStartMs = performance.now();
   return async () => {
     if (performance.now() - sliceStartMs < TIME_SLICE_MS) return;
-    await new Promise<void>((resolve) =>
-      unstable_scheduleCallback(unstable_LowPriority, () => resolve()),
-    );
+    await yieldToScheduler();
     sliceStartMs = performance.now();
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { editAllPatterns } from '@/features/project/edit-all-patterns';
 import { editProject } from '@/features/project/edit-project';
 import { selectTracks } from '@/features/project/selectors';
 import { trackSelected } from '@/features/selection/selection-slice';
@@ -68,15 +69,16 @@ export function addInstrumentTrack(type: NewInstrumentType): AppThunk<string | n
   return editOrAddTrack('Add track', null, type);
 }
 
-export function duplicateAndSelectTrack(sourceId: string): AppThunk {
-  return (dispatch) => {
+export function duplicateAndSelectTrack(sourceId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
     const copyId = randomUUID();
-    const isAdded = dispatch(
-      editProject('Duplicate track', (project) =>
-        duplicateTrack(project, sourceId, copyId, randomUUID),
-      ),
-    );
-    if (isAdded) dispatch(trackSelected(copyId));
+    // editAllPatterns repeats the edit, so each run must give the effects the same ids.
+    const applyEdit = (project: Project) => {
+      let slotCount = 0;
+      duplicateTrack(project, sourceId, copyId, () => `${copyId}-slot${slotCount++}`);
+    };
+    if (await dispatch(editAllPatterns('Duplicate track', applyEdit)))
+      dispatch(trackSelected(copyId));
   };
 }
 

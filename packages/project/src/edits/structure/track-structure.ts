@@ -3,13 +3,15 @@ import {
   getById,
   LIMITS,
   type IdGenerator,
-  type Pattern,
   type Project,
+  type Section,
   type Track,
 } from '../../model';
 import { clampValue, getEffectParameterPath } from '../../parameters';
+import { getSnapshot } from '../draft-snapshot';
 import { EditRefusedError } from '../edit-refused-error';
 import { cloneData, getIndexById, moveListItem, shareOrCloneData } from '../list-edits';
+import { getEditablePattern } from '../steps/step-access';
 import { addTrack } from '../tracks';
 
 export function renameTrack(project: Project, trackId: string, name: string): void {
@@ -40,7 +42,7 @@ export function setPatternTrackLength(
   trackId: string,
   rowCount: number | null,
 ): void {
-  const { lengthRowsByTrackId } = getById(project.patterns, patternId);
+  const { lengthRowsByTrackId } = getEditablePattern(project, patternId);
   if (rowCount === null) delete lengthRowsByTrackId[trackId];
   else lengthRowsByTrackId[trackId] = constrainRowCount(rowCount);
 }
@@ -48,23 +50,37 @@ export function setPatternTrackLength(
 /** Makes the track as long as each pattern. */
 export function fitTrackToPatterns(project: Project, trackId: string): void {
   const { lengthRows } = getById(project.tracks, trackId);
-  for (const { id, rows } of project.patterns) {
-    setPatternTrackLength(project, id, trackId, rows === lengthRows ? null : rows);
+  for (const { id, rows, lengthRowsByTrackId } of getSnapshot(project.patterns)) {
+    const rowCount = rows === lengthRows ? null : rows;
+    if (rowCount !== (lengthRowsByTrackId[trackId] ?? null))
+      setPatternTrackLength(project, id, trackId, rowCount);
   }
 }
 
-function listTrackRecords(pattern: Pattern): Record<string, unknown>[] {
-  return [pattern.cells, pattern.lengthRowsByTrackId, pattern.automationPoints, pattern.ccPoints];
+const TRACK_RECORD_KEYS = ['cells', 'lengthRowsByTrackId', 'automationPoints', 'ccPoints'] as const;
+
+/** The records of all patterns that have an entry for trackId. */
+function listTrackRecords(project: Project, trackId: string): Record<string, unknown>[] {
+  return getSnapshot(project.patterns).flatMap((pattern) =>
+    TRACK_RECORD_KEYS.filter((key) => trackId in pattern[key]).map(
+      (key) => getEditablePattern(project, pattern.id)[key],
+    ),
+  );
+}
+
+function listMutingSections({ arrangement }: Project, trackId: string): Section[] {
+  return getSnapshot(arrangement).flatMap(({ mutedTrackIds }, index) =>
+    mutedTrackIds.includes(trackId) ? (arrangement[index] ?? []) : [],
+  );
 }
 
 export function deleteTrack(project: Project, trackId: string): void {
   if (project.tracks.length === 1)
     throw new EditRefusedError('A project needs at least one track.');
   project.tracks.splice(getIndexById(project.tracks, trackId), 1);
-  for (const record of project.patterns.flatMap(listTrackRecords)) delete record[trackId];
-  for (const section of project.arrangement) {
-    if (section.mutedTrackIds.includes(trackId))
-      section.mutedTrackIds = section.mutedTrackIds.filter((id) => id !== trackId);
+  for (const record of listTrackRecords(project, trackId)) delete record[trackId];
+  for (const section of listMutingSections(project, trackId)) {
+    section.mutedTrackIds = section.mutedTrackIds.filter((id) => id !== trackId);
   }
   for (const slot of [...project.tracks, ...project.returns, project.master].flatMap(
     (channel) => channel.fx,
@@ -104,17 +120,15 @@ export function duplicateTrack(
     getIndexById(project.tracks, sourceId) + 1,
   );
 
+  for (const record of listTrackRecords(project, sourceId)) {
+    record[copyId] = shareOrCloneData(record[sourceId]);
+  }
   for (const pattern of project.patterns) {
-    for (const record of listTrackRecords(pattern)) {
-      if (sourceId in record) record[copyId] = shareOrCloneData(record[sourceId]);
-    }
     const pointsByPath = pattern.automationPoints[copyId];
     if (pointsByPath === undefined) continue;
     pattern.automationPoints[copyId] = Object.fromEntries(
       Object.entries(pointsByPath).map(([path, points]) => [updatePath(path), points]),
     );
   }
-  for (const section of project.arrangement) {
-    if (section.mutedTrackIds.includes(sourceId)) section.mutedTrackIds.push(copyId);
-  }
+  for (const section of listMutingSections(project, sourceId)) section.mutedTrackIds.push(copyId);
 }

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
 import type { Instrument, Pattern, Track } from '@polyrow/project';
 import { colors, radii, spacing } from '@polyrow/theme';
+import { useBoundedDeferredValue } from '@polyrow/ui';
 
 /** What a preview reads, which a mute, a fader or a knob leaves equal. */
 function listPreviewInputs(tracks: Track[], instruments: Instrument[]) {
@@ -41,7 +42,10 @@ const selectPreview = createSelector(
 );
 
 export function SectionThumbnail({ pattern }: { pattern: Pattern }) {
-  const preview = useAppSelector((state) => selectPreview(state, pattern), dequal);
+  // Deferred, because a new or deleted track redraws every thumbnail.
+  const preview = useBoundedDeferredValue(
+    useAppSelector((state) => selectPreview(state, pattern), dequal),
+  );
   return (
     <View style={styles.frame}>
       <PatternThumbnail preview={preview} style={styles.thumbnail} />

@@ -15,6 +15,7 @@ import {
   PageHeader,
   ScreenLayout,
   Switch,
+  useBoundedDeferredValue,
   useLayoutClass,
   type Direction,
 } from '@polyrow/ui';
@@ -40,6 +41,9 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
 
   // After its slot is removed, the page shows another of the chain; an undo brings it back.
   const slot = slots.find(({ id }) => id === slotId) ?? slots[0];
+  // Deferred, so that mounting an editor does not delay the edit that adds or removes an effect.
+  const editedSlotId = useBoundedDeferredValue(slot?.id ?? null, null);
+  const editedSlot = slots.find(({ id }) => id === editedSlotId);
   const headerProps = { badge: { text: badgeText, color }, onClose: () => navigation.goBack() };
 
   function showAdjacentSlot(direction: Direction) {
@@ -96,13 +100,14 @@ export default function EffectEditorScreen({ route, navigation }: EffectEditorSc
           </>
         }
       />
-      {slot.type === 'plugin' ? (
-        <PluginEffectEditor slotId={slot.id} chain={!isChainInHeader && chain} />
-      ) : (
+      {editedSlot?.type === 'plugin' && (
+        <PluginEffectEditor slotId={editedSlot.id} chain={!isChainInHeader && chain} />
+      )}
+      {editedSlot && editedSlot.type !== 'plugin' && (
         <BuiltInEffectEditor
           channel={channel}
-          slot={slot}
-          type={slot.type}
+          slot={editedSlot}
+          type={editedSlot.type}
           color={color}
           chain={!isChainInHeader && chain}
         />

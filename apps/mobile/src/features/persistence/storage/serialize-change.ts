@@ -1,6 +1,7 @@
 import type { Patch } from 'immer';
 
-import { createTimeSlicer } from '@/features/project/time-slicer';
+import { isSongWideChange } from '@/features/project/song-wide-change';
+import { createTimeSlicer, yieldToScheduler } from '@/features/project/time-slicer';
 import type { Project } from '@polyrow/project';
 
 import { createPatches } from './create-patches';
@@ -29,6 +30,7 @@ function* generatePatchGroups(baseProject: Project, project: Project): Generator
 /** The JSON of the change's JournalEntry. It runs in time slices, since all patterns can change. */
 export async function serializeChange(change: VersionChange): Promise<string> {
   const { baseVersionMs, versionMs, baseProject, project } = change;
+  if (isSongWideChange(baseProject, project)) await yieldToScheduler();
   const yieldIfDue = createTimeSlicer();
   const groupTexts: string[] = [];
   for (const patches of generatePatchGroups(baseProject, project)) {

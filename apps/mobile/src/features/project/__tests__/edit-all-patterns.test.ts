@@ -7,6 +7,8 @@ import { requestSave } from '@/features/persistence/save-commands';
 import { rootReducer } from '@/store/root-reducer';
 import {
   deleteNoteTable,
+  deleteTrack,
+  duplicateTrack,
   EditRefusedError,
   insertSlice,
   parseProject,
@@ -55,7 +57,10 @@ function openDemo() {
 afterEach(() => jest.restoreAllMocks());
 
 test('each song-wide edit gives the same project as it does in one piece', async () => {
+  const trackIds = fc.constantFrom(...demo.tracks.map(({ id }) => id));
   const edits = fc.oneof(
+    trackIds.map((trackId) => (project) => deleteTrack(project, trackId)),
+    trackIds.map((trackId) => (project) => duplicateTrack(project, trackId, 'copy', () => 'slot')),
     fc.nat(60000).map((frame) => (project) => insertSlice(project, slicedId, frame)),
     fc.nat(20).map((index) => (project) => removeSlice(project, slicedId, index)),
     fc.nat(47).map((count) => (project) => sliceEvenly(project, slicedId, count + 1)),
@@ -72,7 +77,7 @@ test('each song-wide edit gives the same project as it does in one piece', async
       await store.dispatch(editAllPatterns('Edit', applyEdit));
       expect(getProject()).toEqual(produce(demo, (draft) => void applyEdit(draft)));
     }),
-    { seed: SEED, numRuns: 30 },
+    { seed: SEED, numRuns: 50 },
   );
 });
 

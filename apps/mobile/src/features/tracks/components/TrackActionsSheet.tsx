@@ -16,7 +16,7 @@ interface TrackActionsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> 
 
 export function TrackActionsSheet({ trackId, ...sheetProps }: TrackActionsSheetProps) {
   const dispatch = useAppDispatch();
-  const { applyEdit } = useProjectEditor();
+  const { applyEdit, applyEditToAllPatterns } = useProjectEditor();
   const tracks = useAppSelector(selectTracks);
   const [followUpSheet, setFollowUpSheet] = useState<'rename' | 'color' | null>(null);
   const track = tracks.find(({ id }) => id === trackId);
@@ -51,7 +51,8 @@ export function TrackActionsSheet({ trackId, ...sheetProps }: TrackActionsSheetP
       icon: 'trash-outline',
       isDestructive: true,
       isAtLimit: tracks.length === 1,
-      onPress: () => applyEdit('Delete track', (project) => deleteTrack(project, track.id)),
+      onPress: () =>
+        applyEditToAllPatterns('Delete track', (project) => deleteTrack(project, track.id)),
     },
   ];
 

@@ -20,6 +20,7 @@ import {
   ModalSheet,
   NumberBadge,
   ReorderableList,
+  useBoundedDeferredValue,
   type SheetProps,
 } from '@polyrow/ui';
 
@@ -48,51 +49,88 @@ export function TrackListSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 
   );
 }
 
+interface TrackRowsProps {
+  project: Project;
+  selectedTrackId: string;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onSelect: (trackId: string) => void;
+  onEdit: (trackId: string) => void;
+}
+
+function TrackRows({ project, selectedTrackId, onMove, onSelect, onEdit }: TrackRowsProps) {
+  return (
+    <ReorderableList
+      items={project.tracks}
+      getKey={(track) => track.id}
+      getLabel={(track) => track.name}
+      gap={spacing.xs}
+      onMove={onMove}
+      renderItem={(track, index, { handle }) => (
+        <Card
+          style={track.id === selectedTrackId && { borderColor: getTrackColor(track.colorIndex) }}
+        >
+          <ListItem
+            title={track.name}
+            subtitle={describeTrack(project, track)}
+            subtitleLineCount={1}
+            leading={
+              <NumberBadge text={formatListNumber(index)} color={getTrackColor(track.colorIndex)} />
+            }
+            onPress={() => onSelect(track.id)}
+            trailing={
+              <View style={styles.trailing}>
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  label={`Edit ${track.name}`}
+                  onPress={() => onEdit(track.id)}
+                />
+                {handle}
+              </View>
+            }
+          />
+        </Card>
+      )}
+    />
+  );
+}
+
 function TrackList({ onSelected }: { onSelected: () => void }) {
   const dispatch = useAppDispatch();
-
   const project = useAppSelector(selectProject);
-  const selectedTrack = useAppSelector(selectCurrentTrack);
-  const [menu, setMenu] = useState({ isOpen: false, trackId: selectedTrack.id });
+  const selectedTrackId = useAppSelector((state) => selectCurrentTrack(state).id);
+  const [menu, setMenu] = useState({ isOpen: false, trackId: selectedTrackId });
+  // A dropped row must not jump back. The menu's edits render later, since they shift all rows.
+  const [isDropped, setIsDropped] = useState(false);
+
+  function dropTrack(fromIndex: number, toIndex: number) {
+    setIsDropped(true);
+    dispatch(reorderTrack(fromIndex, toIndex));
+  }
+
+  function openMenu(trackId: string) {
+    setIsDropped(false);
+    setMenu({ isOpen: true, trackId });
+  }
+
+  function selectTrack(trackId: string) {
+    dispatch(trackSelected(trackId));
+    onSelected();
+  }
+
+  const rows = (
+    <TrackRows
+      project={project}
+      selectedTrackId={selectedTrackId}
+      onMove={dropTrack}
+      onSelect={selectTrack}
+      onEdit={openMenu}
+    />
+  );
+  const deferredRows = useBoundedDeferredValue(rows);
 
   return (
     <>
-      <ReorderableList
-        items={project.tracks}
-        getKey={(track) => track.id}
-        getLabel={(track) => track.name}
-        gap={spacing.xs}
-        onMove={(fromIndex, toIndex) => dispatch(reorderTrack(fromIndex, toIndex))}
-        renderItem={(track, index, { handle }) => (
-          <Card style={track === selectedTrack && { borderColor: getTrackColor(track.colorIndex) }}>
-            <ListItem
-              title={track.name}
-              subtitle={describeTrack(project, track)}
-              subtitleLineCount={1}
-              leading={
-                <NumberBadge
-                  text={formatListNumber(index)}
-                  color={getTrackColor(track.colorIndex)}
-                />
-              }
-              onPress={() => {
-                dispatch(trackSelected(track.id));
-                onSelected();
-              }}
-              trailing={
-                <View style={styles.trailing}>
-                  <IconButton
-                    icon="ellipsis-horizontal"
-                    label={`Edit ${track.name}`}
-                    onPress={() => setMenu({ isOpen: true, trackId: track.id })}
-                  />
-                  {handle}
-                </View>
-              }
-            />
-          </Card>
-        )}
-      />
+      {isDropped ? rows : deferredRows}
       <TrackActionsSheet {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />
     </>
   );

@@ -61,7 +61,8 @@ export function StripRow({ detail, selectedTrackId, onSelect }: StripRowProps) {
   const [isAddingTrack, setIsAddingTrack] = useState(false);
   const minWidth = detail === 'full' ? STRIP_WIDTHS.minFull : STRIP_WIDTHS.min;
   const rowWidth = size.width || windowWidth;
-  const stripWidth = getStripWidth(rowWidth, tracks.length, minWidth);
+  // Deferred, because a new or deleted track resizes every strip.
+  const stripWidth = getStripWidth(rowWidth, useBoundedDeferredValue(tracks.length), minWidth);
   const scrollProps = useRevealedStrip(
     tracks.findIndex(({ id }) => id === selectedTrackId),
     stripWidth,

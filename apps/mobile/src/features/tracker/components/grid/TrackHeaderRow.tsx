@@ -5,7 +5,7 @@ import Animated, { scrollTo, useAnimatedStyle, useSharedValue } from 'react-nati
 import { useAppDispatch } from '@/store/hooks';
 import { LIMITS } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { AppText, Icon, PressableBase } from '@polyrow/ui';
+import { AppText, DeferredRender, Icon, PressableBase } from '@polyrow/ui';
 
 import { requestNewTrack } from '../../commands/track-commands';
 import { getColumnsWidth, type ColumnLayout } from '../../grid-layout';
@@ -55,13 +55,14 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
               const layout = columns[index];
               if (layout === undefined) return null;
               return (
-                <TrackColumnHeader
-                  key={track.id}
-                  track={track}
-                  trackIndex={index}
-                  layout={layout}
-                  onOpenSettings={onOpenTrackSettings}
-                />
+                <DeferredRender key={track.id} isUrgent={isTrackInView(index)}>
+                  <TrackColumnHeader
+                    track={track}
+                    trackIndex={index}
+                    layout={layout}
+                    onOpenSettings={onOpenTrackSettings}
+                  />
+                </DeferredRender>
               );
             })}
 
