@@ -6,11 +6,20 @@ import type { Pattern, Project } from '@polyrow/project';
 import { editProject, type EditOptions } from './edit-project';
 import { commitPendingEdit, getPendingEdit, setPendingEdit } from './pending-edit';
 import { selectProject } from './selectors';
-import { createTimeSlicer } from './time-slicer';
+import { createTimeSlicer, yieldToScheduler } from './time-slicer';
 
 const BATCH_PATTERN_COUNT = 4;
 
 type ApplyEdit = (project: Project) => void;
+
+/** All batches but the first, which the commit edits. */
+function listLaterBatches(patterns: Pattern[]): Pattern[][] {
+  const batches: Pattern[][] = [];
+  for (let start = BATCH_PATTERN_COUNT; start < patterns.length; start += BATCH_PATTERN_COUNT) {
+    batches.push(patterns.slice(start, start + BATCH_PATTERN_COUNT));
+  }
+  return batches;
+}
 
 /** Null when applyEdit throws. The commit then repeats it, and reports the error. */
 function editBatch(project: Project, patterns: Pattern[], applyEdit: ApplyEdit): Pattern[] | null {
@@ -54,16 +63,17 @@ export function editAllPatterns(
     }
     setPendingEdit({ gestureId, commit });
 
+    const isPending = () => getPendingEdit()?.commit === commit;
     const yieldIfDue = createTimeSlicer();
-    for (let end = project.patterns.length; end > BATCH_PATTERN_COUNT; end -= BATCH_PATTERN_COUNT) {
-      const batch = project.patterns.slice(end - BATCH_PATTERN_COUNT, end);
-      const editedBatch = editBatch(project, batch, applyEdit);
+    for (const batch of listLaterBatches(project.patterns).reverse()) {
+      const editedBatch = isPending() ? editBatch(project, batch, applyEdit) : null;
       if (editedBatch === null) break;
       editedTail.unshift(...editedBatch);
       await yieldIfDue();
-      if (getPendingEdit()?.commit !== commit) return isApplied;
     }
-    commitPendingEdit();
+    // The commit renders, so it gets a task of its own.
+    if (editedTail.length > 0) await yieldToScheduler();
+    if (isPending()) commitPendingEdit();
     return isApplied;
   };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSamplePeaks } from '@/features/samples/hooks/useSamplePeaks';
 import type { FrameRange, Sample } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { SlicePad, useMeasuredSize } from '@polyrow/ui';
+import { SlicePad, useBoundedDeferredValue, useMeasuredSize } from '@polyrow/ui';
 
 const PAD_GAP = spacing.xs;
 const PAD_BUCKET_COUNT = 32;
@@ -34,11 +34,13 @@ export function PadGrid({ pads, minPadWidth, ...padProps }: PadGridProps) {
     minPadWidth,
     Math.floor((10 * (width + PAD_GAP)) / columnCount) / 10 - PAD_GAP,
   );
+  // Deferred, because a new or removed marker renumbers every later pad.
+  const padElements = useBoundedDeferredValue(
+    pads.map((pad) => <SamplePad key={pad.index} pad={pad} width={padWidth} {...padProps} />),
+  );
   return (
     <View onLayout={handleLayout} style={styles.grid}>
-      {pads.map((pad) => (
-        <SamplePad key={pad.index} pad={pad} width={padWidth} {...padProps} />
-      ))}
+      {padElements}
     </View>
   );
 }

@@ -2,12 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { useBoundedDeferredValue } from '@polyrow/ui';
 
-/** Defers value. The second batch gets it in a commit of its own, so that no layout covers both. */
-export function useBatchedValue<Value>(value: Value, isInFirstBatch: boolean): Value {
-  const firstBatchValue = useBoundedDeferredValue(value);
-  const [committedValue, setCommittedValue] = useState(firstBatchValue);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the first commit starts the second.
-  useEffect(() => setCommittedValue(firstBatchValue), [firstBatchValue]);
-  const secondBatchValue = useBoundedDeferredValue(committedValue);
-  return isInFirstBatch ? firstBatchValue : secondBatchValue;
+/** Starts to render value only after the commit that holds it. */
+function useValueOfNextBatch<Value>(value: Value): Value {
+  const [committedValue, setCommittedValue] = useState(value);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- one commit starts the next.
+  useEffect(() => setCommittedValue(value), [value]);
+  return useBoundedDeferredValue(committedValue);
+}
+
+/** Defers value. Batches 0, 1 and the rest each get it in a commit of their own, to split the layout. */
+export function useBatchedValue<Value>(value: Value, batchIndex: number): Value {
+  const firstValue = useBoundedDeferredValue(value);
+  const secondValue = useValueOfNextBatch(firstValue);
+  const lastValue = useValueOfNextBatch(secondValue);
+  return [firstValue, secondValue][batchIndex] ?? lastValue;
 }

@@ -7,7 +7,8 @@ import type { ColumnLayout } from '../grid-layout';
 /** Positions a column or its header, and animates the widening of the selected track. */
 export function useColumnStyle({ left, width }: ColumnLayout) {
   return useAnimatedStyle(() => ({
-    left: withTiming(left, timings.transition),
+    // Unlike left, a transform moves the other columns without a layout.
+    transform: [{ translateX: withTiming(left, timings.transition) }],
     width: withTiming(width, timings.transition),
   }));
 }

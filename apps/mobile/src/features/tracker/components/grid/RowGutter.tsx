@@ -34,7 +34,11 @@ const RowNumber = memo(function RowNumber({ row, isBeat, metrics }: RowNumberPro
   return (
     <Text
       allowFontScaling={false}
-      style={[getNumberStyle(metrics), isBeat && styles.beat, { top: row * metrics.rowHeight }]}
+      style={[
+        getNumberStyle(metrics),
+        isBeat && styles.beat,
+        { top: row * metrics.rowHeight, height: metrics.rowHeight },
+      ]}
     >
       {formatRow(row)}
     </Text>

@@ -25,16 +25,16 @@ export interface TrackCellsProps {
   layout: ColumnLayout;
   rowWindow: RowWindow;
   isSelected: boolean;
-  isInFirstBatch: boolean;
+  batchIndex: number;
 }
 
 export function TrackCells(props: TrackCellsProps) {
-  const { track, trackIndex, layout, rowWindow, isSelected, isInFirstBatch } = props;
+  const { track, trackIndex, layout, rowWindow, isSelected, batchIndex } = props;
   const metrics = useGridMetrics();
   // Deferred, so that an edit of a whole pattern or a change of pattern blocks no key press.
   const steps = useBatchedValue(
     useAppSelector((state) => getSteps(selectCurrentPattern(state), track.id)),
-    isInFirstBatch,
+    batchIndex,
   );
   const lengthRows = useDeferredTrackLength(track);
   const instruments = useBoundedDeferredValue(useAppSelector(selectInstruments));

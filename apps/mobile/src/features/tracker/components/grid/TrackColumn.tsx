@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   column: {
     position: 'absolute',
     top: 0,
+    left: 0,
     bottom: 0,
     overflow: 'hidden',
     borderRightWidth: 1,

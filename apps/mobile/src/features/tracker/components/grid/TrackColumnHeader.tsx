@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   header: {
     position: 'absolute',
     top: 0,
+    left: 0,
     bottom: 0,
     flexDirection: 'row',
     overflow: 'hidden',

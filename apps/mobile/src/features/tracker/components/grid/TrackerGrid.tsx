@@ -7,7 +7,7 @@ import { useAppSelector } from '@/store/hooks';
 import { colors, gridSizes } from '@polyrow/theme';
 import { useMeasuredSize } from '@polyrow/ui';
 
-import { getColumnsWidth, layOutColumns } from '../../grid-layout';
+import { getColumnsWidth, layOutColumns, type ColumnLayout } from '../../grid-layout';
 import { useGridGesture } from '../../hooks/useGridGesture';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { ROW_CHUNK_SIZE, useGridScroll } from '../../hooks/useGridScroll';
@@ -23,8 +23,8 @@ import { TrackHeaderRow } from './TrackHeaderRow';
 
 const OVERSCAN_WIDTH = 2 * gridSizes.trackWidth;
 const OVERSCAN_ROWS = 1.5 * ROW_CHUNK_SIZE;
-/** As many columns as a phone shows. The others draw changed steps one commit later. */
-const FIRST_BATCH_COLUMN_COUNT = 4;
+/** Covers a phone. Columns further right draw changed steps in later commits. */
+const BATCH_WIDTH = 3 * gridSizes.trackWidthWide;
 // Until its first layout, the grid renders a phone's worth of cells.
 const UNMEASURED_VIEWPORT = { width: 360, height: 16 * gridSizes.rowHeight };
 
@@ -62,9 +62,8 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
     const { left = 0, width: columnWidth = 0 } = columns[index] ?? {};
     return left + columnWidth > coarseX - margin && left < coarseX + width + margin;
   };
-  const firstBatchIndexes = [...tracks.keys()]
-    .filter((index) => isInView(index, 0))
-    .slice(0, FIRST_BATCH_COLUMN_COUNT);
+  const getBatchIndex = (index: number, { left }: ColumnLayout) =>
+    index === selectedIndex ? 0 : Math.max(0, Math.floor((left - coarseX) / BATCH_WIDTH));
 
   return (
     <View testID="tracker-grid" style={styles.grid} onLayout={onLayout}>
@@ -105,7 +104,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
                     layout={layout}
                     rowWindow={rowWindow}
                     isSelected={index === selectedIndex}
-                    isInFirstBatch={index === selectedIndex || firstBatchIndexes.includes(index)}
+                    batchIndex={getBatchIndex(index, layout)}
                   />
                 );
               })}

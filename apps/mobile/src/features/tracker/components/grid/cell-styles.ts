@@ -12,6 +12,9 @@ function createCellStyles(metrics: GridMetrics) {
       ...scaleTextStyle(variant, metrics),
       position: 'absolute',
       top: 0,
+      // Layout does not measure a text that has both sizes.
+      width: metrics.trackWidth,
+      height: rowHeight,
       letterSpacing: letterSpacing * textScale,
       userSelect: 'none',
     }) as const;
