@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Fragment, type PropsWithChildren } from 'react';
 
 import { useBoundedDeferredValue } from '../foundation/use-bounded-deferred-value';
 
@@ -14,4 +14,14 @@ interface DeferredRenderProps extends PropsWithChildren {
 export function DeferredRender({ isUrgent = false, children }: DeferredRenderProps) {
   const deferredChildren = useBoundedDeferredValue(children, null);
   return isUrgent ? children : deferredChildren;
+}
+
+interface DeferredRemountProps extends PropsWithChildren {
+  contentKey: string | undefined;
+}
+
+/** When contentKey changes, it removes its children and mounts the new ones in interruptible slices. */
+export function DeferredRemount({ contentKey, children }: DeferredRemountProps) {
+  const isReady = useBoundedDeferredValue(contentKey) === contentKey;
+  return isReady && <Fragment key={contentKey}>{children}</Fragment>;
 }

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSamplePeaks } from '@/features/samples/hooks/useSamplePeaks';
 import type { FrameRange, Sample } from '@polyrow/project';
 import { colors, spacing } from '@polyrow/theme';
-import { SlicePad, useBoundedDeferredValue, useMeasuredSize } from '@polyrow/ui';
+import { IncrementalMount, SlicePad, useBoundedDeferredValue, useMeasuredSize } from '@polyrow/ui';
 
 const PAD_GAP = spacing.xs;
 const PAD_BUCKET_COUNT = 32;
+const PAD_BATCH_SIZE = 12;
 
 export interface PadItem {
   /** Of the slice or the zone. */
@@ -40,7 +41,9 @@ export function PadGrid({ pads, minPadWidth, ...padProps }: PadGridProps) {
   );
   return (
     <View onLayout={handleLayout} style={styles.grid}>
-      {padElements}
+      <IncrementalMount initialCount={0} batchSize={PAD_BATCH_SIZE}>
+        {padElements}
+      </IncrementalMount>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import {
   type Zone,
 } from '@polyrow/project';
 import { spacing } from '@polyrow/theme';
-import { PageTabs, ScreenLayout, useLayoutClass, type Option } from '@polyrow/ui';
+import { IncrementalMount, PageTabs, ScreenLayout, useLayoutClass, type Option } from '@polyrow/ui';
 
 import { describeSampler } from '../format-labels';
 import { useAudition } from '../hooks/useAudition';
@@ -183,8 +183,10 @@ export function SamplerEditor({ trackId, instrument, firstZone, color }: Sampler
         {pageColumn}
         {layoutClass === 'wide' && (
           <PageColumn contentKey="sound">
-            <FilterPage view={view} />
-            <ModulationPage view={view} />
+            <IncrementalMount initialCount={0} batchSize={1}>
+              <FilterPage view={view} />
+              <ModulationPage view={view} />
+            </IncrementalMount>
           </PageColumn>
         )}
       </View>

@@ -5,7 +5,14 @@ import { useShortcutHandlers } from '@/features/shortcuts/hooks/useShortcutHandl
 import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@polyrow/theme';
-import { PageTabs, SectionLabel, splitIntoRows, type Direction } from '@polyrow/ui';
+import {
+  DeferredRemount,
+  IncrementalMount,
+  PageTabs,
+  SectionLabel,
+  splitIntoRows,
+  type Direction,
+} from '@polyrow/ui';
 
 import type { EngineEditor } from '../engine-editor';
 import { useSynthLayout } from '../hooks/useSynthLayout';
@@ -16,7 +23,7 @@ const MIN_TWO_COLUMN_WIDTH = 1100;
 function Panel({ sections }: Pick<EngineEditor, 'sections'>) {
   const { width } = useWindowDimensions();
   const columnCount = width >= MIN_TWO_COLUMN_WIDTH && sections.length > 2 ? 2 : 1;
-  return splitIntoRows(sections, columnCount).map((rowSections, index) => (
+  const rows = splitIntoRows(sections, columnCount).map((rowSections, index) => (
     <View key={index} style={styles.row}>
       {rowSections.map(({ label, Content }) => (
         <View key={label} style={styles.section}>
@@ -26,6 +33,7 @@ function Panel({ sections }: Pick<EngineEditor, 'sections'>) {
       ))}
     </View>
   ));
+  return <IncrementalMount batchSize={1}>{rows}</IncrementalMount>;
 }
 
 export function EnginePages({ editor }: { editor: EngineEditor }) {
@@ -44,7 +52,13 @@ export function EnginePages({ editor }: { editor: EngineEditor }) {
     useIsScreenVisible(),
   );
 
-  if (layout === 'panel') return <Panel key={editor.label} sections={sections} />;
+  if (layout === 'panel') {
+    return (
+      <DeferredRemount contentKey={editor.label}>
+        <Panel sections={sections} />
+      </DeferredRemount>
+    );
+  }
   return (
     <View style={styles.page}>
       <PageTabs
@@ -53,7 +67,9 @@ export function EnginePages({ editor }: { editor: EngineEditor }) {
         color={color}
         onChange={setPageLabel}
       />
-      <page.Content />
+      <DeferredRemount contentKey={editor.label}>
+        <page.Content />
+      </DeferredRemount>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ParameterScrollView } from '@/features/parameters/components/ParameterScrollView';
 import { useAppSelector } from '@/store/hooks';
 import { sizes, spacing } from '@polyrow/theme';
-import { ScreenLayout } from '@polyrow/ui';
+import { IncrementalMount, ScreenLayout } from '@polyrow/ui';
 
 import { selectAuditionNote } from '../audition';
 import { AuditionKeyboard } from '../components/AuditionKeyboard';
@@ -58,11 +58,13 @@ export default function SynthEditorScreen() {
       isNested
       header={<SynthHeader synth={synth}>{isOverviewInHeader && overview}</SynthHeader>}
     >
-      <ParameterScrollView contentContainerStyle={styles.content}>
-        {!isOverviewInHeader && overview}
-        <EnginePages editor={editor} />
-      </ParameterScrollView>
-      {isKeyboardShown && <AuditionKeyboard onNotePlayed={setLastPlayedNote} />}
+      <IncrementalMount batchSize={1}>
+        <ParameterScrollView contentContainerStyle={styles.content}>
+          {!isOverviewInHeader && overview}
+          <EnginePages editor={editor} />
+        </ParameterScrollView>
+        {isKeyboardShown && <AuditionKeyboard onNotePlayed={setLastPlayedNote} />}
+      </IncrementalMount>
     </ScreenLayout>
   );
 }

@@ -10,11 +10,24 @@ import { InstrumentHeader } from '@/features/tracks/components/InstrumentHeader'
 import { TrackInstrumentSheet } from '@/features/tracks/components/TrackInstrumentSheet';
 import { useIsScreenVisible } from '@/navigation/useIsScreenVisible';
 import { useAppSelector } from '@/store/hooks';
-import { EmptyView, ScreenLayout } from '@polyrow/ui';
+import { DeferredRemount, EmptyView, ScreenLayout } from '@polyrow/ui';
 
 /** Shows the editor of the selected track's instrument. */
 export default function SoundScreen() {
   useNoteKeys({ isEnabled: useIsScreenVisible() });
+  // All synths share one editor, which keeps its page and its keyboard.
+  const editorKey = useAppSelector((state) => {
+    const instrument = selectCurrentInstrument(state);
+    return instrument?.type === 'synth' ? 'synth' : instrument?.id;
+  });
+  return (
+    <DeferredRemount contentKey={editorKey}>
+      <InstrumentEditor />
+    </DeferredRemount>
+  );
+}
+
+function InstrumentEditor() {
   const instrumentType = useAppSelector((state) => selectCurrentInstrument(state)?.type);
   const isMidiTrack = useAppSelector((state) => selectCurrentTrack(state).kind === 'midi');
   if (isMidiTrack) return <MidiTrackScreen />;
