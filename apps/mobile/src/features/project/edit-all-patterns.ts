@@ -40,7 +40,8 @@ function finishEdit(draft: Project, editedTail: Pattern[], applyEdit: ApplyEdit)
 /**
  * Like editProject, for an edit that rewrites steps in the whole song. It edits the patterns in
  * batches, in time slices, and commits them as one change. applyEdit runs once per batch, so it
- * must be deterministic and treat each pattern independently.
+ * must be deterministic and treat each pattern independently. It must not remove a track or a
+ * pattern, which the edit that interrupts it could still address.
  */
 export function editAllPatterns(
   label: string,

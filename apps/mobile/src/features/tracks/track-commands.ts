@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { editAllPatterns } from '@/features/project/edit-all-patterns';
 import { editProject } from '@/features/project/edit-project';
 import { selectTracks } from '@/features/project/selectors';
+import { yieldToScheduler } from '@/features/project/time-slicer';
 import { trackSelected } from '@/features/selection/selection-slice';
 import { selectCurrentPattern, selectCurrentTrack } from '@/features/selection/selectors';
 import type { AppThunk } from '@/store/types';
@@ -12,6 +13,7 @@ import {
   createSamplerInstrument,
   createSynthInstrument,
   createUniqueName,
+  deleteTrack,
   duplicateTrack,
   fitTrackToPatterns,
   moveTrack,
@@ -79,6 +81,16 @@ export function duplicateAndSelectTrack(sourceId: string): AppThunk<Promise<void
     };
     if (await dispatch(editAllPatterns('Duplicate track', applyEdit)))
       dispatch(trackSelected(copyId));
+  };
+}
+
+/** Not an editAllPatterns edit, during which other edits could still address the track. */
+export function removeTrack(trackId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // The sheet closes first, in a task of its own.
+    await yieldToScheduler();
+    if (getState().project.current?.tracks.some(({ id }) => id === trackId))
+      dispatch(editProject('Delete track', (project) => deleteTrack(project, trackId)));
   };
 }
 

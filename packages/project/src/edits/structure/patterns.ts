@@ -11,8 +11,10 @@ import {
 } from '../../model';
 import { clampValue } from '../../parameters';
 import { getPlayedPoints, setPatternLanePoints } from '../automation/lanes';
+import { getSnapshot } from '../draft-snapshot';
 import { EditRefusedError } from '../edit-refused-error';
-import { cloneData, getIndexById } from '../list-edits';
+import { cloneData, getIndexById, shareOrCloneData } from '../list-edits';
+import { getEditablePattern } from '../steps/step-access';
 import { constrainRowCount, setPatternTrackLength } from './track-structure';
 
 export const PATTERN_LIMIT_HINT = `A project holds up to ${LIMITS.patternCount} patterns.`;
@@ -21,7 +23,10 @@ export const ROW_LIMIT_HINT = `A pattern holds up to ${LIMITS.rowCount} rows.`;
 function appendPattern(project: Project, pattern: Pattern): void {
   if (project.patterns.length >= LIMITS.patternCount)
     throw new EditRefusedError(PATTERN_LIMIT_HINT);
-  project.patterns.push({ ...pattern, name: createUniqueName(pattern.name, project.patterns) });
+  project.patterns.push({
+    ...pattern,
+    name: createUniqueName(pattern.name, getSnapshot(project.patterns)),
+  });
 }
 
 /** Adds an empty pattern with the dimensions of the template. */
@@ -41,7 +46,10 @@ export function addPattern(project: Project, patternId: string, templateId: stri
 }
 
 export function duplicatePattern(project: Project, sourceId: string, copyId: string): void {
-  appendPattern(project, { ...cloneData(getById(project.patterns, sourceId)), id: copyId });
+  appendPattern(project, {
+    ...shareOrCloneData(getEditablePattern(project, sourceId)),
+    id: copyId,
+  });
 }
 
 export function renamePattern(project: Project, patternId: string, name: string): void {

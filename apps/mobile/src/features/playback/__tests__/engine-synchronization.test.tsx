@@ -1,5 +1,7 @@
 import { editProject, undoEdit } from '@/features/project/edit-project';
 import { projectClosed, projectOpened } from '@/features/project/project-slice';
+import { yieldToScheduler } from '@/features/project/time-slicer';
+import { createPattern } from '@polyrow/project';
 
 import { launchStore } from '../../../../../../test/support/launch-store';
 import { createMinimalProject } from '../../../../../../test/support/minimal-project';
@@ -31,6 +33,38 @@ test('an edit and its undo reach the engine before dispatch returns', async () =
 
   app.dispatch(undoEdit());
   expect(app.getLatestUpdate()?.song?.bpm).toBe(120);
+});
+
+describe('an edit of 20 patterns', () => {
+  async function addPatterns() {
+    const app = await launchWithProject();
+    const patterns = Array.from({ length: 20 }, (_, index) =>
+      createPattern({ id: `added${index}`, name: `Added ${index}` }),
+    );
+    app.dispatch(editProject('Add', (draft) => void draft.patterns.push(...patterns)));
+    return app;
+  }
+
+  test('reaches the engine in a later task', async () => {
+    const app = await addPatterns();
+    expect(app.getLatestUpdate()?.patterns).toHaveLength(1);
+    await yieldToScheduler();
+    expect(app.getLatestUpdate()?.patterns).toHaveLength(20);
+  });
+
+  test('does not overwrite an edit that follows at once', async () => {
+    const app = await addPatterns();
+    app.changeTempo();
+    await yieldToScheduler();
+    expect(app.getLatestUpdate()).toMatchObject({ song: { bpm: 90 }, patterns: { length: 20 } });
+  });
+
+  test('does not refill the engine after the project has closed', async () => {
+    const app = await addPatterns();
+    app.dispatch(projectClosed());
+    await yieldToScheduler();
+    expect(app.getLatestUpdate()).toEqual({ isReset: true });
+  });
 });
 
 test('closing the project empties the engine', async () => {

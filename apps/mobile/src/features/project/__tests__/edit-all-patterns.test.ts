@@ -7,7 +7,6 @@ import { requestSave } from '@/features/persistence/save-commands';
 import { rootReducer } from '@/store/root-reducer';
 import {
   deleteNoteTable,
-  deleteTrack,
   duplicateTrack,
   EditRefusedError,
   insertSlice,
@@ -59,7 +58,6 @@ afterEach(() => jest.restoreAllMocks());
 test('each song-wide edit gives the same project as it does in one piece', async () => {
   const trackIds = fc.constantFrom(...demo.tracks.map(({ id }) => id));
   const edits = fc.oneof(
-    trackIds.map((trackId) => (project) => deleteTrack(project, trackId)),
     trackIds.map((trackId) => (project) => duplicateTrack(project, trackId, 'copy', () => 'slot')),
     fc.nat(60000).map((frame) => (project) => insertSlice(project, slicedId, frame)),
     fc.nat(20).map((index) => (project) => removeSlice(project, slicedId, index)),

@@ -7,21 +7,30 @@ import {
   toggleTrackMute,
   toggleTrackSolo,
   TRACK_LIMIT_HINT,
+  type Project,
   type Track,
 } from '@polyrow/project';
 
 import { sheetOpened } from '../tracker-slice';
 
+/** Does nothing for a deleted track, whose header the grid shows for a moment longer. */
+function editTrack(
+  label: string,
+  trackId: string,
+  applyEdit: (project: Project, trackId: string) => void,
+): AppThunk<boolean> {
+  const editExistingTrack = (project: Project) => {
+    if (project.tracks.some(({ id }) => id === trackId)) applyEdit(project, trackId);
+  };
+  return editProject(label, editExistingTrack, { location: { trackId } });
+}
+
 export function toggleMute({ id, muted }: Pick<Track, 'id' | 'muted'>): AppThunk<boolean> {
-  return editProject(muted ? 'Unmute' : 'Mute', (project) => toggleTrackMute(project, id), {
-    location: { trackId: id },
-  });
+  return editTrack(muted ? 'Unmute' : 'Mute', id, toggleTrackMute);
 }
 
 export function toggleSolo({ id, solo }: Pick<Track, 'id' | 'solo'>): AppThunk<boolean> {
-  return editProject(solo ? 'Unsolo' : 'Solo', (project) => toggleTrackSolo(project, id), {
-    location: { trackId: id },
-  });
+  return editTrack(solo ? 'Unsolo' : 'Solo', id, toggleTrackSolo);
 }
 
 export function requestNewTrack(): AppThunk {

@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { Size } from '@polyrow/ui';
 
 import { getRevealOffset, type ColumnLayout } from '../grid-layout';
-import { selectCurrentTrackIndex, selectCursorRow } from '../selectors';
+import { selectCursorRow } from '../selectors';
 import type { GridPosition } from '../tracker-slice';
 import { useGridMetrics } from './useGridMetrics';
 import type { GridScroll } from './useGridScroll';
@@ -21,6 +21,7 @@ const PAGE_ALIGNMENT_ROWS = 4;
 export function useAutoScroll(
   scroll: GridScroll,
   columns: ColumnLayout[],
+  trackIndex: number,
   viewport: Size,
   fieldEnd: number,
 ): void {
@@ -28,7 +29,6 @@ export function useAutoScroll(
   const { verticalRef, horizontalRef, offsetX, offsetY, isFollowSuspended } = scroll;
   const cursor = useAppSelector((state) => state.tracker.cursor);
   const cursorRow = useAppSelector(selectCursorRow);
-  const trackIndex = useAppSelector(selectCurrentTrackIndex);
   const selectionHead = useAppSelector((state) => state.tracker.selection?.head);
   const isPlaying = useAppSelector(selectIsPlaying);
   const isFollowing = useAppSelector((state) => state.settings.isFollowingPlayhead);

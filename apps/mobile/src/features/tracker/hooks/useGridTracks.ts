@@ -1,6 +1,9 @@
 import { selectTracks } from '@/features/project/selectors';
 import { useAppSelector } from '@/store/hooks';
 import type { Track } from '@polyrow/project';
+import { useBoundedDeferredValue } from '@polyrow/ui';
+
+import { selectCurrentTrackIndex } from '../selectors';
 
 const SHOWN_FIELDS = [
   'id',
@@ -23,7 +26,20 @@ function areShownFieldsEqual(first: GridTrack[], second: GridTrack[]): boolean {
   );
 }
 
-/** The tracks as the grid shows them. A fader, a macro or an effect causes no render. */
-export function useGridTracks(): GridTrack[] {
-  return useAppSelector(selectTracks, areShownFieldsEqual);
+function listIds(tracks: GridTrack[]): string {
+  return tracks.map(({ id }) => id).join();
+}
+
+/**
+ * The tracks as the grid shows them. A fader, a macro or an effect causes no render. Adding,
+ * moving or deleting a track shifts every column, so that is deferred.
+ */
+export function useGridTracks(): { tracks: GridTrack[]; selectedIndex: number } {
+  const tracks = useAppSelector(selectTracks, areShownFieldsEqual);
+  const selectedIndex = useAppSelector(selectCurrentTrackIndex);
+  const deferredTracks = useBoundedDeferredValue(tracks);
+  const deferredIndex = useBoundedDeferredValue(selectedIndex);
+  return listIds(tracks) === listIds(deferredTracks)
+    ? { tracks, selectedIndex }
+    : { tracks: deferredTracks, selectedIndex: deferredIndex };
 }

@@ -128,3 +128,11 @@ test('with 16 tracks, bouncing to a new track is disabled with a hint', async ()
   expect(await screen.findByRole('radio', { name: /^Add a new track/ })).toBeDisabled();
   expect(screen.getByText('A project holds up to 16 tracks.')).toBeOnTheScreen();
 });
+
+test('deleting the track leaves the other one', async () => {
+  await openTrackSettings({}, 2);
+  await pressButton(/^Track, Name/);
+  await pressButton(/^Delete track/);
+  expect(await screen.findByText('Track 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Track 1')).toBeNull();
+});

@@ -4,10 +4,10 @@ import { RenameSheet } from '@/features/project/components/RenameSheet';
 import { useProjectEditor } from '@/features/project/hooks/useProjectEditor';
 import { selectTracks } from '@/features/project/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { deleteTrack, LIMITS, renameTrack, setTrackColor } from '@polyrow/project';
+import { LIMITS, renameTrack, setTrackColor } from '@polyrow/project';
 import { ActionListSheet, type SheetAction, type SheetProps } from '@polyrow/ui';
 
-import { duplicateAndSelectTrack, reorderTrack } from '../track-commands';
+import { duplicateAndSelectTrack, removeTrack, reorderTrack } from '../track-commands';
 import { TrackColorSheet } from './TrackColorSheet';
 
 interface TrackActionsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -16,7 +16,7 @@ interface TrackActionsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> 
 
 export function TrackActionsSheet({ trackId, ...sheetProps }: TrackActionsSheetProps) {
   const dispatch = useAppDispatch();
-  const { applyEdit, applyEditToAllPatterns } = useProjectEditor();
+  const { applyEdit } = useProjectEditor();
   const tracks = useAppSelector(selectTracks);
   const [followUpSheet, setFollowUpSheet] = useState<'rename' | 'color' | null>(null);
   const track = tracks.find(({ id }) => id === trackId);
@@ -51,8 +51,7 @@ export function TrackActionsSheet({ trackId, ...sheetProps }: TrackActionsSheetP
       icon: 'trash-outline',
       isDestructive: true,
       isAtLimit: tracks.length === 1,
-      onPress: () =>
-        applyEditToAllPatterns('Delete track', (project) => deleteTrack(project, track.id)),
+      onPress: () => dispatch(removeTrack(track.id)),
     },
   ];
 

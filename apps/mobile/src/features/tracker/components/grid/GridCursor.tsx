@@ -9,17 +9,13 @@ import { getFieldFrame, type ColumnLayout } from '../../grid-layout';
 import { useAutoScroll } from '../../hooks/useAutoScroll';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import type { GridScroll } from '../../hooks/useGridScroll';
-import {
-  selectCurrentTrackIndex,
-  selectCursor,
-  selectHasSelection,
-  selectValueFormat,
-} from '../../selectors';
+import { selectCursor, selectHasSelection, selectValueFormat } from '../../selectors';
 
 const { cursorBorderWidth } = gridSizes;
 const CURSOR_PADDING = 4.5;
 
 interface GridCursorProps {
+  trackIndex: number;
   columns: ColumnLayout[];
   scroll: GridScroll;
   viewport: Size;
@@ -27,14 +23,14 @@ interface GridCursorProps {
 }
 
 /** The cursor and the pointer's highlight. Only this component renders when the cursor moves. */
-export function GridCursor({ columns, scroll, viewport, hoverPoint }: GridCursorProps) {
+export function GridCursor({ trackIndex, columns, scroll, viewport, hoverPoint }: GridCursorProps) {
   const metrics = useGridMetrics();
   const { rowHeight } = metrics;
   const cursor = useAppSelector(selectCursor);
-  const column = columns[useAppSelector(selectCurrentTrackIndex)];
+  const column = columns[trackIndex];
   const hasSelection = useAppSelector(selectHasSelection);
   const { left, width } = getFieldFrame(metrics, cursor, useAppSelector(selectValueFormat));
-  useAutoScroll(scroll, columns, viewport, left + width + CURSOR_PADDING);
+  useAutoScroll(scroll, columns, trackIndex, viewport, left + width + CURSOR_PADDING);
 
   const hoverStyle = useAnimatedStyle(() => {
     const point = hoverPoint.get();

@@ -14,21 +14,20 @@ import type { ColumnLayout } from '../../grid-layout';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useDeferredTrackLength } from '../../hooks/useDeferredTrackLength';
 import type { GridTrack } from '../../hooks/useGridTracks';
-import { selectCurrentTrackIndex } from '../../selectors';
 import { getGridTrackColor } from '../../track-color';
 import { TrackLevelBar } from './TrackLevelBar';
 
 interface TrackColumnHeaderProps {
   track: GridTrack;
   trackIndex: number;
+  isSelected: boolean;
   layout: ColumnLayout;
   onOpenSettings: () => void;
 }
 
 export function TrackColumnHeader(props: TrackColumnHeaderProps) {
-  const { track, trackIndex, layout, onOpenSettings } = props;
+  const { track, trackIndex, isSelected, layout, onOpenSettings } = props;
   const dispatch = useAppDispatch();
-  const isSelected = useAppSelector((state) => selectCurrentTrackIndex(state) === trackIndex);
   const lengthRows = useDeferredTrackLength(track);
   const instrumentName = useAppSelector(
     (state) => findInstrument(selectProject(state), track.instrumentId)?.name,

@@ -20,6 +20,7 @@ const LABELLED_BUTTON_WIDTH = 96;
 
 interface TrackHeaderRowProps {
   tracks: GridTrack[];
+  selectedIndex: number;
   columns: ColumnLayout[];
   contentWidth: number;
   scroll: GridScroll;
@@ -29,7 +30,8 @@ interface TrackHeaderRowProps {
 
 /** Follows the grid's horizontal scroll, and scrolls it when swiped. */
 export function TrackHeaderRow(props: TrackHeaderRowProps) {
-  const { tracks, columns, contentWidth, isTrackInView, onOpenTrackSettings } = props;
+  const { tracks, selectedIndex, columns, contentWidth, isTrackInView, onOpenTrackSettings } =
+    props;
   const { offsetX, horizontalRef } = props.scroll;
   const { trackHeaderHeight, trackWidthWide } = useGridMetrics();
   const dispatch = useAppDispatch();
@@ -59,6 +61,7 @@ export function TrackHeaderRow(props: TrackHeaderRowProps) {
                   <TrackColumnHeader
                     track={track}
                     trackIndex={index}
+                    isSelected={index === selectedIndex}
                     layout={layout}
                     onOpenSettings={onOpenTrackSettings}
                   />

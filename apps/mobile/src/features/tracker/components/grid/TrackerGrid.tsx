@@ -12,7 +12,7 @@ import { useGridGesture } from '../../hooks/useGridGesture';
 import { useGridMetrics } from '../../hooks/useGridMetrics';
 import { ROW_CHUNK_SIZE, useGridScroll } from '../../hooks/useGridScroll';
 import { useGridTracks } from '../../hooks/useGridTracks';
-import { selectCurrentTrackIndex, selectGridRowCount } from '../../selectors';
+import { selectGridRowCount } from '../../selectors';
 import { BeatStripes } from './BeatStripes';
 import { CursorControl } from './CursorControl';
 import { GridCursor } from './GridCursor';
@@ -38,8 +38,7 @@ interface TrackerGridProps {
 export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
   const metrics = useGridMetrics();
   const { rowHeight, gutterWidth, trackWidth, trackHeaderHeight } = metrics;
-  const tracks = useGridTracks();
-  const selectedIndex = useAppSelector(selectCurrentTrackIndex);
+  const { tracks, selectedIndex } = useGridTracks();
   const rowCount = useAppSelector(selectGridRowCount);
   const rowsPerBeat = useAppSelector((state) => selectCurrentPattern(state).rowsPerBeat);
   const [size, onLayout] = useMeasuredSize();
@@ -69,6 +68,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
     <View testID="tracker-grid" style={styles.grid} onLayout={onLayout}>
       <TrackHeaderRow
         tracks={tracks}
+        selectedIndex={selectedIndex}
         columns={columns}
         contentWidth={contentWidth}
         scroll={scroll}
@@ -111,6 +111,7 @@ export function TrackerGrid({ isWide, onOpenTrackSettings }: TrackerGridProps) {
             </View>
           </GestureDetector>
           <GridCursor
+            trackIndex={selectedIndex}
             columns={columns}
             scroll={scroll}
             viewport={viewport}
