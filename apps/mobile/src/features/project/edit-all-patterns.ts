@@ -59,8 +59,8 @@ export function editAllPatterns(
     let isApplied = false;
     function commit() {
       if (getState().project.current !== project) return;
-      const applyRest = (draft: Project) => finishEdit(draft, editedTail, applyEdit);
-      isApplied = dispatch(editProject(label, applyRest, options));
+      const applyRemainingEdit = (draft: Project) => finishEdit(draft, editedTail, applyEdit);
+      isApplied = dispatch(editProject(label, applyRemainingEdit, options));
     }
     setPendingEdit({ gestureId, commit });
 

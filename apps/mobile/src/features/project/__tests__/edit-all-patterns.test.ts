@@ -1,10 +1,7 @@
-import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 import { produce } from 'immer';
 
-import { noticeRaised } from '@/features/notices/notice-actions';
 import { requestSave } from '@/features/persistence/save-commands';
-import { rootReducer } from '@/store/root-reducer';
 import {
   deleteNoteTable,
   duplicateTrack,
@@ -17,10 +14,11 @@ import {
   sliceEvenly,
 } from '@polyrow/project';
 
+import { createProjectStore } from '../../../../../../test/support/project-store';
 import demoData from '../../../../assets/demo/project.json';
 import { editAllPatterns } from '../edit-all-patterns';
 import { editProject, undoEdit } from '../edit-project';
-import { projectClosed, projectOpened } from '../project-slice';
+import { projectClosed } from '../project-slice';
 import { selectProject } from '../selectors';
 
 const SEED = 20270111;
@@ -31,19 +29,7 @@ const slicedId = findSamplerId('slices');
 const splitFirstSlice = (project) => insertSlice(project, slicedId, 3000);
 
 function openDemo() {
-  const notices = [];
-  const collectNotices = () => (next) => (action) => {
-    if (noticeRaised.match(action)) notices.push(action.payload.title);
-    return next(action);
-  };
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
-        collectNotices,
-      ),
-  });
-  store.dispatch(projectOpened(demo));
+  const { store, notices } = createProjectStore(demo);
   return {
     store,
     notices,

@@ -1,28 +1,12 @@
-import { configureStore } from '@reduxjs/toolkit';
-
-import { noticeRaised } from '@/features/notices/notice-actions';
-import { rootReducer } from '@/store/root-reducer';
 import { EditRefusedError, setBpm } from '@polyrow/project';
 
 import { createMinimalProject } from '../../../../../../test/support/minimal-project';
+import { createProjectStore } from '../../../../../../test/support/project-store';
 import { editProject, redoEdit, undoEdit } from '../edit-project';
-import { projectOpened } from '../project-slice';
 import { selectCanRedo, selectCanUndo, selectProject } from '../selectors';
 
 function openProject() {
-  const notices = [];
-  const collectNotices = () => (next) => (action) => {
-    if (noticeRaised.match(action)) notices.push(action.payload.title);
-    return next(action);
-  };
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
-        collectNotices,
-      ),
-  });
-  store.dispatch(projectOpened(createMinimalProject().project));
+  const { store, notices } = createProjectStore(createMinimalProject().project);
   return {
     store,
     notices,

@@ -26,7 +26,7 @@ function areShownFieldsEqual(first: GridTrack[], second: GridTrack[]): boolean {
   );
 }
 
-function listIds(tracks: GridTrack[]): string {
+function joinTrackIds(tracks: GridTrack[]): string {
   return tracks.map(({ id }) => id).join();
 }
 
@@ -39,7 +39,7 @@ export function useGridTracks(): { tracks: GridTrack[]; selectedIndex: number } 
   const selectedIndex = useAppSelector(selectCurrentTrackIndex);
   const deferredTracks = useBoundedDeferredValue(tracks);
   const deferredIndex = useBoundedDeferredValue(selectedIndex);
-  return listIds(tracks) === listIds(deferredTracks)
+  return joinTrackIds(tracks) === joinTrackIds(deferredTracks)
     ? { tracks, selectedIndex }
     : { tracks: deferredTracks, selectedIndex: deferredIndex };
 }
